@@ -1,0 +1,12 @@
+import type {Notice} from './notices';
+import type {Payment} from './payments';
+
+/** What the server emits over Socket.IO. */
+export type ServerEvents = {
+  'notice.new': (notice: Notice) => void;
+  'payment.status': (
+    payment: Pick<Payment, 'id' | 'tableId' | 'sessionId' | 'status'>,
+  ) => void;
+  /** The user's seat there ended, so the phone forgets the address and the chat. */
+  'seat.ended': (seat: {tableId: string}) => void;
+};

@@ -1,0 +1,50 @@
+import * as v from 'valibot';
+import {endpoint} from '../endpoint';
+import {afterNumber, instant, listOf, uuid} from '../fields/common';
+import {NOTICE_TOPICS} from './accounts';
+
+const noticeScreen = v.picklist([
+  'table',
+  'manage_table',
+  'manage_session',
+  'checkout',
+  'my_tables',
+  'payments',
+  'payouts',
+  'dispute',
+  'questions',
+  'inbox',
+]);
+export type NoticeScreen = v.InferOutput<typeof noticeScreen>;
+
+export const notice = v.object({
+  id: v.string(),
+  kind: v.string(),
+  /** Null for notices that cannot be muted. */
+  topic: v.nullable(v.picklist(NOTICE_TOPICS)),
+  title: v.string(),
+  body: v.string(),
+  /** What a tap opens, with the ids below. */
+  screen: noticeScreen,
+  tableId: v.nullable(v.string()),
+  sessionId: v.nullable(v.string()),
+  paymentId: v.nullable(v.string()),
+  read: v.boolean(),
+  createdAt: instant,
+});
+export type Notice = v.InferOutput<typeof notice>;
+
+export const listNotices = endpoint({
+  method: 'GET',
+  path: '/notices',
+  summary: 'The inbox, newest first',
+  query: v.object({after: afterNumber}),
+  reply: v.object({...listOf(notice).entries, unread: v.number()}),
+});
+
+export const markNoticesRead = endpoint({
+  method: 'POST',
+  path: '/notices/read',
+  summary: 'Mark a notice and all before it as read',
+  body: v.object({upToId: uuid}),
+});
