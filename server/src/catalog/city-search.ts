@@ -6,6 +6,15 @@ import {CITY_NICKNAMES, WELL_KNOWN_CITIES} from './well-known-cities';
 const MAX_RESULTS = 20;
 const SUGGESTIONS = 12;
 
+const ABBREVIATIONS = new Map([
+  ['s', 'sao'],
+  ['sta', 'santa'],
+  ['sto', 'santo'],
+  ['cel', 'coronel'],
+  ['gov', 'governador'],
+  ['pres', 'presidente'],
+]);
+
 const label = (city: City) => `${city.name}/${city.state}`;
 
 const entryFor = (city: City) => {
@@ -22,10 +31,10 @@ const entryFor = (city: City) => {
 };
 type Entry = ReturnType<typeof entryFor>;
 
-let index: Entry[] | undefined;
+let searchIndex: Entry[] | undefined;
 
 const entries = () =>
-  (index ??= allCities()
+  (searchIndex ??= allCities()
     .map(entryFor)
     .sort((a, b) => a.order - b.order));
 
@@ -49,8 +58,14 @@ const matchesOf = (key: string, among: Entry[]) => {
   return [exact, prefix, wordPrefix, substring];
 };
 
+// The last word is left alone, as it may be only half typed.
+const spelledOut = (words: string[]) =>
+  words.map((word, at) =>
+    at < words.length - 1 ? (ABBREVIATIONS.get(word) ?? word) : word,
+  );
+
 export const searchCities = (q: string): City[] => {
-  const words = nameWords(q);
+  const words = spelledOut(nameWords(q));
   if (words.length === 0) {
     return q.trim()
       ? []
@@ -59,16 +74,18 @@ export const searchCities = (q: string): City[] => {
           .map(entry => entry.city);
   }
   // The "pa" of "sao pa" may be Pará or half of "Paulo", so both readings are tried.
-  const lastWord = words.at(-1);
+  const lastWord = words.at(-1) ?? '';
   const inState =
     words.length > 1
       ? matchesOf(
           words.slice(0, -1).join(''),
-          entries().filter(entry => entry.state === lastWord),
+          entries().filter(entry => entry.state.startsWith(lastWord)),
         )
       : [];
   const found = matchesOf(words.join(''), entries()).flatMap((cities, rank) =>
     cities.concat(inState[rank] ?? []),
   );
-  return [...new Set(found)].slice(0, MAX_RESULTS);
+  // "Aracatu BA" also spells Araçatuba, but a whole name with its state is the surer reading.
+  const [exactInState = []] = inState;
+  return [...new Set([...exactInState, ...found])].slice(0, MAX_RESULTS);
 };
