@@ -7,6 +7,7 @@ const MAX_PRICE_CENTS = 200_000;
 
 // A mark before exactly three digits groups thousands; before one or two it starts the cents.
 const AMOUNT = /^(\d*|[1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:[.,](\d{0,2}))?$/;
+const CURRENCY = /^r?\$|(?:r?\$|reais|real)$/gi;
 
 const belowZero = problem(
   'O valor não pode ser menor que zero.',
@@ -26,9 +27,9 @@ const toCents = (amount: string) => {
 export const typedAmount = v.pipe(
   v.string(),
   v.transform(typed =>
-    tidy(typed).replace(/r\$/i, '').replace(/\s+/g, ' ').trim(),
+    tidy(typed).replace(CURRENCY, '').replace(/\s+/g, ' ').trim(),
   ),
-  v.check(text => !/^[-−]/.test(text), belowZero),
+  v.check(text => !/^[-−–]/.test(text), belowZero),
   v.check(
     text => AMOUNT.test(text) || !/[.,]\d{3,}$/.test(text),
     fractionOfCent,

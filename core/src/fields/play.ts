@@ -19,6 +19,7 @@ export const styles = v.pipe(
     problem('Escolha pelo menos um estilo.', 'Choose at least one style.'),
   ),
   v.maxLength(STYLES.length),
+  v.transform(chosen => [...new Set(chosen)]),
 );
 
 const noSystem = problem('Escolha um sistema.', 'Choose a system.');
