@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">VaiRolar</string>
+    <string name="app_name">Vai Rolar</string>
 </resources>
