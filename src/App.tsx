@@ -1,15 +1,68 @@
 import '../global.css';
 
-import {Text, View} from 'react-native';
-import type {Device} from '~/types/device';
-import type {Notifier} from '~/types/notifier';
+import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {useEffect, useMemo, useState} from 'react';
+import {StatusBar, useColorScheme} from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
+import {NotifierRoot} from 'react-native-notifier';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {watchConnection} from '~/api/watch-connection';
+import Toast from '~/component/States/Toast';
+import Navigator from '~/screens/Navigator';
+import {startTexts} from '~/store/language';
+import {watchLinks} from '~/store/links';
+import {$runtime, type Runtime} from '~/store/runtime';
+import {loadSavedAtoms} from '~/store/saved-atom';
+import {usePalette} from '~/utils/palette';
 
-type Props = {device: Device; apiUrl: string; notifier?: Notifier};
+const App = (runtime: Runtime) => {
+  // Before the first render, so that it already shows the right screen and language.
+  useState(() => {
+    $runtime.set(runtime);
+    loadSavedAtoms();
+    startTexts();
+  });
+  useEffect(watchConnection, []);
+  useEffect(watchLinks, []);
 
-const App = (_: Props) => (
-  <View className="flex-1 items-center justify-center bg-page">
-    <Text className="font-display text-3xl text-accent">Vai Rolar</Text>
-  </View>
-);
+  const dark = useColorScheme() === 'dark';
+  const palette = usePalette();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: {
+        primary: palette.accent,
+        background: palette.page,
+        card: palette.page,
+        text: palette.ink,
+        border: palette.line,
+        notification: palette.accent,
+      },
+    }),
+    [dark, palette],
+  );
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+          <NavigationContainer
+            theme={theme}
+            onReady={() => BootSplash.hide({fade: true})}>
+            <BottomSheetModalProvider>
+              <Navigator />
+            </BottomSheetModalProvider>
+          </NavigationContainer>
+          <NotifierRoot Component={Toast} />
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
 
 export default App;

@@ -1,0 +1,95 @@
+import {refusalBody} from '@vairolar/core/api/refusal';
+import type {Endpoint, ReplyOf, RequestOf} from '@vairolar/core/endpoint';
+import axios, {type AxiosResponse} from 'axios';
+import * as v from 'valibot';
+import {ApiError} from '~/api/api-error';
+import {$token, forgetAccount} from '~/store/account';
+import {followServerClock} from '~/store/clock';
+import {$online, refreshQueries} from '~/store/connection';
+import {$language} from '~/store/language';
+import {runtime} from '~/store/runtime';
+
+const TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 60_000;
+const GATEWAY_STATUSES = [502, 503, 504];
+
+type Parts = {params?: Record<string, string>; query?: object; body?: unknown};
+
+type Options = {
+  /** Sent as multipart, in place of a JSON body. */
+  upload?: FormData;
+  /** Keeps a write from refreshing the queries on screen. */
+  quiet?: boolean;
+  /** The cursor of a list's next page. */
+  after?: string;
+};
+
+/** The path and query of a call, which also name its cached reply. */
+export const addressOf = (endpoint: Endpoint, request: object) => {
+  const {params, query}: Parts = request;
+  const url = endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(params?.[name] ?? ''),
+  );
+  return axios.getUri({url, params: query});
+};
+
+const errorOf = ({status, data}: AxiosResponse<unknown>) => {
+  if (v.is(refusalBody, data)) {
+    return new ApiError(data, status);
+  }
+  return new ApiError(
+    GATEWAY_STATUSES.includes(status) ? 'offline' : 'failed',
+    status,
+  );
+};
+
+/** Makes one call. Whatever goes wrong, it throws an `ApiError`. */
+export const call = async <E extends Endpoint>(
+  endpoint: E,
+  request: RequestOf<E>,
+  {upload, quiet, after}: Options = {},
+): Promise<ReplyOf<E>> => {
+  const {body}: Parts = request as object;
+  const token = endpoint.access === 'public' ? null : $token.get();
+  const writes = endpoint.method !== 'GET';
+  const response = await axios
+    .request({
+      baseURL: runtime().apiUrl,
+      method: endpoint.method,
+      url: addressOf(endpoint, request),
+      params: {after},
+      // Without a body, axios would label a write as an HTML form.
+      data: upload ?? body ?? (writes ? {} : undefined),
+      headers: {
+        'Accept-Language': $language.get(),
+        ...(token && {Authorization: `Bearer ${token}`}),
+        ...(upload && {'Content-Type': 'multipart/form-data'}),
+      },
+      timeout: upload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+      validateStatus: null,
+    })
+    .catch(() => {
+      $online.set(false);
+      throw new ApiError('offline');
+    });
+
+  if (token && token !== $token.get()) {
+    // The reply is for an account that has since left this phone.
+    throw new ApiError('failed');
+  }
+  const error = response.status >= 300 ? errorOf(response) : null;
+  $online.set(error?.kind !== 'offline');
+  followServerClock(String(response.headers.date));
+
+  if (token && response.status === 401) {
+    forgetAccount();
+  }
+  // A conflict means that the screen offered something that no longer holds.
+  if (writes && !quiet && (!error || response.status === 409)) {
+    refreshQueries();
+  }
+  if (error) {
+    throw error;
+  }
+  return response.data;
+};

@@ -1,0 +1,66 @@
+import {useStore} from '@nanostores/react';
+import type {ServerEvents} from '@vairolar/core/api/events';
+import {atom} from 'nanostores';
+import {useEffect} from 'react';
+import {io, type Socket} from 'socket.io-client';
+import {$online, $revision, refreshQueries} from '~/store/connection';
+import {$language} from '~/store/language';
+import {forgetTable} from '~/store/query-cache';
+import {runtime} from '~/store/runtime';
+import {useLatest} from '~/utils/use-latest';
+
+type Payload<Name extends keyof ServerEvents> = Parameters<
+  ServerEvents[Name]
+>[0];
+
+/** The app's one connection, or null while nobody is signed in. */
+export const $socket = atom<Socket | null>(null);
+
+export const openSocket = (token: string) => {
+  const socket = io(runtime().apiUrl, {
+    auth: send => send({token, language: $language.get()}),
+    transports: ['websocket'],
+    forceNew: true,
+  });
+  socket.on('connect', () => $online.set(true));
+  socket.io.on('reconnect', refreshQueries);
+  socket.on('notice.new', refreshQueries);
+  socket.on('seat.ended', ({tableId}: Payload<'seat.ended'>) =>
+    forgetTable(tableId),
+  );
+  socket.on('disconnect', reason => {
+    // If the server hung up because the token ended, the next call finds out.
+    if (reason === 'io server disconnect') {
+      refreshQueries();
+    }
+  });
+  // Socket.IO does not try again by itself once the server has turned it away.
+  const stopRetrying = $revision.listen(() => {
+    if (!socket.active) {
+      socket.connect();
+    }
+  });
+  $socket.set(socket);
+
+  return () => {
+    stopRetrying();
+    socket.disconnect();
+    $socket.set(null);
+  };
+};
+
+export const useSocketEvent = <Name extends keyof ServerEvents>(
+  name: Name,
+  handler: (payload: Payload<Name>) => void,
+) => {
+  const socket = useStore($socket);
+  const latest = useLatest(handler);
+
+  useEffect(() => {
+    const listener = (payload: Payload<Name>) => latest.current(payload);
+    socket?.on<string>(name, listener);
+    return () => {
+      socket?.off<string>(name, listener);
+    };
+  }, [socket, name, latest]);
+};

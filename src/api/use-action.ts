@@ -1,0 +1,37 @@
+import {useCallback, useRef, useState} from 'react';
+import {toApiError} from '~/api/api-error';
+import {toast} from '~/utils/toast';
+import {useLatest} from '~/utils/use-latest';
+
+/** `run` ignores presses while busy, toasts a failure, and answers whether it worked. */
+export const useAction = <Args extends unknown[]>(
+  action: (...args: Args) => unknown,
+) => {
+  const [busy, setBusy] = useState(false);
+  const running = useRef(false);
+  const latest = useLatest(action);
+
+  const run = useCallback(
+    async (...args: Args) => {
+      if (running.current) {
+        return false;
+      }
+      running.current = true;
+      setBusy(true);
+      try {
+        await latest.current(...args);
+        return true;
+      } catch (thrown) {
+        const {kind, message} = toApiError(thrown);
+        toast(message, {tone: kind === 'offline' ? 'warn' : 'bad'});
+        return false;
+      } finally {
+        running.current = false;
+        setBusy(false);
+      }
+    },
+    [latest],
+  );
+
+  return {run, busy};
+};

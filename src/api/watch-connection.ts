@@ -1,0 +1,51 @@
+import NetInfo from '@react-native-community/netinfo';
+import type {Endpoint} from '@vairolar/core/endpoint';
+import {AppState} from 'react-native';
+import {call} from '~/api/call';
+import {$online, refreshQueries} from '~/store/connection';
+
+const PROBE_EVERY_MS = 5000;
+
+const health = {
+  method: 'GET',
+  path: '/health',
+  summary: 'Whether the server answers',
+  access: 'public',
+} satisfies Endpoint;
+
+/** Keeps `$online` true to life, and refreshes screens on reconnect and on foreground. */
+export const watchConnection = () => {
+  // Its own probe would call a third party.
+  NetInfo.configure({reachabilityShouldRun: () => false});
+  let hadNetwork = true;
+  const stopNetInfo = NetInfo.addEventListener(({isConnected}) => {
+    const hasNetwork = isConnected !== false;
+    if (hasNetwork !== hadNetwork) {
+      hadNetwork = hasNetwork;
+      $online.set(hasNetwork);
+      if (hasNetwork) {
+        refreshQueries();
+      }
+    }
+  });
+
+  const appState = AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      refreshQueries();
+    }
+  });
+
+  const probe = setInterval(() => {
+    if (!$online.get() && AppState.currentState !== 'background') {
+      // The call itself records the outcome in `$online`.
+      call(health, {}).catch(() => {});
+    }
+  }, PROBE_EVERY_MS);
+
+  return () => {
+    stopNetInfo();
+    appState.remove();
+    clearInterval(probe);
+    $online.set(true);
+  };
+};

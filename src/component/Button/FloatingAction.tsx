@@ -1,0 +1,27 @@
+import type {ComponentProps} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Button from '~/component/Button/Button';
+
+type Props = Omit<ComponentProps<typeof Button>, 'size' | 'className'>;
+
+/** A screen's main action. It stays above the home bar and rides the keyboard. */
+const FloatingAction = (props: Props) => {
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView
+      offset={{opened: bottom}}
+      style={[styles.dock, {bottom: bottom + 16}]}>
+      <View className="w-full max-w-2xl self-center px-4">
+        <Button size="large" {...props} />
+      </View>
+    </KeyboardStickyView>
+  );
+};
+
+const styles = StyleSheet.create({
+  dock: {position: 'absolute', left: 0, right: 0},
+});
+
+export default FloatingAction;

@@ -1,0 +1,32 @@
+import Field, {type FieldProps} from '~/component/Inputs/Field';
+import ChoiceRow, {type Choice} from '~/component/Rows/ChoiceRow';
+import RowGroup from '~/component/Rows/RowGroup';
+
+type Props<Value> = FieldProps & {
+  choices: Choice<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+};
+
+const ChoiceList = <const Value,>({
+  choices,
+  value: chosen,
+  onChange,
+  ...field
+}: Props<Value>) => (
+  <Field {...field}>
+    <RowGroup role="radiogroup" aria-label={field.label}>
+      {choices.map(({value, ...row}) => (
+        <ChoiceRow
+          key={String(value)}
+          {...row}
+          role="radio"
+          checked={value === chosen}
+          onPress={() => onChange(value)}
+        />
+      ))}
+    </RowGroup>
+  </Field>
+);
+
+export default ChoiceList;

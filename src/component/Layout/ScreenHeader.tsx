@@ -1,0 +1,29 @@
+import ArrowLeft from '@phosphor-icons/core/assets/regular/arrow-left.svg';
+import type {NativeStackHeaderProps} from '@react-navigation/native-stack';
+import {useTranslation} from 'react-i18next';
+import IconButton from '~/component/Button/IconButton';
+import HeaderBar from '~/component/Layout/HeaderBar';
+import Text from '~/component/Text';
+
+const ScreenHeader = ({navigation, options}: NativeStackHeaderProps) => {
+  const {t} = useTranslation();
+  return (
+    <HeaderBar>
+      <IconButton
+        icon={ArrowLeft}
+        label={t('buttons.back')}
+        onPress={navigation.goBack}
+      />
+      <Text
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        className="flex-1">
+        {options.title}
+      </Text>
+      {options.headerRight?.({canGoBack: true})}
+    </HeaderBar>
+  );
+};
+
+export default ScreenHeader;

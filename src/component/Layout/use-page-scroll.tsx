@@ -1,0 +1,41 @@
+import {useState} from 'react';
+import {RefreshControl, useWindowDimensions} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {usePalette} from '~/utils/palette';
+
+const ACTION_HEIGHT = 56;
+const GUTTER = 16;
+
+/** What scrolling pages share: room at the bottom, and pull-to-refresh. */
+export const usePageScroll = (
+  hasAction: boolean,
+  onRefresh?: () => Promise<unknown>,
+) => {
+  const palette = usePalette();
+  const {bottom} = useSafeAreaInsets();
+  const {fontScale} = useWindowDimensions();
+  const [refreshing, setRefreshing] = useState(false);
+  const actionRoom = hasAction
+    ? ACTION_HEIGHT * Math.max(1, fontScale) + GUTTER
+    : 0;
+
+  return {
+    actionRoom,
+    scrollProps: {
+      keyboardShouldPersistTaps: 'handled' as const,
+      contentContainerStyle: {paddingBottom: bottom + actionRoom + GUTTER},
+      refreshControl: onRefresh && (
+        <RefreshControl
+          refreshing={refreshing}
+          tintColor={palette.accent}
+          colors={[palette.accent]}
+          progressBackgroundColor={palette.card}
+          onRefresh={() => {
+            setRefreshing(true);
+            onRefresh().finally(() => setRefreshing(false));
+          }}
+        />
+      ),
+    },
+  };
+};

@@ -1,0 +1,36 @@
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Icon from '~/component/Icons/Icon';
+import Text from '~/component/Text';
+import {TONE_ICONS} from '~/data/tone-icons';
+import {TINTS, type Tone} from '~/utils/palette';
+
+type Props = {title?: string; description?: string; tone?: Tone};
+
+const Toast = ({title, description, tone = 'good'}: Props) => {
+  const {top} = useSafeAreaInsets();
+  if (!title) {
+    return null;
+  }
+  return (
+    <View
+      className="w-full max-w-2xl self-center px-3"
+      style={{paddingTop: top + 6}}>
+      <View className="flex-row items-center gap-3 rounded-2xl border border-line bg-card p-2.5 shadow-lg">
+        <View className={`rounded-full p-2 ${TINTS[tone]}`}>
+          <Icon as={TONE_ICONS[tone]} tone={tone} />
+        </View>
+        <View className="flex-1">
+          <Text variant="label">{title}</Text>
+          {description ? (
+            <Text variant="small" tone="muted" numberOfLines={3}>
+              {description}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+    </View>
+  );
+};
+
+export default Toast;

@@ -1,0 +1,3 @@
+const MyTables = () => null;
+
+export default MyTables;

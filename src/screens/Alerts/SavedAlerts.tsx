@@ -1,0 +1,3 @@
+const SavedAlerts = () => null;
+
+export default SavedAlerts;

@@ -1,0 +1,3 @@
+const Chat = () => null;
+
+export default Chat;

@@ -1,0 +1,3 @@
+const Discover = () => null;
+
+export default Discover;

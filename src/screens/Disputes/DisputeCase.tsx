@@ -1,0 +1,3 @@
+const DisputeCase = () => null;
+
+export default DisputeCase;

@@ -1,0 +1,3 @@
+const ReportProblem = () => null;
+
+export default ReportProblem;

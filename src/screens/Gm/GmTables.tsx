@@ -1,0 +1,3 @@
+const GmTables = () => null;
+
+export default GmTables;

@@ -1,0 +1,3 @@
+const ManageSession = () => null;
+
+export default ManageSession;

@@ -1,0 +1,3 @@
+const ManageTable = () => null;
+
+export default ManageTable;

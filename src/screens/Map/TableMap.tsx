@@ -1,0 +1,3 @@
+const TableMap = () => null;
+
+export default TableMap;

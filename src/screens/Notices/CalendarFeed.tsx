@@ -1,0 +1,3 @@
+const CalendarFeed = () => null;
+
+export default CalendarFeed;

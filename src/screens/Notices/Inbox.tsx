@@ -1,0 +1,3 @@
+const Inbox = () => null;
+
+export default Inbox;

@@ -1,0 +1,3 @@
+const Checkout = () => null;
+
+export default Checkout;

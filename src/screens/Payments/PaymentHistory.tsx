@@ -1,0 +1,3 @@
+const PaymentHistory = () => null;
+
+export default PaymentHistory;

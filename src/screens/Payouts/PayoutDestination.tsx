@@ -1,0 +1,3 @@
+const PayoutDestination = () => null;
+
+export default PayoutDestination;

@@ -1,0 +1,3 @@
+const Payouts = () => null;
+
+export default Payouts;

@@ -1,0 +1,3 @@
+const Statement = () => null;
+
+export default Statement;

@@ -1,0 +1,3 @@
+const EditProfile = () => null;
+
+export default EditProfile;

@@ -1,0 +1,3 @@
+const ProfileCard = () => null;
+
+export default ProfileCard;

@@ -1,0 +1,3 @@
+const DeleteAccount = () => null;
+
+export default DeleteAccount;

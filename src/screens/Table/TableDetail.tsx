@@ -1,0 +1,3 @@
+const TableDetail = () => null;
+
+export default TableDetail;

@@ -1,0 +1,3 @@
+const AddSessions = () => null;
+
+export default AddSessions;

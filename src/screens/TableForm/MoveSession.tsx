@@ -1,0 +1,3 @@
+const MoveSession = () => null;
+
+export default MoveSession;

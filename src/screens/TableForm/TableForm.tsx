@@ -1,0 +1,3 @@
+const TableForm = () => null;
+
+export default TableForm;

@@ -1,0 +1,3 @@
+const BlockedPeople = () => null;
+
+export default BlockedPeople;

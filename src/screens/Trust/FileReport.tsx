@@ -1,0 +1,3 @@
+const FileReport = () => null;
+
+export default FileReport;

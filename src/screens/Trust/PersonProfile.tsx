@@ -1,0 +1,3 @@
+const PersonProfile = () => null;
+
+export default PersonProfile;

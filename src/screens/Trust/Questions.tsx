@@ -1,0 +1,3 @@
+const Questions = () => null;
+
+export default Questions;

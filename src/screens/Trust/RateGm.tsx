@@ -1,0 +1,3 @@
+const RateGm = () => null;
+
+export default RateGm;

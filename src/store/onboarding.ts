@@ -1,0 +1,3 @@
+import {savedAtom} from '~/store/saved-atom';
+
+export const $onboardingStep = savedAtom('onboarding-step', 0);
