@@ -49,6 +49,7 @@ module.exports = {
         '@shopify/',
         '@phosphor-icons/',
         '@?nanostores/',
+        'react-freeze/',
         'standard-navigation/',
       ]),
     },
