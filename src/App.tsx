@@ -1,16 +1,15 @@
 import '../global.css';
 
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useEffect, useMemo, useState} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
-import {NotifierRoot} from 'react-native-notifier';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {watchConnection} from '~/api/watch-connection';
-import Toast from '~/component/States/Toast';
+import SheetHost from '~/component/Sheets/SheetHost';
+import ToastHost from '~/component/States/ToastHost';
 import Navigator from '~/screens/Navigator';
 import {startTexts} from '~/store/language';
 import {watchLinks} from '~/store/links';
@@ -54,11 +53,11 @@ const App = (runtime: Runtime) => {
           <NavigationContainer
             theme={theme}
             onReady={() => BootSplash.hide({fade: true})}>
-            <BottomSheetModalProvider>
+            <SheetHost>
               <Navigator />
-            </BottomSheetModalProvider>
+            </SheetHost>
           </NavigationContainer>
-          <NotifierRoot Component={Toast} />
+          <ToastHost />
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,20 +1,12 @@
-import {AccessibilityInfo} from 'react-native';
-import {Notifier} from 'react-native-notifier';
-import type {ElementType} from 'react';
+import {atom} from 'nanostores';
 import type {Tone} from '~/utils/palette';
 
 type Options = {tone?: Tone; detail?: string; onPress?: () => void};
 
-export const toast = (
-  title: string,
-  {tone = 'good', detail, onPress}: Options = {},
-) => {
-  AccessibilityInfo.announceForAccessibility(title);
-  Notifier.showNotification<ElementType>({
-    title,
-    description: detail,
-    duration: tone === 'good' ? 3000 : 5000,
-    componentProps: {tone},
-    onPress,
-  });
-};
+export const $toast = atom<(Options & {title: string; serial: number}) | null>(
+  null,
+);
+
+/** Tells an outcome. A new toast takes the place of the one on screen. */
+export const toast = (title: string, options: Options = {}) =>
+  $toast.set({...options, title, serial: ($toast.get()?.serial ?? 0) + 1});

@@ -23,6 +23,8 @@ export const usePageScroll = (
     actionRoom,
     scrollProps: {
       keyboardShouldPersistTaps: 'handled' as const,
+      // Lets a keyboard scroll a page that holds no control.
+      tabIndex: 0 as const,
       contentContainerStyle: {paddingBottom: bottom + actionRoom + GUTTER},
       refreshControl: onRefresh && (
         <RefreshControl

@@ -53,8 +53,7 @@ const ConfirmSheet = ({
           label={confirmLabel}
           busy={busy}
           disabled={waiting}
-          // It can still be tapped while it slides away.
-          onPress={() => sheet.open && onConfirm()}
+          onPress={onConfirm}
         />
         <Button
           variant="quiet"

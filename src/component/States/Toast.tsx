@@ -5,13 +5,10 @@ import Text from '~/component/Text';
 import {TONE_ICONS} from '~/data/tone-icons';
 import {TINTS, type Tone} from '~/utils/palette';
 
-type Props = {title?: string; description?: string; tone?: Tone};
+type Props = {title?: string; description?: string; tone: Tone};
 
-const Toast = ({title, description, tone = 'good'}: Props) => {
+const Toast = ({title, description, tone}: Props) => {
   const {top} = useSafeAreaInsets();
-  if (!title) {
-    return null;
-  }
   return (
     <View
       className="w-full max-w-2xl self-center px-3"
