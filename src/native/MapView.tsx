@@ -1,0 +1,103 @@
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {StyleSheet, useColorScheme, View} from 'react-native';
+import GoogleMap, {Circle, Marker, PROVIDER_GOOGLE} from 'react-native-maps';
+import {toArea, toLatLng, toPoint, toRegion} from '~/native/map-region';
+import {MAP_STYLES} from '~/native/map-styles';
+import type {MapViewProps} from '~/types/device';
+import {usePalette} from '~/utils/palette';
+
+const LOAD_TIMEOUT_MS = 20_000;
+const CIRCLE_FILL_ALPHA = '1A';
+
+const MapView = ({
+  camera,
+  pins,
+  circle,
+  bottomInset = 0,
+  accessibilityLabel,
+  onPinPress,
+  onPress,
+  onAreaChange,
+  onFailure,
+}: MapViewProps) => {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const {accent} = usePalette();
+  const map = useRef<GoogleMap>(null);
+  const [sized, setSized] = useState(false);
+  const [ready, setReady] = useState(false);
+  const [loaded, setLoaded] = useState(false);
+
+  // Android throws when a map with no size is asked to fit an area.
+  useEffect(() => {
+    if (ready && sized) {
+      map.current?.animateToRegion(toRegion(camera));
+    }
+  }, [camera, ready, sized]);
+
+  // Google reports no error for a refused key or a dead network: tiles just never come.
+  const giveUp = useEffectEvent(() => onFailure?.());
+  useEffect(() => {
+    if (loaded) {
+      return;
+    }
+    const timer = setTimeout(() => giveUp(), LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [loaded]);
+
+  return (
+    <View
+      className="flex-1"
+      onLayout={({nativeEvent: {layout}}) =>
+        setSized(layout.width > 0 && layout.height > 0)
+      }>
+      <GoogleMap
+        ref={map}
+        provider={PROVIDER_GOOGLE}
+        style={StyleSheet.absoluteFill}
+        accessibilityLabel={accessibilityLabel}
+        initialRegion={toRegion(camera)}
+        customMapStyle={MAP_STYLES[scheme]}
+        mapPadding={{top: 0, right: 0, bottom: bottomInset, left: 0}}
+        paddingAdjustmentBehavior="never"
+        moveOnMarkerPress={false}
+        pitchEnabled={false}
+        rotateEnabled={false}
+        showsIndoors={false}
+        toolbarEnabled={false}
+        onMapReady={() => setReady(true)}
+        onMapLoaded={() => setLoaded(true)}
+        onRegionChangeComplete={region => onAreaChange?.(toArea(region))}
+        onPoiClick={({nativeEvent}) =>
+          onPress?.(toPoint(nativeEvent.coordinate))
+        }
+        onPress={({nativeEvent}) => {
+          // Android reports a press on a pin to the map as well.
+          if (nativeEvent.action !== 'marker-press') {
+            onPress?.(toPoint(nativeEvent.coordinate));
+          }
+        }}>
+        {circle && (
+          <Circle
+            center={toLatLng(circle.center)}
+            radius={circle.radiusKm * 1000}
+            strokeWidth={2}
+            strokeColor={accent}
+            fillColor={accent + CIRCLE_FILL_ALPHA}
+          />
+        )}
+        {pins.map(pin => (
+          <Marker
+            key={pin.id}
+            identifier={pin.id}
+            coordinate={toLatLng(pin)}
+            title={pin.title}
+            pinColor={pin.color}
+            onPress={() => onPinPress?.(pin.id)}
+          />
+        ))}
+      </GoogleMap>
+    </View>
+  );
+};
+
+export default MapView;
