@@ -39,6 +39,11 @@ module.exports = {
       transform: {
         '\\.css$': `${appSupport}/css-transform.js`,
         '\\.svg$': `${appSupport}/svg-transform.js`,
+        // Screens load through import(), which jest's CommonJS runtime lacks.
+        '^(?!.*node_modules).*\\.tsx?$': [
+          'babel-jest',
+          {plugins: ['@babel/plugin-transform-dynamic-import']},
+        ],
         '\\.(m?js|tsx?)$': 'babel-jest',
       },
       transformIgnorePatterns: transformOnly([
@@ -53,11 +58,5 @@ module.exports = {
         'standard-navigation/',
       ]),
     },
-  ].filter(
-    project =>
-      !project.globalSetup ||
-      require('node:fs').existsSync(
-        project.globalTeardown.replace('<rootDir>', __dirname),
-      ),
-  ),
+  ],
 };

@@ -1,17 +1,16 @@
-import NetInfo from '@react-native-community/netinfo';
+import {createNavigationContainerRef} from '@react-navigation/native';
 import {createRoot} from 'react-dom/client';
 import {TextInput} from 'react-native';
 import App from '~/App';
+import type {Routes} from '~/types/routes';
 import {browserDevice} from './device/browser-device';
 import {browserNotifier} from './device/browser-notifier';
 import {muteLibraryWarnings} from './library-warnings';
+import {remoteControl} from './remote-control';
 import './preview.css';
 
 // A stored address lets one build of the preview talk to any server.
 const apiUrl = localStorage.getItem('apiUrl') ?? import.meta.env.VITE_API_URL;
-
-// The browser already says when it is offline.
-NetInfo.configure({reachabilityShouldRun: () => false});
 
 // Sheets ask for this name, and react-native-web has only the older one.
 Object.assign(TextInput.State, {
@@ -20,6 +19,24 @@ Object.assign(TextInput.State, {
 
 muteLibraryWarnings();
 
+const navigationRef = createNavigationContainerRef<Routes>();
+Object.assign(window, {
+  remote: remoteControl(navigationRef),
+  // React Navigation announces its container here, for developer tools.
+  REACT_NAVIGATION_DEVTOOLS: {
+    set: (container: typeof navigationRef.current) => {
+      navigationRef.current = container;
+    },
+  },
+});
+
 createRoot(document.getElementById('root')!).render(
   <App device={browserDevice} apiUrl={apiUrl} notifier={browserNotifier} />,
 );
+
+// A phone holds every font and screen when it goes offline, so the preview must too.
+document.fonts.forEach(font => font.load());
+if (import.meta.hot) {
+  const screens = import.meta.glob('../../src/screens/*/*.tsx');
+  setTimeout(() => Object.values(screens).forEach(load => load()), 2000);
+}

@@ -53,6 +53,7 @@ export default defineConfig({
   build: {
     minify: false,
     reportCompressedSize: false,
-    rolldownOptions: libraryOptions,
+    // One file, as on a phone, so that screens still open offline.
+    rolldownOptions: {...libraryOptions, output: {codeSplitting: false}},
   },
 });

@@ -21,3 +21,6 @@ require('react-native-reanimated').setUpTests();
 
 // Under test, NativeWind leaves React Native's own components unregistered.
 require('react-native-css-interop/dist/runtime/components');
+
+// Replies come over real HTTP, and a screen's code is compiled when it first opens.
+require('@testing-library/react-native').configure({asyncUtilTimeout: 15_000});

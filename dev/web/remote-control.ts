@@ -1,0 +1,35 @@
+import type {NavigationContainerRef} from '@react-navigation/native';
+import type {Me} from '@vairolar/core/api/accounts';
+import {SEGMENT_SCREENS} from '~/screens/Home/segments';
+import {$me, $role, $token, type Role} from '~/store/account';
+import {chooseLanguage} from '~/store/language';
+import {removeSaved, savedKeys, VAULTS} from '~/store/vault';
+import type {Routes, Segment} from '~/types/routes';
+
+type NavigationRef = {current: NavigationContainerRef<Routes> | null};
+
+/** Short cuts for tests and for the browser's console, where it is named `remote`. */
+export const remoteControl = (navigation: NavigationRef) => ({
+  chooseLanguage,
+
+  screenNames: () => navigation.current?.getRootState()?.routeNames ?? [],
+
+  signIn: ({token, me, role}: {token: string; me: Me; role: Role}) => {
+    $me.set(me);
+    $role.set(role);
+    $token.set(token);
+  },
+
+  open: (name: keyof Routes | Segment, params?: object) =>
+    navigation.current?.resetRoot({
+      routes:
+        name in SEGMENT_SCREENS
+          ? [{name: 'Home', params: {segment: name}}]
+          : [...(name === 'Home' ? [] : [{name: 'Home'}]), {name, params}],
+    }),
+
+  forgetReplies: () =>
+    VAULTS.forEach(vault =>
+      savedKeys(vault, 'query:').forEach(key => removeSaved(vault, key)),
+    ),
+});

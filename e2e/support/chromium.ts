@@ -1,0 +1,19 @@
+import {existsSync} from 'node:fs';
+import path from 'node:path';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export const findChromium = () => {
+  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  const found =
+    process.env.CHROMIUM_PATH ??
+    NAMES.flatMap(name => folders.map(folder => path.join(folder, name))).find(
+      existsSync,
+    );
+  if (!found) {
+    throw new Error(
+      'Chromium is not on PATH. Install it or set CHROMIUM_PATH.',
+    );
+  }
+  return found;
+};

@@ -1,0 +1,105 @@
+import type {Browser, BrowserContext, Page} from '@playwright/test';
+import type {Language} from '@vairolar/core/language';
+import type {Point} from '@vairolar/core/rules/geo';
+import type {remoteControl} from '../../dev/web/remote-control';
+import {watchCalls} from './network';
+import type {User} from './users';
+
+declare const remote: ReturnType<typeof remoteControl>;
+
+type Screen = Parameters<typeof remote.open>[0];
+
+export type PhoneOptions = {
+  user?: User;
+  role?: 'player' | 'gm';
+  screen?: Screen;
+  params?: object;
+  language?: Language;
+  theme?: 'light' | 'dark';
+  viewport?: {width: number; height: number};
+  /** Without one, the phone refuses to give its location. */
+  geolocation?: Point;
+};
+
+export const SMALL_PHONE = {width: 360, height: 640};
+export const LARGE_PHONE = {width: 412, height: 915};
+
+const lastOpened = new WeakMap<Page, [Screen, object?]>();
+
+/** Opens a route or a home segment afresh, with the home screen behind it. */
+export const openScreen = async (
+  page: Page,
+  screen: Screen,
+  params?: object,
+) => {
+  lastOpened.set(page, [screen, params]);
+  await page.waitForFunction(() => remote.screenNames().includes('Home'));
+  await page.evaluate(to => remote.open(to.screen, to.params), {
+    screen,
+    params,
+  });
+};
+
+export const reopenScreen = (page: Page) =>
+  openScreen(page, ...(lastOpened.get(page) ?? ['Home']));
+
+export const setLanguage = (page: Page, language: Language) =>
+  page.evaluate(chosen => remote.chooseLanguage(chosen), language);
+
+export const restartWithoutCache = async (page: Page) => {
+  await page.evaluate(() =>
+    window.addEventListener('pagehide', remote.forgetReplies),
+  );
+  await page.reload();
+};
+
+export const newPhone = (
+  browser: Browser,
+  apiUrl: string,
+  {
+    language,
+    theme = 'light',
+    viewport = SMALL_PHONE,
+    geolocation,
+  }: PhoneOptions,
+) => {
+  const {origin} = new URL(process.env.PREVIEW_URL!);
+  return browser.newContext({
+    baseURL: origin,
+    viewport,
+    colorScheme: theme,
+    locale: language === 'en' ? 'en-US' : 'pt-BR',
+    timezoneId: 'America/Sao_Paulo',
+    permissions: [
+      'clipboard-read',
+      'clipboard-write',
+      ...(geolocation ? ['geolocation'] : []),
+    ],
+    geolocation: geolocation && {
+      latitude: geolocation.lat,
+      longitude: geolocation.lng,
+    },
+    storageState: {
+      cookies: [],
+      origins: [{origin, localStorage: [{name: 'apiUrl', value: apiUrl}]}],
+    },
+  });
+};
+
+export const startApp = async (
+  phone: BrowserContext,
+  {user, role = 'player', screen, params}: PhoneOptions,
+) => {
+  const page = await phone.newPage();
+  watchCalls(page);
+  await page.goto('/');
+  await page.waitForFunction(() => remote.screenNames().length > 0);
+  if (user) {
+    const {token, me} = user;
+    await page.evaluate(account => remote.signIn(account), {token, me, role});
+  }
+  if (screen) {
+    await openScreen(page, screen, params);
+  }
+  return page;
+};

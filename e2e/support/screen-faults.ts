@@ -1,0 +1,103 @@
+import type {Page} from '@playwright/test';
+import axe from 'axe-core';
+
+/** Serious and critical faults, by all of axe's rules or only the named ones. */
+export const accessFaults = async (page: Page, runOnly?: string[]) => {
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.evaluate(axe.source);
+  }
+  const violations: axe.Result[] = await page.evaluate(
+    async options => (await (window as any).axe.run(options)).violations,
+    {
+      ...(runOnly && {runOnly}),
+      resultTypes: ['violations'],
+      iframes: false,
+      preload: false,
+    },
+  );
+  return violations
+    .filter(({impact}) => impact === 'serious' || impact === 'critical')
+    .flatMap(({id, nodes}) =>
+      nodes.map(
+        ({html, failureSummary}) =>
+          `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')} ${failureSummary}`,
+      ),
+    );
+};
+
+/** Targets under 44 points, and text or controls that run off the side. */
+export const layoutFaults = (page: Page) =>
+  page.evaluate(() => {
+    const roles = [
+      'button',
+      'link',
+      'checkbox',
+      'radio',
+      'switch',
+      'tab',
+      'slider',
+      'menuitem',
+      'option',
+    ];
+    const controls = [
+      'a[href], button, input, select, textarea',
+      ...roles.map(role => `[role=${role}]`),
+    ].join();
+
+    const isShown = (element: Element) =>
+      element.checkVisibility({
+        visibilityProperty: true,
+        opacityProperty: true,
+      }) && !element.closest('[aria-hidden=true], [inert]');
+    const hasText = (element: Element) =>
+      [...element.childNodes].some(
+        node => node instanceof Text && node.data.trim(),
+      );
+    const scrollsSideways = (element: Element | null): boolean =>
+      element !== null &&
+      (/auto|scroll/.test(getComputedStyle(element).overflowX) ||
+        scrollsSideways(element.parentElement));
+
+    const faults: string[] = [];
+    if (document.documentElement.scrollWidth > window.innerWidth) {
+      faults.push('overflow: the page scrolls sideways');
+    }
+    for (const element of document.body.querySelectorAll('*')) {
+      const isControl = element.matches(controls);
+      if (
+        !(element instanceof HTMLElement) ||
+        !(isControl || hasText(element)) ||
+        !isShown(element)
+      ) {
+        continue;
+      }
+      const name =
+        (element.ariaLabel ?? element.innerText).slice(0, 50) ||
+        element.tagName;
+      const {display, textOverflow} = getComputedStyle(element);
+
+      // WCAG lets off a link inside a sentence.
+      const {offsetWidth, offsetHeight} = element.closest('label') ?? element;
+      if (
+        isControl &&
+        display !== 'inline' &&
+        Math.min(offsetWidth, offsetHeight) < 44
+      ) {
+        faults.push(
+          `small target: "${name}" is ${offsetWidth} × ${offsetHeight}`,
+        );
+      }
+
+      const {left, right} = element.getBoundingClientRect();
+      const sticksOut = left < -1 || right > window.innerWidth + 1;
+      const spills =
+        !isControl &&
+        textOverflow !== 'ellipsis' &&
+        element.clientWidth > 1 &&
+        element.scrollWidth > element.clientWidth + 1;
+      if ((sticksOut || spills) && !scrollsSideways(element)) {
+        faults.push(`overflow: "${name}"`);
+      }
+    }
+    return faults;
+  });

@@ -1,0 +1,91 @@
+import {test as base, type BrowserContext, type Page} from '@playwright/test';
+import {collectErrors} from './console-errors';
+import {startDevServer, type DevServer} from './dev-server';
+import {newPhone, startApp, type PhoneOptions} from './phone';
+import {createTable} from './tables';
+import {createUser, type User, type UserOptions} from './users';
+
+type WorkerFixtures = {demoData: boolean; devServer: DevServer};
+
+type Fixtures = {
+  server: DevServer;
+  /** This test's own game system, which keeps other tests' tables off its decks. */
+  system: {id: string; name: string};
+  /** Whatever is left here when the test ends fails it. */
+  consoleErrors: string[];
+  newUser: (options?: UserOptions) => Promise<User>;
+  newTable: (gm: User, changes?: object) => Promise<any>;
+  openApp: (options?: PhoneOptions) => Promise<Page>;
+  signIn: (
+    options?: UserOptions & PhoneOptions,
+  ) => Promise<User & {page: Page}>;
+};
+
+let systemsMade = 0;
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  demoData: [false, {scope: 'worker', option: true}],
+
+  devServer: [
+    async ({demoData}, provide) => {
+      const server = await startDevServer({demoData});
+      await provide(server);
+      await server.stop();
+    },
+    {scope: 'worker', timeout: 180_000},
+  ],
+
+  server: async ({devServer}, provide, info) => {
+    devServer.log.length = 0;
+    await devServer.setProvider('approve');
+    await provide(devServer);
+    if (info.status !== info.expectedStatus) {
+      console.log(devServer.log.slice(-30).join('\n'));
+    }
+  },
+
+  system: async ({server}, provide) => {
+    const author = await createUser(server, {profile: false});
+    await provide(
+      await author.api.post('/systems', {
+        name: `Lendas do Sertão ${++systemsMade}`,
+      }),
+    );
+  },
+
+  consoleErrors: async ({}, provide) => {
+    const errors: string[] = [];
+    await provide(errors);
+    base.expect(errors, 'errors in the browser').toEqual([]);
+  },
+
+  newUser: ({server, system}, provide) =>
+    provide(({profile, ...options} = {}) =>
+      createUser(server, {
+        ...options,
+        profile: profile !== false && {systems: [system.id], ...profile},
+      }),
+    ),
+
+  newTable: ({server, system}, provide) =>
+    provide((gm, changes) =>
+      createTable(server, gm, {systemId: system.id, ...changes}),
+    ),
+
+  openApp: async ({browser, server, consoleErrors}, provide) => {
+    const phones: BrowserContext[] = [];
+    await provide(async (options = {}) => {
+      const phone = await newPhone(browser, server.url, options);
+      phones.push(phone);
+      collectErrors(phone, consoleErrors);
+      return startApp(phone, options);
+    });
+    await Promise.all(phones.map(phone => phone.close()));
+  },
+
+  signIn: ({newUser, openApp}, provide) =>
+    provide(async options => {
+      const user = await newUser(options);
+      return {...user, page: await openApp({...options, user})};
+    }),
+});

@@ -1,0 +1,38 @@
+import {expect} from '@playwright/test';
+import {accessFaults, layoutFaults} from '../support/screen-faults';
+import {test} from '../support/test';
+
+test('a signed-in user opens a screen directly, and is still signed in after a restart', async ({
+  signIn,
+}) => {
+  const {page} = await signIn({role: 'gm', language: 'en', screen: 'Settings'});
+  await expect(page.getByRole('heading', {name: 'Settings'})).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByRole('tab', {name: 'Payouts'})).toBeVisible();
+});
+
+test('the screen checks and the error watch catch a broken page', async ({
+  openApp,
+  consoleErrors,
+}) => {
+  const page = await (await openApp()).context().newPage();
+  await page.setContent(`
+    <html lang="en"><title>Broken</title>
+    <button style="width: 30px; height: 44px"></button>
+    <div style="overflow: hidden"><p style="width: 500px; color: #ddd">Wide and faint</p></div>
+    <script>console.error('logged'); throw new Error('thrown')</script>`);
+
+  expect(await layoutFaults(page)).toEqual([
+    'small target: "BUTTON" is 30 × 44',
+    'overflow: "Wide and faint"',
+  ]);
+  expect(await accessFaults(page)).toEqual([
+    expect.stringContaining('button-name'),
+    expect.stringContaining('color-contrast'),
+  ]);
+  expect(consoleErrors.splice(0)).toEqual([
+    expect.stringContaining('logged'),
+    expect.stringContaining('thrown'),
+  ]);
+});
