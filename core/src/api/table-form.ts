@@ -47,7 +47,16 @@ const facts = {
 
 const inPerson = {
   format: v.literal('in_person'),
-  place,
+  place: v.pipe(
+    place,
+    v.forward(
+      v.check(
+        ({lat, lng}) => lat > -34 && lat < 6 && lng > -74.5 && lng < -28,
+        problem('Marque um ponto no Brasil.', 'Drop the pin in Brazil.'),
+      ),
+      ['lat'],
+    ),
+  ),
   venue: v.nullish(v.picklist(VENUES), null),
 };
 

@@ -1,0 +1,39 @@
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type Selectable,
+} from 'kysely';
+import pg from 'pg';
+import type {Logger} from 'pino';
+import type {DB} from './schema';
+
+export type Db = Kysely<DB>;
+export type Row<Table extends keyof DB> = Selectable<DB[Table]>;
+
+export const openPool = (url: string, size: number, log: Logger) => {
+  const types = new pg.TypeOverrides();
+  // Cents and counts stay far below 2^53.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: size,
+    types,
+    keepAlive: true,
+    connectionTimeoutMillis: 10_000,
+    lock_timeout: 10_000,
+    idle_in_transaction_session_timeout: 60_000,
+  });
+  // A dropped connection with no listener would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', client =>
+    client.on('error', err => log.warn({err}, 'database connection lost')),
+  );
+  return pool;
+};
+
+export const queryBuilderOn = (pool: pg.Pool): Db =>
+  new Kysely<DB>({
+    dialect: new PostgresDialect({pool}),
+    plugins: [new CamelCasePlugin()],
+  });

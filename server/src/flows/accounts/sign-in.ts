@@ -1,0 +1,50 @@
+import type {Language} from '@vairolar/core/language';
+import type {Context} from '../../context';
+import {transact} from '../../db/transaction';
+import {reason, refuseIf} from '../../rules/refusal';
+import {sendCode, spendCode} from '../../steps/accounts/emailed-codes';
+import {hashToken, newToken} from '../../steps/accounts/tokens';
+
+const suspended = (contact: string) =>
+  reason(
+    403,
+    'suspended',
+    `Esta conta está suspensa. Fale com ${contact}.`,
+    `This account is suspended. Write to ${contact}.`,
+  );
+
+/** Does the same whether or not the account exists. */
+export const requestSignInCode = (
+  ctx: Context,
+  email: string,
+  language: Language,
+) => sendCode(ctx, {email, purpose: 'sign_in'}, language);
+
+export const signIn = async (
+  ctx: Context,
+  email: string,
+  code: string,
+  language: Language,
+) => {
+  await spendCode(ctx, {email, purpose: 'sign_in'}, code);
+  return transact(ctx, async ({db, now}) => {
+    const user = await db
+      .insertInto('users')
+      .values({email, language, createdAt: now, lastActiveAt: now})
+      .onConflict(conflict =>
+        conflict
+          .column('email')
+          .where('deletedAt', 'is', null)
+          .doUpdateSet({language, lastActiveAt: now}),
+      )
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    refuseIf(user.suspendedAt && suspended(ctx.settings.COMPANY_CONTACT));
+    const token = newToken();
+    await db
+      .insertInto('tokens')
+      .values({hash: hashToken(token), userId: user.id, lastUsedAt: now})
+      .execute();
+    return {token, user};
+  });
+};

@@ -1,0 +1,56 @@
+import {updateMembership} from '../../db/seats';
+import {tableRoom, userRoom} from '../../notices/rooms';
+import {tell} from '../../notices/tell';
+import {graceFrom} from '../../rules/dues';
+import {refuseIf} from '../../rules/refusal';
+import {NOT_A_REQUEST, TABLE_FULL} from '../../rules/seats';
+import {hasPaidAhead, openSeats} from '../../rules/table-state';
+import {membershipFlow} from '../../steps/seats/membership-flow';
+
+export const acceptRequest = membershipFlow(
+  'gm',
+  async (work, state, request) => {
+    if (request.status === 'accepted') {
+      return request;
+    }
+    refuseIf(
+      (request.status !== 'requested' && NOT_A_REQUEST) ||
+        (openSeats(state) === 0 && TABLE_FULL),
+    );
+
+    const {db, now} = work;
+    const {id, userId, tableId} = request;
+    const {priceCents} = state.table;
+    const graceUntil = graceFrom(now);
+    // Someone who left too late for a refund, and came back, has paid already.
+    const securedAt = hasPaidAhead(state, userId) ? now : null;
+    await tell(work, [userId], 'request_accepted', {
+      tableId,
+      amountCents: priceCents,
+      dueAt: priceCents > 0 && !securedAt ? graceUntil : null,
+    });
+    work.afterCommit(({io}) =>
+      io.in(userRoom(userId)).socketsJoin(tableRoom(tableId)),
+    );
+    return updateMembership(db, id, {
+      status: 'accepted',
+      acceptedAt: now,
+      graceUntil,
+      securedAt,
+    });
+  },
+);
+
+export const declineRequest = membershipFlow('gm', async (work, _, request) => {
+  if (request.status === 'declined') {
+    return request;
+  }
+  refuseIf(request.status !== 'requested' && NOT_A_REQUEST);
+  await tell(work, [request.userId], 'request_declined', {
+    tableId: request.tableId,
+  });
+  return updateMembership(work.db, request.id, {
+    status: 'declined',
+    endedAt: work.now,
+  });
+});

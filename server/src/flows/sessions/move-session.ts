@@ -1,0 +1,110 @@
+import {addMilliseconds} from 'date-fns/addMilliseconds';
+import type {Move} from '@vairolar/core/api/sessions';
+import type {Context} from '../../context';
+import type {Work} from '../../db/transaction';
+import {aboutSession, tell} from '../../notices/tell';
+import {sessionsInScope} from '../../rules/refunds';
+import {refuseIf} from '../../rules/refusal';
+import {TIME_TAKEN} from '../../rules/session-reasons';
+import {playerIds, sessionsToCome, type Session} from '../../rules/table-state';
+import {dateIn, instantAt} from '../../rules/zones';
+import {allowFreeSkip} from '../../steps/payments/allow-free-skip';
+import {actOnSession} from '../../steps/sessions/act-on-session';
+import {requireSchedulable} from '../../steps/sessions/schedule-sessions';
+import {
+  logSessionChange,
+  updateSession,
+} from '../../steps/sessions/update-session';
+
+type Shift = {session: Session; startsAt: Date; durationMin: number};
+
+/** Each session goes as many days on as the first, to the new wall-clock time. */
+const planShifts = (
+  sessions: Session[],
+  first: Session,
+  move: Move,
+  zone: string,
+): Shift[] => {
+  const noonOf = (session: Session) =>
+    instantAt(dateIn(session.startsAt, zone), '12:00', zone);
+  const distance =
+    instantAt(move.date, '12:00', zone).getTime() - noonOf(first).getTime();
+  return sessions
+    .map(session => ({
+      session,
+      startsAt: instantAt(
+        dateIn(addMilliseconds(noonOf(session), distance), zone),
+        move.time,
+        zone,
+      ),
+      durationMin: move.durationMin ?? session.durationMin,
+    }))
+    .filter(
+      ({session, startsAt, durationMin}) =>
+        startsAt.getTime() !== session.startsAt.getTime() ||
+        durationMin !== session.durationMin,
+    );
+};
+
+const applyShift = async (
+  work: Work,
+  {session, startsAt, durationMin}: Shift,
+) => {
+  await updateSession(work, session, {
+    startsAt,
+    durationMin,
+    scheduledAt: work.now,
+    revision: session.revision + 1,
+    doneDuties: [],
+    runAnyway: false,
+  });
+  await work.db
+    .updateTable('attendance')
+    .set({skippedAt: null})
+    .where('sessionId', '=', session.id)
+    .execute();
+  await allowFreeSkip(work, session);
+  await logSessionChange(work, session, {kind: 'moved', newStartsAt: startsAt});
+};
+
+export const moveSession = (
+  ctx: Context,
+  userId: string,
+  sessionId: string,
+  move: Move,
+) =>
+  actOnSession(
+    ctx,
+    {action: 'move', userId, sessionId},
+    async (work, state, session) => {
+      const {timeZone} = state.table;
+      requireSchedulable(
+        instantAt(move.date, move.time, timeZone),
+        work.now,
+        'date',
+      );
+      const shifts = planShifts(
+        sessionsInScope(state, session, move.scope),
+        session,
+        move,
+        timeZone,
+      );
+      const starts = sessionsToCome(state).map(other =>
+        (
+          shifts.find(shift => shift.session === other) ?? other
+        ).startsAt.getTime(),
+      );
+      refuseIf(new Set(starts).size < starts.length && TIME_TAKEN);
+
+      for (const shift of shifts) {
+        await applyShift(work, shift);
+      }
+      if (shifts[0]) {
+        await tell(work, playerIds(state), 'session_moved', {
+          ...aboutSession(shifts[0].session),
+          startsAt: shifts[0].startsAt,
+          count: shifts.length,
+        });
+      }
+    },
+  );

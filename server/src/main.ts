@@ -1,0 +1,54 @@
+import path from 'node:path';
+import {pathToFileURL} from 'node:url';
+import type {Handed} from './context';
+import {migrate} from './db/migrate';
+import {buildServer} from './server';
+import {BadSettings, readSettings, type Settings} from './settings';
+import {smtpMail} from './smtp-mail';
+
+const blame = (setting: keyof Settings) => (error: NodeJS.ErrnoException) => {
+  throw new BadSettings(`${setting}: ${error.message || error.code}`);
+};
+
+const loadProvider = async (
+  file: string,
+): Promise<Pick<Handed, 'payments' | 'payouts'>> => {
+  const adapter = await import(pathToFileURL(path.resolve(file)).href);
+  const {payments, payouts} = await adapter.default();
+  if (!payments || !payouts) {
+    throw new Error('its default export must answer {payments, payouts}');
+  }
+  return {payments, payouts};
+};
+
+const start = async () => {
+  const settings = readSettings(process.env);
+  const provider = settings.PROVIDER_ADAPTER
+    ? await loadProvider(settings.PROVIDER_ADAPTER).catch(
+        blame('PROVIDER_ADAPTER'),
+      )
+    : {};
+  await migrate(settings.DATABASE_URL).catch(blame('DATABASE_URL'));
+
+  const clock = {now: () => new Date()};
+  const {app, scheduler} = buildServer({
+    settings,
+    clock,
+    mail: smtpMail(settings),
+    ...provider,
+  });
+  await app
+    .listen({host: settings.HOST, port: settings.PORT})
+    .catch(blame('PORT'));
+  await scheduler.start();
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => app.close().then(() => process.exit()));
+  }
+};
+
+start().catch(error => {
+  console.error(
+    error instanceof BadSettings ? `Cannot start.\n${error.message}` : error,
+  );
+  process.exit(1);
+});

@@ -1,0 +1,15 @@
+import {DISPUTE_NOTICES} from './disputes';
+import {PAYOUT_NOTICES} from './payouts';
+import {PAYMENT_NOTICES} from './payments';
+import {SEAT_NOTICES} from './seats';
+import {SESSION_NOTICES} from './sessions';
+
+export const KINDS = {
+  ...SEAT_NOTICES,
+  ...SESSION_NOTICES,
+  ...PAYMENT_NOTICES,
+  ...PAYOUT_NOTICES,
+  ...DISPUTE_NOTICES,
+};
+
+export type Kind = keyof typeof KINDS;

@@ -1,0 +1,24 @@
+import type {NoticeTopic} from '@vairolar/core/api/accounts';
+import type {NoticeScreen} from '@vairolar/core/api/notices';
+import type {Bilingual} from '@vairolar/core/language';
+
+/** A notice's facts as text, in the reader's language and zone. */
+export type Facts = {
+  table: string;
+  actor: string;
+  when: string;
+  due: string;
+  amount: string;
+  count: number;
+  note: string;
+};
+
+export type NoticeKind = Bilingual<
+  (facts: Facts) => [title: string, body: string]
+> & {
+  /** Null for what must always be e-mailed. */
+  topic: NoticeTopic | null;
+  screen: NoticeScreen;
+};
+
+export type NoticeKinds = Record<string, NoticeKind>;

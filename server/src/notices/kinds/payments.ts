@@ -1,0 +1,73 @@
+import type {NoticeKinds} from './notice-kind';
+
+export const PAYMENT_NOTICES = {
+  payment_due: {
+    topic: 'payments',
+    screen: 'checkout',
+    pt: f => [
+      'Pagamento a vencer',
+      `Pague ${f.amount} até ${f.due} para manter sua vaga em “${f.table}”.`,
+    ],
+    en: f => [
+      'Payment due',
+      `Pay ${f.amount} by ${f.due} to keep your seat at “${f.table}”.`,
+    ],
+  },
+  payment_held: {
+    topic: 'payments',
+    screen: 'my_tables',
+    pt: f => [
+      'Pagamento confirmado',
+      `Recebemos ${f.amount} pela sessão de “${f.table}” de ${f.when}. O valor fica guardado até ela acontecer.`,
+    ],
+    en: f => [
+      'Payment confirmed',
+      `We received ${f.amount} for “${f.table}” on ${f.when}. It is held until the session has taken place.`,
+    ],
+  },
+  player_paid: {
+    topic: 'payments',
+    screen: 'manage_session',
+    pt: f => [
+      'Sessão paga',
+      `${f.actor} pagou a sessão de “${f.table}” de ${f.when}.`,
+    ],
+    en: f => ['Session paid', `${f.actor} paid for “${f.table}” on ${f.when}.`],
+  },
+  payment_released: {
+    topic: 'payments',
+    screen: 'payouts',
+    pt: f => [
+      'Dinheiro liberado',
+      `Você tem mais ${f.amount} para sacar, da sessão de “${f.table}” de ${f.when}.`,
+    ],
+    en: f => [
+      'Money released',
+      `You have ${f.amount} more to withdraw, from “${f.table}” on ${f.when}.`,
+    ],
+  },
+  refund_started: {
+    topic: 'payments',
+    screen: 'payments',
+    pt: f => [
+      'Reembolso a caminho',
+      `Estamos devolvendo ${f.amount} de “${f.table}”, pelo mesmo meio que você usou para pagar.`,
+    ],
+    en: f => [
+      'Refund on its way',
+      `We are returning ${f.amount} from “${f.table}”, the same way you paid.`,
+    ],
+  },
+  refund_unused: {
+    topic: 'payments',
+    screen: 'payments',
+    pt: f => [
+      'Pagamento devolvido',
+      `Um pagamento de ${f.amount} para “${f.table}” chegou fora do prazo, repetido ou com outro valor. Estamos devolvendo tudo.`,
+    ],
+    en: f => [
+      'Payment refunded',
+      `A payment of ${f.amount} for “${f.table}” came late, twice or in the wrong amount. We are returning all of it.`,
+    ],
+  },
+} satisfies NoticeKinds;

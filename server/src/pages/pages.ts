@@ -1,0 +1,24 @@
+import formbody from '@fastify/formbody';
+import type {FastifyInstance} from 'fastify';
+import type {Bilingual} from '@vairolar/core/language';
+import {describeError} from '../routes/http/errors';
+import {cardPage} from './card/card-page';
+import {operatorPages} from './operator/operator-pages';
+import {pageAssets} from './shared/page-assets';
+import {showPage} from './shared/show-page';
+
+const PROBLEM_TITLE: Bilingual = {pt: 'Não rolou', en: 'That did not work'};
+
+export const pages = async (app: FastifyInstance) => {
+  await app.register(formbody);
+  app.setErrorHandler((error, {language, log}, reply) => {
+    const {status, body} = describeError(error, language, log);
+    return showPage(reply.code(status), 'shared/problem', {
+      ...body,
+      title: PROBLEM_TITLE[language],
+    });
+  });
+  app.register(pageAssets);
+  app.register(cardPage);
+  app.register(operatorPages);
+};

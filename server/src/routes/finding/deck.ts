@@ -1,0 +1,3 @@
+import type {FastifyInstance} from 'fastify';
+
+export const deckRoutes = async (_app: FastifyInstance) => {};

@@ -1,0 +1,15 @@
+import type {FastifyInstance} from 'fastify';
+import * as api from '@vairolar/core/api/notices';
+import {markRead} from '../../flows/notices/mark-read';
+import {readInbox} from '../../views/notices/inbox';
+import {serve} from '../http/serve';
+
+export const noticeRoutes = async (app: FastifyInstance) => {
+  serve(app, api.listNotices, ({ctx, viewer, language, query}) =>
+    readInbox(ctx, viewer.id, language, query.after),
+  );
+
+  serve(app, api.markNoticesRead, ({ctx, viewer, body}) =>
+    markRead(ctx, viewer.id, body.upToId),
+  );
+};

@@ -1,0 +1,38 @@
+import type {FastifyInstance} from 'fastify';
+import {accountRoutes} from './accounts/accounts';
+import {catalogRoutes} from './finding/catalog';
+import {deckRoutes} from './finding/deck';
+import {gmRoutes} from './tables/gm';
+import {agendaRoutes} from './tables/agenda';
+import {disputeRoutes} from './money/disputes';
+import {payoutRoutes} from './money/payouts';
+import {chatRoutes} from './messages/chat';
+import {calendarRoutes} from './messages/calendar';
+import {healthRoutes} from './health';
+import {noticeRoutes} from './messages/notices';
+import {paymentRoutes} from './money/payments';
+import {walletRoutes} from './money/wallet';
+import {webhookRoutes} from './money/webhook';
+import {seatRoutes} from './tables/seats';
+import {sessionRoutes} from './tables/sessions';
+import {tableRoutes} from './tables/tables';
+
+export const routes = async (app: FastifyInstance) => {
+  app.register(healthRoutes);
+  app.register(accountRoutes);
+  app.register(catalogRoutes);
+  app.register(tableRoutes);
+  app.register(seatRoutes);
+  app.register(sessionRoutes);
+  app.register(paymentRoutes);
+  app.register(webhookRoutes);
+  app.register(walletRoutes);
+  app.register(noticeRoutes);
+  app.register(deckRoutes);
+  app.register(gmRoutes);
+  app.register(agendaRoutes);
+  app.register(disputeRoutes);
+  app.register(payoutRoutes);
+  app.register(chatRoutes);
+  app.register(calendarRoutes);
+};

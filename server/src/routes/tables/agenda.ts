@@ -1,0 +1,3 @@
+import type {FastifyInstance} from 'fastify';
+
+export const agendaRoutes = async (_app: FastifyInstance) => {};

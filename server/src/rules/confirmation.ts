@@ -1,0 +1,26 @@
+import {addHours} from 'date-fns/addHours';
+import {attendanceOf, heldPayments, type Session} from './table-state';
+
+export const DISPUTE_WINDOW_HOURS = 48;
+
+export const releaseAtOf = (session: Pick<Session, 'gmConfirmedAt'>) =>
+  session.gmConfirmedAt &&
+  addHours(session.gmConfirmedAt, DISPUTE_WINDOW_HOURS);
+
+export const hasOpenDispute = (session: Session) =>
+  session.payments.some(payment => payment.disputeStatus === 'open');
+
+/** "Every player": those with money held, or everyone expected if nobody ever paid. */
+const witnessIds = (session: Session) =>
+  (session.payments.some(payment => payment.heldAt)
+    ? heldPayments(session)
+    : session.attendance.filter(row => row.expected)
+  ).map(witness => witness.userId);
+
+export const everyPlayerConfirmed = (session: Session) => {
+  const witnesses = witnessIds(session);
+  return (
+    witnesses.length > 0 &&
+    witnesses.every(userId => attendanceOf(session, userId)?.playerConfirmed)
+  );
+};

@@ -1,0 +1,83 @@
+import {Logger, parseCronItems, run, type Runner} from 'graphile-worker';
+import type {Context} from '../context';
+import {SWEEPS} from './sweeps';
+
+export const createScheduler = (ctx: Context) => {
+  const names = Object.keys(SWEEPS);
+  const running = new Map<string, Promise<number>>();
+  const wanted = new Set<string>();
+  let runner: Runner | undefined;
+  let stopping = false;
+
+  const sweepUntilIdle = async (name: string) => {
+    let total = 0;
+    try {
+      while (wanted.delete(name) && !stopping) {
+        const count = (await SWEEPS[name]?.(ctx)) ?? 0;
+        if (count) {
+          total += count;
+          wanted.add(name);
+        }
+      }
+      return total;
+    } finally {
+      running.delete(name);
+    }
+  };
+
+  /** One run of a sweep at a time in a process; asking meanwhile makes it look once more. */
+  const sweep = (name: string) => {
+    wanted.add(name);
+    const current = running.get(name) ?? sweepUntilIdle(name);
+    running.set(name, current);
+    return current;
+  };
+
+  const wake = (name: string) => {
+    if (runner) {
+      sweep(name).catch(err =>
+        ctx.log.error({err, sweep: name}, 'sweep failed'),
+      );
+    }
+  };
+
+  // The job only starts the sweeps. Claims live on the rows, so a job that dies holds nothing up.
+  const start = async () => {
+    runner = await run({
+      pgPool: ctx.pool,
+      noHandleSignals: true,
+      pollInterval: 10_000,
+      logger: new Logger(
+        () => (level, message) =>
+          level === 'error' ? ctx.log.error(message) : ctx.log.debug(message),
+      ),
+      taskList: {sweep: () => names.forEach(wake)},
+      parsedCronItems: parseCronItems([
+        {
+          task: 'sweep',
+          match: '* * * * *',
+          options: {backfillPeriod: 0, maxAttempts: 1},
+        },
+      ]),
+    });
+    names.forEach(wake);
+  };
+
+  /** Sweeps in order until nothing at all is due. */
+  const runDue = async () => {
+    for (let count = 1; count > 0;) {
+      count = 0;
+      for (const name of names) {
+        count += await sweep(name);
+      }
+    }
+  };
+
+  const stop = async () => {
+    stopping = true;
+    await runner?.stop();
+    await Promise.allSettled(running.values());
+  };
+
+  return {start, stop, wake, sweep, runDue};
+};

@@ -1,0 +1,63 @@
+import {randomUUID} from 'node:crypto';
+import helmet from '@fastify/helmet';
+import Fastify, {type FastifyBaseLogger} from 'fastify';
+import type {Context, Handed} from './context';
+import {openPool, queryBuilderOn} from './db/connection';
+import {createLog} from './log';
+import {pages} from './pages/pages';
+import {guardRequests} from './routes/http/guard';
+import {answerErrors} from './routes/http/errors';
+import {routes} from './routes/routes';
+import {acceptSockets, createSockets} from './routes/socket/sockets';
+import {createScheduler} from './scheduler/scheduler';
+
+const MAX_BODY_BYTES = 64 * 1024;
+
+/** Builds the server from what it is handed. Listening and starting the scheduler are the caller's. */
+export const buildServer = (handed: Handed) => {
+  const {settings} = handed;
+  const log = createLog(settings.LOG_LEVEL);
+  const pool = openPool(
+    settings.DATABASE_URL,
+    settings.DATABASE_POOL_SIZE,
+    log,
+  );
+  const app = Fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    genReqId: () => randomUUID(),
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 60_000,
+    trustProxy: (_, hop) => hop < settings.TRUSTED_PROXIES,
+  });
+  const ctx: Context = {
+    ...handed,
+    log,
+    pool,
+    db: queryBuilderOn(pool),
+    io: createSockets(app.server, pool, log),
+    wake: sweep => scheduler.wake(sweep),
+  };
+  const scheduler = createScheduler(ctx);
+
+  app.decorate('ctx', ctx);
+  // Upgrading requests would break pages served over plain HTTP; HSTS covers the rest.
+  app.register(helmet, {
+    contentSecurityPolicy: {directives: {upgradeInsecureRequests: null}},
+  });
+  guardRequests(app);
+  answerErrors(app);
+  app.register(routes);
+  app.register(pages);
+  acceptSockets(ctx);
+
+  // Dropping the transport, unlike a disconnect, makes phones reconnect to another process.
+  app.addHook('preClose', async () => {
+    ctx.io.engine.close();
+  });
+  app.addHook('onClose', async () => {
+    await scheduler.stop();
+    await ctx.io.close();
+    await pool.end();
+  });
+  return {app, ctx, scheduler};
+};

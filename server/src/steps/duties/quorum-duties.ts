@@ -1,0 +1,46 @@
+import {subHours} from 'date-fns/subHours';
+import {aboutSession, tell} from '../../notices/tell';
+import {QUORUM_CUT_OFF, quorumOf} from '../../rules/quorum';
+import {groupOf, type TableState} from '../../rules/table-state';
+import {cancelSessions} from '../sessions/cancel-sessions';
+import {AT_ONCE, once, type Duties} from './duty';
+
+const WARNING_HOURS = 24;
+
+export const quorumDuties = (state: TableState): Duties =>
+  state.sessions.flatMap(session => {
+    const quorum = quorumOf(state, session);
+    if (!quorum) {
+      return [];
+    }
+    const {cutOffAt} = quorum;
+    const isShort = quorum.players < quorum.minPlayers;
+    const about = aboutSession(session);
+    const group = groupOf(state, session);
+    return [
+      !isShort &&
+        once(session, 'quorum_reached', AT_ONCE, work =>
+          tell(work, group, 'quorum_reached', about),
+        ),
+      isShort &&
+        cutOffAt &&
+        state.now < cutOffAt &&
+        once(
+          session,
+          'quorum_warning',
+          subHours(session.startsAt, WARNING_HOURS),
+          work =>
+            tell(work, [state.table.gmId], 'quorum_warning', {
+              ...about,
+              dueAt: cutOffAt,
+            }),
+        ),
+      cutOffAt &&
+        once(session, QUORUM_CUT_OFF, cutOffAt, async work => {
+          if (isShort) {
+            await tell(work, group, 'quorum_missed', about);
+            await cancelSessions(work, [session], 'quorum');
+          }
+        }),
+    ];
+  });

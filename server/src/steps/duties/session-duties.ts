@@ -1,0 +1,72 @@
+import {addHours} from 'date-fns/addHours';
+import type {Work} from '../../db/transaction';
+import {cancelPending} from '../../money/payment-status';
+import {aboutSession, tell} from '../../notices/tell';
+import {
+  comingPlayerIds,
+  endOf,
+  groupOf,
+  openSessions,
+  playerIds,
+  type Session,
+  type TableState,
+} from '../../rules/table-state';
+import {setAttendance, updateSession} from '../sessions/update-session';
+import {markDone, type Duties} from './duty';
+
+const REMINDERS = [
+  {kind: 'reminder_24h', hoursBefore: 24, staleAfterHours: 6},
+  {kind: 'reminder_1h', hoursBefore: 1, staleAfterHours: 1},
+] as const;
+
+const reminderDuties = (state: TableState, session: Session): Duties =>
+  REMINDERS.map(({kind, hoursBefore, staleAfterHours}) => {
+    const at = addHours(session.startsAt, -hoursBefore);
+    const nameFor = (userId: string) => `${kind}:${userId}`;
+    const untold = groupOf(state, session).filter(
+      id => !session.doneDuties.includes(nameFor(id)),
+    );
+    return (
+      untold.length > 0 &&
+      state.now < addHours(at, staleAfterHours) && {
+        at,
+        run: async work => {
+          await markDone(work, session, untold.map(nameFor));
+          await tell(work, untold, kind, aboutSession(session));
+        },
+      }
+    );
+  });
+
+const start = async (work: Work, state: TableState, session: Session) => {
+  await updateSession(work, session, {started: true});
+  const coming = comingPlayerIds(state, session);
+  for (const userId of playerIds(state)) {
+    await setAttendance(work, session, userId, {
+      expected: coming.includes(userId),
+    });
+  }
+};
+
+const end = async (work: Work, state: TableState, session: Session) => {
+  await updateSession(work, session, {
+    status: 'awaiting_confirmation',
+    doneDuties: [],
+  });
+  await cancelPending(work, session.payments);
+  // The next session's due time counts from this end, however late the sweep came.
+  const next = openSessions(state).find(other => other !== session);
+  await work.db
+    .updateTable('gameTables')
+    .set({headSessionId: next?.id ?? null, headSince: endOf(session)})
+    .where('id', '=', session.tableId)
+    .execute();
+};
+
+export const sessionDuties = (state: TableState): Duties =>
+  openSessions(state).flatMap(session => [
+    ...reminderDuties(state, session),
+    session.started
+      ? {at: endOf(session), run: work => end(work, state, session)}
+      : {at: session.startsAt, run: work => start(work, state, session)},
+  ]);

@@ -1,0 +1,81 @@
+import {updateMembership} from '../../db/seats';
+import type {Work} from '../../db/transaction';
+import {recordArrival, returnArrival} from '../../money/arrivals';
+import {holdPayment} from '../../money/hold';
+import {cancelPending, type Payment} from '../../money/payment-status';
+import {aboutPayment, aboutSession, tell} from '../../notices/tell';
+import type {Arrival} from '../../ports/payments';
+import {whyNot} from '../../rules/session-actions';
+import {
+  attendanceOf,
+  memberOf,
+  type Session,
+  type TableState,
+} from '../../rules/table-state';
+import {setAttendance} from '../sessions/update-session';
+
+// A charge that we had given up on still buys the session while the seat is there and unpaid.
+const buysTheSession = (
+  state: TableState,
+  session: Session,
+  payment: Payment,
+  arrival: Arrival,
+) =>
+  arrival.amountCents === payment.amountCents &&
+  memberOf(state, payment.userId)?.id === payment.membershipId &&
+  !whyNot('pay', state, session, payment.userId) &&
+  (payment.status === 'pending' ||
+    (payment.status === 'failed' &&
+      !attendanceOf(session, payment.userId)?.skippedAt));
+
+const secureSeat = async (
+  work: Work,
+  state: TableState,
+  session: Session,
+  payment: Payment,
+) => {
+  const {userId} = payment;
+  await updateMembership(work.db, payment.membershipId, {
+    securedAt: memberOf(state, userId)?.securedAt ?? work.now,
+  });
+  await setAttendance(work, session, userId, {
+    skippedAt: null,
+    expected: session.started,
+  });
+  await cancelPending(
+    work,
+    session.payments.filter(
+      other => other.userId === userId && other.id !== payment.id,
+    ),
+  );
+  await tell(work, [userId], 'payment_held', {
+    ...aboutPayment(payment),
+    ...aboutSession(session),
+  });
+  await tell(work, [payment.gmId], 'player_paid', {
+    ...aboutSession(session),
+    actorId: userId,
+  });
+};
+
+/** Books an arrival once: held if it buys the session, else sent back. Answers the payment as it now is. */
+export const takeArrival = async (
+  work: Work,
+  state: TableState,
+  session: Session,
+  payment: Payment,
+  arrival: Arrival,
+) => {
+  const buys = buysTheSession(state, session, payment, arrival);
+  if (!(await recordArrival(work, payment, arrival, buys))) {
+    return payment;
+  }
+  if (!buys) {
+    return returnArrival(work, payment, arrival);
+  }
+  const held = await holdPayment(work, payment, arrival.endToEndId, {
+    isFounder: state.table.gmIsFounder,
+  });
+  await secureSeat(work, state, session, held);
+  return held;
+};

@@ -1,0 +1,52 @@
+import type {Context} from '../../context';
+import {transact, type Work} from '../../db/transaction';
+import {NOT_THE_GM, refuseIf} from '../../rules/refusal';
+import type {TableState} from '../../rules/table-state';
+import {saveDerived} from './save-derived';
+import {settleTable} from './settle-table';
+
+type Change<Result> = (work: Work, state: TableState) => Promise<Result>;
+
+/**
+ * Every change to a table, its seats, sessions or payments comes through here.
+ * It locks the table, catches up on deadlines, makes the change, and then does
+ * whatever the change made due. `sessionIds` brings settled sessions into the state.
+ */
+export const withTable = async <Result>(
+  work: Work,
+  tableId: string,
+  change: Change<Result>,
+  sessionIds: string[] = [],
+) => {
+  // A plain FOR UPDATE would also block inserts that refer to the table, such as chat.
+  await work.db
+    .selectFrom('gameTables')
+    .select('id')
+    .where('id', '=', tableId)
+    .forNoKeyUpdate()
+    .execute();
+  const before = await settleTable(work, tableId, sessionIds);
+  const result = await change(work, before.state);
+  const after = await settleTable(work, tableId, sessionIds);
+  await saveDerived(work, after.state, after.wakeAt);
+  return result;
+};
+
+/** `withTable` in a transaction of its own. */
+export const changeTable = <Result>(
+  ctx: Context,
+  tableId: string,
+  change: Change<Result>,
+  sessionIds?: string[],
+) => transact(ctx, work => withTable(work, tableId, change, sessionIds));
+
+export const changeOwnTable = <Result>(
+  ctx: Context,
+  gmId: string,
+  tableId: string,
+  change: Change<Result>,
+) =>
+  changeTable(ctx, tableId, (work, state) => {
+    refuseIf(state.table.gmId !== gmId && NOT_THE_GM);
+    return change(work, state);
+  });

@@ -1,0 +1,62 @@
+import {isDeepStrictEqual} from 'node:util';
+import {tzOffset} from '@date-fns/tz';
+import {tableSlotMask, UTC_OFFSETS} from '@vairolar/core/rules/slots';
+import type {TableStatus} from '../../db/schema';
+import type {Work} from '../../db/transaction';
+import {tell} from '../../notices/tell';
+import {
+  openSeats,
+  openSessions,
+  sessionsToCome,
+  type TableState,
+} from '../../rules/table-state';
+
+const statusOf = (state: TableState): TableStatus => {
+  if (state.table.closedAt) {
+    return 'closed';
+  }
+  return openSeats(state) > 0 ? 'open' : 'full';
+};
+
+/** Stores what searches and the scheduler need to know of a table without loading it. */
+export const saveDerived = async (
+  work: Work,
+  state: TableState,
+  wakeAt: Date | null,
+) => {
+  const {table, now} = state;
+  const toCome = sessionsToCome(state);
+  const status = statusOf(state);
+  const nextSessionAt = toCome[0]?.startsAt ?? null;
+  const headSessionId = openSessions(state)[0]?.id ?? null;
+  const ownOffset = tzOffset(table.timeZone, nextSessionAt ?? now);
+  const listed =
+    status === 'open' &&
+    toCome.length > 0 &&
+    !table.unlisted &&
+    !table.gmSuspendedAt;
+  const derived = {
+    status,
+    seatsTaken: state.members.length,
+    listed,
+    slotMasks: UTC_OFFSETS.map(offset =>
+      tableSlotMask(toCome, table.format === 'online' ? offset : ownOffset),
+    ),
+    nextSessionAt,
+    headSessionId,
+    headSince: headSessionId === table.headSessionId ? table.headSince : now,
+    announceAt: listed && !table.listed ? now : table.announceAt,
+    wakeAt,
+  };
+  if (isDeepStrictEqual(table, {...table, ...derived})) {
+    return;
+  }
+  await work.db
+    .updateTable('gameTables')
+    .set(derived)
+    .where('id', '=', table.id)
+    .execute();
+  if (table.nextSessionAt && !nextSessionAt && status !== 'closed') {
+    await tell(work, [table.gmId], 'out_of_sessions', {tableId: table.id});
+  }
+};

@@ -1,0 +1,46 @@
+import type {Work} from '../../db/transaction';
+import {tell} from '../../notices/tell';
+import {sessionsToCome, type TableState} from '../../rules/table-state';
+import {endMembership} from '../seats/end-membership';
+import {cancelSessions} from '../sessions/cancel-sessions';
+
+/** Cancels and refunds every session to come, and ends every seat, request and wait. */
+export const shutTable = async (work: Work, state: TableState) => {
+  const {db, now} = work;
+  const tableId = state.table.id;
+  if (state.table.closedAt) {
+    return;
+  }
+  await db
+    .updateTable('gameTables')
+    .set({closedAt: now})
+    .where('id', '=', tableId)
+    .execute();
+  const toCome = sessionsToCome(state);
+  await cancelSessions(work, toCome, 'closed');
+
+  const rest = {
+    ...state,
+    sessions: state.sessions.filter(session => !toCome.includes(session)),
+  };
+  const memberships = await db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('tableId', '=', tableId)
+    .where('status', 'in', ['requested', 'accepted'])
+    .execute();
+  for (const membership of memberships) {
+    await endMembership(work, rest, membership, 'closed');
+  }
+  const waiting = await db
+    .deleteFrom('waitlist')
+    .where('tableId', '=', tableId)
+    .returning('userId')
+    .execute();
+  await tell(
+    work,
+    waiting.map(row => row.userId),
+    'table_closed',
+    {tableId},
+  );
+};

@@ -1,0 +1,14 @@
+export const PAGE_SIZE = 30;
+
+/** Cuts a page from rows that were read with a limit of one more than its size. */
+export const pageOf = <Item>(
+  rows: Item[],
+  cursorOf: (last: Item) => string | number,
+  size = PAGE_SIZE,
+) => {
+  const last = rows.length > size ? rows[size - 1] : undefined;
+  return {
+    items: rows.slice(0, size),
+    next: last ? String(cursorOf(last)) : null,
+  };
+};

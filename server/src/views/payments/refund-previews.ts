@@ -1,0 +1,66 @@
+import type {Scope} from '@vairolar/core/api/sessions';
+import type {Context} from '../../context';
+import {membershipById} from '../../db/find';
+import {loadTableState} from '../../db/table-state';
+import {
+  graceAfterSkip,
+  sessionsInScope,
+  whenCancelled,
+  whenPlayerBacksOut,
+  whenSeatEnds,
+  type RefundPlan,
+} from '../../rules/refunds';
+import {NOT_FOUND, NOT_THE_GM, refuseIf} from '../../rules/refusal';
+import {whyNot} from '../../rules/session-actions';
+import {memberOf, sessionsToCome} from '../../rules/table-state';
+import {loadSession} from '../tables/sessions';
+
+const sum = (payments: RefundPlan['kept']) =>
+  payments.reduce((total, payment) => total + payment.amountCents, 0);
+
+const summarise = ({refunded, kept}: RefundPlan) => ({
+  refundCents: sum(refunded),
+  refundedPlayers: new Set(refunded.map(payment => payment.userId)).size,
+  keptCents: sum(kept),
+});
+
+export const previewSessionRefund = async (
+  ctx: Context,
+  userId: string,
+  sessionId: string,
+  scope: Scope,
+) => {
+  const {state, session} = await loadSession(ctx, sessionId);
+  const member = memberOf(state, userId);
+  refuseIf(whyNot(member ? 'skip' : 'cancel', state, session, userId));
+  if (!member) {
+    return summarise(whenCancelled(sessionsInScope(state, session, scope)));
+  }
+  const plan = whenPlayerBacksOut(state, [session], userId);
+  return {
+    ...summarise(plan),
+    seatLapsesAt: graceAfterSkip(state, member, plan),
+  };
+};
+
+export const previewUnseating = async (
+  {db, clock}: Context,
+  userId: string,
+  membershipId: string,
+) => {
+  const membership = await membershipById(db, membershipId);
+  const state = await loadTableState(db, clock.now(), membership.tableId);
+  const isOwn = membership.userId === userId;
+  refuseIf(!isOwn && state.table.gmId !== userId && NOT_FOUND);
+  return summarise(whenSeatEnds(state, membership.userId, isOwn));
+};
+
+export const previewClosing = async (
+  {db, clock}: Context,
+  userId: string,
+  tableId: string,
+) => {
+  const state = await loadTableState(db, clock.now(), tableId);
+  refuseIf(state.table.gmId !== userId && NOT_THE_GM);
+  return summarise(whenCancelled(sessionsToCome(state)));
+};
