@@ -1,0 +1,55 @@
+import {act, renderHook} from '@testing-library/react-native';
+import {clockTime} from '@vairolar/core/fields/calendar';
+import {line} from '@vairolar/core/fields/text';
+import * as v from 'valibot';
+import {ApiError} from '~/api/api-error';
+import {useAction} from '~/api/use-action';
+import {useForm} from '~/api/use-form';
+import {$toast} from '~/utils/toast';
+import {startDataLayer} from './start-data-layer';
+
+const schema = v.object({
+  title: line(3, 60),
+  schedule: v.object({time: clockTime}),
+});
+const initial = {title: 'Mesa', schedule: {time: ''}};
+
+const renderForm = onSubmit =>
+  renderHook(() => useForm(schema, initial, {onSubmit, draft: 'table'})).result;
+
+beforeEach(() => startDataLayer());
+
+test('an action pressed twice runs once', async () => {
+  const action = jest.fn().mockResolvedValue(undefined);
+  const {run} = renderHook(() => useAction(action)).result.current;
+
+  expect(await act(() => Promise.all([run(), run()]))).toEqual([true, false]);
+  expect(action).toHaveBeenCalledTimes(1);
+});
+
+test('a problem in a nested field stands under it until it is fixed', async () => {
+  const onSubmit = jest.fn();
+  const form = renderForm(onSubmit);
+  await act(form.current.submit);
+  expect(form.current.field('schedule.time').error).toBe(
+    'Use a time like 19:00.',
+  );
+  expect(onSubmit).not.toHaveBeenCalled();
+
+  act(() => form.current.field('schedule.time').onChange('19:00'));
+  expect(form.current.errors).toEqual({});
+});
+
+test("a refused save shows the server's words and keeps the draft", async () => {
+  const refused = new ApiError(
+    {code: 'invalid', message: 'Not saved.', fields: {title: 'Taken.'}},
+    400,
+  );
+  const form = renderForm(() => Promise.reject(refused));
+  act(() => form.current.field('schedule.time').onChange('19:00'));
+  await act(form.current.submit);
+
+  expect(form.current.errors).toEqual({title: 'Taken.'});
+  expect($toast.get().title).toBe('Not saved.');
+  expect(renderForm(jest.fn()).current.values.schedule.time).toBe('19:00');
+});

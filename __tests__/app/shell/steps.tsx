@@ -1,0 +1,29 @@
+import {
+  fireEventAsync,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native';
+import App from '~/App';
+import {runtime} from '~/store/runtime';
+import {startStandInApi} from '../../support/app/stand-in-api';
+
+export const press = async (name: string | RegExp, role = 'button') =>
+  fireEventAsync.press(await screen.findByRole(role, {name}));
+
+export const type = async (label: string, text: string) =>
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
+
+/** Only what the device has stored is left. */
+export const restart = async (changes = {}) => {
+  await screen.unmountAsync();
+  await renderAsync(<App {...runtime()} {...changes} />);
+};
+
+export const stoppedServerUrl = async () => {
+  const {url, stop} = await startStandInApi({});
+  stop();
+  return url;
+};
+
+export const refusal = (status: number, message: string, fields?: object) =>
+  Response.json({code: 'refused', message, fields}, {status});
