@@ -1,8 +1,12 @@
+import type {Message} from './chat';
 import type {Notice} from './notices';
 import type {Payment} from './payments';
 
 /** What the server emits over Socket.IO. */
 export type ServerEvents = {
+  'message.new': (message: Message) => void;
+  /** This number is not for the reader: they blocked its author, or it was removed. */
+  'message.hidden': (message: Pick<Message, 'tableId' | 'number'>) => void;
   'notice.new': (notice: Notice) => void;
   'payment.status': (
     payment: Pick<Payment, 'id' | 'tableId' | 'sessionId' | 'status'>,
