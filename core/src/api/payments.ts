@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {endpoint} from '../endpoint';
-import {byId, instant, uuid} from '../fields/common';
+import {afterNumber, byId, instant, listOf, uuid} from '../fields/common';
 import {priceCents} from '../fields/money';
 
 export const PAYMENT_METHODS = ['pix', 'card'] as const;
@@ -42,7 +42,91 @@ export type PaymentOrder = v.InferOutput<typeof startPayment.body>;
 export const getPayment = endpoint({
   method: 'GET',
   path: '/payments/:id',
-  summary: "One of the viewer's payments",
+  summary: "One of the viewer's payments; poll it while it is pending",
   params: byId,
   reply: payment,
+});
+
+export const refundAsFavour = endpoint({
+  method: 'POST',
+  path: '/payments/:id/refund',
+  summary: 'Refund a held, undisputed payment; the player owes nothing (GM)',
+  params: byId,
+  reply: payment,
+});
+
+const paidTable = v.object({title: v.string(), systemId: v.string()});
+
+const paidSession = v.object({
+  id: v.string(),
+  startsAt: instant,
+  utcOffsetMin: v.number(),
+});
+
+const bill = v.object({
+  session: paidSession,
+  priceCents: v.number(),
+  /** When the seat lapses without this payment. */
+  dueAt: v.nullable(instant),
+  /** Until when backing out refunds it. Null once that has passed. */
+  refundableUntil: v.nullable(instant),
+});
+export type Bill = v.InferOutput<typeof bill>;
+
+const checkout = v.object({
+  table: paidTable,
+  /** Either there is a bill, or an obstacle says why nothing can be paid. */
+  bill: v.optional(bill),
+  obstacle: v.optional(v.object({code: v.string(), message: v.string()})),
+  /** The latest charge, unless it bought the session. A pending one can be resumed. */
+  payment: v.optional(payment),
+});
+export type Checkout = v.InferOutput<typeof checkout>;
+
+export const getCheckout = endpoint({
+  method: 'GET',
+  path: '/tables/:id/checkout',
+  summary:
+    'What the viewer would pay for a session, by default the next unpaid',
+  params: byId,
+  query: v.object({sessionId: v.optional(uuid)}),
+  reply: checkout,
+});
+
+const refund = v.object({
+  id: v.string(),
+  amountCents: v.number(),
+  reason: v.picklist([
+    'skipped',
+    'unseated',
+    'cancelled',
+    'favour',
+    'dispute',
+    'chargeback',
+    'bought_nothing',
+  ]),
+  status: v.picklist(['under_way', 'done']),
+  createdAt: instant,
+  doneAt: v.nullable(instant),
+});
+export type Refund = v.InferOutput<typeof refund>;
+
+const listedPayment = v.object({
+  ...payment.entries,
+  table: paidTable,
+  session: paidSession,
+  refunds: v.array(refund),
+  disputeStatus: v.nullable(
+    v.picklist(['open', 'resolved_release', 'resolved_refund']),
+  ),
+  actions: v.array(v.picklist(['pay', 'dispute'])),
+});
+export type ListedPayment = v.InferOutput<typeof listedPayment>;
+
+export const listPayments = endpoint({
+  method: 'GET',
+  path: '/payments',
+  summary: "The viewer's payments, newest first, without charges never paid",
+  query: v.object({after: afterNumber}),
+  reply: listOf(listedPayment),
 });

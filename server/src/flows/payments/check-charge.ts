@@ -6,6 +6,7 @@ import {recordChargeback} from '../../money/arrivals';
 import {failPayment, type Payment} from '../../money/payment-status';
 import {askProvider} from '../../money/provider';
 import type {Charge} from '../../ports/payments';
+import {nextCheckAt} from '../../steps/payments/next-check';
 import {takeArrival} from '../../steps/payments/take-arrival';
 import {changeSession} from '../../steps/sessions/act-on-session';
 
@@ -31,7 +32,7 @@ const planNextCheck = (
     (charge.status === 'open' && askedAt < addMinutes(payment.expiresAt, 5));
   return db
     .updateTable('payments')
-    .set({checkedAt: askedAt, checkAt: isWatched ? addMinutes(now, 0.5) : null})
+    .set({checkedAt: askedAt, checkAt: isWatched ? nextCheckAt(now) : null})
     .where('id', '=', payment.id)
     .returningAll()
     .executeTakeFirstOrThrow();

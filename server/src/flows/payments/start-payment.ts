@@ -15,6 +15,7 @@ import {whyNot} from '../../rules/session-actions';
 import {NOT_ACCEPTED} from '../../rules/session-reasons';
 import {memberOf} from '../../rules/table-state';
 import {newToken} from '../../steps/accounts/tokens';
+import {nextCheckAt} from '../../steps/payments/next-check';
 import {changeSession} from '../../steps/sessions/act-on-session';
 
 const CHARGE_LIFE_MIN = 30;
@@ -87,7 +88,7 @@ const commitIntent = (ctx: Context, userId: string, order: PaymentOrder) =>
         cardLink: method === 'card' ? newToken() : null,
         createdAt: now,
         expiresAt: addMinutes(now, CHARGE_LIFE_MIN),
-        checkAt: addMinutes(now, 0.5),
+        checkAt: nextCheckAt(now),
       })
       .returningAll()
       .executeTakeFirstOrThrow();

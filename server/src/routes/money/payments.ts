@@ -1,10 +1,19 @@
 import type {FastifyInstance} from 'fastify';
 import * as api from '@vairolar/core/api/payments';
+import {checkCharge} from '../../flows/payments/check-charge';
+import {claimEarlyCheck} from '../../flows/payments/claim-early-check';
+import {refundAsFavour} from '../../flows/payments/refund-as-favour';
 import {startPayment} from '../../flows/payments/start-payment';
-import {readPayment} from '../../views/payments/payment';
+import {readPayment, toPayment} from '../../views/payments/payment';
+import {readCheckout} from '../../views/payments/payment-checkout';
+import {readPaymentHistory} from '../../views/payments/payment-history';
 import {serve} from '../http/serve';
 
 export const paymentRoutes = async (app: FastifyInstance) => {
+  serve(app, api.getCheckout, ({ctx, viewer, language, params, query}) =>
+    readCheckout(ctx, viewer, language, {tableId: params.id, ...query}),
+  );
+
   serve(
     app,
     api.startPayment,
@@ -13,7 +22,18 @@ export const paymentRoutes = async (app: FastifyInstance) => {
     {times: 120, perSeconds: 3600},
   );
 
-  serve(app, api.getPayment, ({ctx, viewer, params}) =>
-    readPayment(ctx, viewer.id, params.id),
+  serve(app, api.getPayment, async ({ctx, viewer, params}) => {
+    if (await claimEarlyCheck(ctx, viewer.id, params.id)) {
+      await checkCharge(ctx, params.id);
+    }
+    return readPayment(ctx, viewer.id, params.id);
+  });
+
+  serve(app, api.listPayments, ({ctx, viewer, query}) =>
+    readPaymentHistory(ctx, viewer, query.after),
+  );
+
+  serve(app, api.refundAsFavour, async ({ctx, viewer, params}) =>
+    toPayment(ctx, await refundAsFavour(ctx, viewer.id, params.id)),
   );
 };
