@@ -1,0 +1,92 @@
+import {sql} from 'kysely';
+import type {Context} from '../../context';
+import {loadTableState} from '../../db/table-state';
+import {sessionsInScope} from '../../rules/refunds';
+import {
+  sessionIn,
+  type Session,
+  type TableState,
+} from '../../rules/table-state';
+import type {Viewer} from '../../rules/viewer';
+import {pageOf} from '../page';
+import {loadSession, sessionsAsSeenBy} from '../tables/sessions';
+import {attendeeIds, attendeeOf, footingOf, seatedIds} from './attendees';
+import {ownCard} from './own-card';
+import {readPlayers} from './players';
+
+const SETTLED_PAGE_SIZE = 10;
+
+const netCents = (session: Session, status: 'held' | 'released') =>
+  session.payments
+    .filter(payment => payment.status === status)
+    .reduce((sum, {amountCents, feeCents}) => sum + amountCents - feeCents, 0);
+
+export const toGmSession = (
+  state: TableState,
+  gm: Viewer,
+  session: Session,
+) => {
+  const footings = seatedIds(state, session).map(id =>
+    footingOf(state, session, id),
+  );
+  const count = (...wanted: typeof footings) =>
+    footings.filter(footing => wanted.includes(footing)).length;
+  return {
+    ...sessionsAsSeenBy(state, gm)(session),
+    coming: count('accepted', 'paid'),
+    unpaid: count('unpaid'),
+    skipping: count('skipping'),
+    heldCents: netCents(session, 'held'),
+    releasedCents: netCents(session, 'released'),
+  };
+};
+
+export const readAttendance = async (
+  ctx: Context,
+  gm: Viewer,
+  sessionId: string,
+) => {
+  const {state, session} = await loadSession(ctx, sessionId);
+  const table = await ownCard(ctx, gm, session.tableId);
+  const players = await readPlayers(ctx, attendeeIds(state, session));
+  return {
+    table,
+    session: toGmSession(state, gm, session),
+    following: sessionsInScope(state, session, 'following').length - 1,
+    attendees: players.map(player => ({
+      player,
+      ...attendeeOf(state, session, player.id),
+    })),
+  };
+};
+
+export const readSettledSessions = async (
+  ctx: Context,
+  gm: Viewer,
+  tableId: string,
+  after?: string,
+) => {
+  const {db, clock} = ctx;
+  await ownCard(ctx, gm, tableId);
+  const rows = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('tableId', '=', tableId)
+    .where('settledAt', 'is not', null)
+    .$if(after !== undefined, query =>
+      query.where(
+        sql<boolean>`(starts_at, id) < (select starts_at, id from sessions where id = ${after})`,
+      ),
+    )
+    .orderBy('startsAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(SETTLED_PAGE_SIZE + 1)
+    .execute();
+  const {items, next} = pageOf(rows, row => row.id, SETTLED_PAGE_SIZE);
+  const ids = items.map(row => row.id);
+  const state = await loadTableState(db, clock.now(), tableId, ids);
+  return {
+    items: ids.map(id => toGmSession(state, gm, sessionIn(state, id))),
+    next,
+  };
+};
