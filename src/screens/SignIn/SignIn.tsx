@@ -1,7 +1,7 @@
 import EnvelopeSimple from '@phosphor-icons/core/assets/regular/envelope-simple.svg';
 import {requestCode} from '@vairolar/core/api/accounts';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sendCode} from '~/api/accounts-api';
 import {useForm} from '~/api/use-form';
@@ -13,9 +13,12 @@ import LegalLinks from '~/screens/SignIn/LegalLinks';
 import Welcome from '~/screens/SignIn/Welcome';
 import {$signIn} from '~/store/account';
 
+const TALL_PHONE_HEIGHT = 780;
+
 const SignIn = () => {
   const {t} = useTranslation('auth');
   const {top} = useSafeAreaInsets();
+  const roomy = useWindowDimensions().height >= TALL_PHONE_HEIGHT;
   const form = useForm(
     requestCode.body,
     {email: $signIn.get().email},
@@ -33,7 +36,7 @@ const SignIn = () => {
             onPress={form.submit}
           />
         }>
-        <View className="pb-3 pt-8">
+        <View className={roomy ? 'pb-4 pt-12' : 'py-0'}>
           <Welcome />
         </View>
         <TextField
@@ -49,7 +52,7 @@ const SignIn = () => {
           enterKeyHint="send"
           onSubmitEditing={form.submit}
         />
-        <View className="pt-2">
+        <View>
           <Text variant="small" tone="muted" className="text-center">
             {t('adults')}
           </Text>

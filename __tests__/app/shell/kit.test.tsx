@@ -1,0 +1,95 @@
+import '../../../global.css';
+
+import {renderAsync, screen} from '@testing-library/react-native';
+import ListPage from '~/component/Layout/ListPage';
+import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
+import SheetHost from '~/component/Sheets/SheetHost';
+import EmptyState from '~/component/States/EmptyState';
+import ScreenBoundary from '~/component/States/ScreenBoundary';
+import TableRow from '~/component/TableRow';
+import Text from '~/component/Text';
+import {serverNow} from '~/store/clock';
+import {startDataLayer} from '../data/start-data-layer';
+import {press} from './steps';
+
+const table = {
+  id: 't1',
+  title: 'O Farol',
+  systemId: 'fate',
+  system: {name: 'Fate'},
+  format: 'in_person',
+  district: null,
+  city: {name: 'Manaus'},
+  distanceKm: null,
+  priceCents: 0,
+  status: 'full',
+  nextSessionAt: '2027-01-15T23:00:00Z',
+  utcOffsetMin: -240,
+};
+
+const list = query => (
+  <ListPage
+    query={{refresh: jest.fn(), ...query}}
+    items={query.data}
+    keyOf={item => item.id}
+    renderItem={item => <TableRow table={item} onPress={jest.fn()} />}
+    empty={<EmptyState title="Empty tavern" />}
+  />
+);
+
+beforeEach(() => startDataLayer());
+
+test('a list shows its loading, failed, empty and offline states', async () => {
+  await renderAsync(list({loading: true}));
+  expect(screen.getAllByLabelText('Loading')).toHaveLength(3);
+
+  const refresh = jest.fn();
+  await screen.rerenderAsync(list({error: {message: 'Not today.'}, refresh}));
+  expect(screen.getByText('Not today.')).toBeOnTheScreen();
+  await press('Try again');
+  expect(refresh).toHaveBeenCalledTimes(1);
+
+  await screen.rerenderAsync(list({data: []}));
+  expect(screen.getByText('Empty tavern')).toBeOnTheScreen();
+
+  await screen.rerenderAsync(
+    list({data: [table], offline: true, savedAt: serverNow() - 150 * 60_000}),
+  );
+  expect(screen.getByText('Saved 2 hours ago.')).toBeOnTheScreen();
+  expect(await screen.findByRole('button')).toHaveTextContent(
+    /O Farol.*Fri, 15 Jan at 19:00.*Manaus.*Free.*Full/,
+  );
+});
+
+test('nothing is confirmed before its consequences have loaded', async () => {
+  const sheet = query => (
+    <SheetHost>
+      <ConfirmSheet open title="Leave?" confirmLabel="Leave" query={query} />
+    </SheetHost>
+  );
+  const confirm = () => screen.getByRole('button', {name: 'Leave'});
+
+  await renderAsync(sheet({loading: true}));
+  expect(confirm()).toBeDisabled();
+  await screen.rerenderAsync(sheet({error: {message: 'Not today.'}}));
+  expect(confirm()).toBeDisabled();
+  await screen.rerenderAsync(sheet({data: {}}));
+  expect(confirm()).toBeEnabled();
+});
+
+test('a screen that crashes can be tried again', async () => {
+  const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+  let reply = null;
+  const Fragile = () => <Text>{reply.title}</Text>;
+  await renderAsync(
+    <ScreenBoundary>
+      <Fragile />
+    </ScreenBoundary>,
+  );
+  log.mockRestore();
+  expect(screen.getByText('Critical fumble!')).toBeOnTheScreen();
+
+  reply = table;
+  await press('Try again');
+  expect(screen.getByText('O Farol')).toBeOnTheScreen();
+});
