@@ -1,13 +1,31 @@
+import {compareBooks} from '../flows/ledger/compare-books';
+import {fetchMovements, planFirstDay} from '../flows/ledger/fetch-movements';
 import {mailNotice} from '../flows/notices/mail-notice';
 import {checkCharge} from '../flows/payments/check-charge';
 import {sendRefund} from '../flows/payments/send-refund';
+import {sendPayout} from '../flows/payouts/send-payout';
+import {withdrawAutomatically} from '../flows/payouts/withdraw-automatically';
 import {wakeTable} from '../flows/tables/wake-table';
 import {eachDue, type Sweep} from './sweep';
 
+const withProvider =
+  (sweep: Sweep): Sweep =>
+  async ctx =>
+    ctx.payments && ctx.payouts ? sweep(ctx) : 0;
+
+const fetchDueMovements: Sweep = async ctx => {
+  await planFirstDay(ctx);
+  return eachDue('statementDays', 'fetchAt', fetchMovements, 'day')(ctx);
+};
+
 /** Everything that happens because time passed. Each runs every minute. */
 export const SWEEPS: Record<string, Sweep> = {
+  movements: withProvider(fetchDueMovements),
   charges: eachDue('payments', 'checkAt', checkCharge),
   tables: eachDue('gameTables', 'wakeAt', wakeTable),
   refunds: eachDue('refunds', 'checkAt', sendRefund),
+  withdrawals: withProvider(withdrawAutomatically),
+  payouts: withProvider(eachDue('payouts', 'checkAt', sendPayout)),
+  books: eachDue('statementDays', 'compareAt', compareBooks, 'day'),
   mail: eachDue('notices', 'mailAt', mailNotice),
 };

@@ -1,3 +1,37 @@
 import type {NoticeKinds} from './notice-kind';
 
-export const PAYOUT_NOTICES = {} satisfies NoticeKinds;
+export const PAYOUT_NOTICES = {
+  payout_sent: {
+    topic: 'payments',
+    screen: 'payouts',
+    pt: ({amount}) => ['Saque enviado', `Seu saque de ${amount} foi enviado.`],
+    en: ({amount}) => [
+      'Payout sent',
+      `Your payout of ${amount} has been sent.`,
+    ],
+  },
+  payout_failed: {
+    topic: null,
+    screen: 'payouts',
+    pt: ({amount}) => [
+      'O saque não foi feito',
+      `Seu saque de ${amount} foi recusado e o valor voltou para o saldo disponível. Confira sua chave ou carteira e tente de novo.`,
+    ],
+    en: ({amount}) => [
+      'Your payout failed',
+      `Your payout of ${amount} was refused, and the money is back in your available balance. Check your key or wallet and try again.`,
+    ],
+  },
+  destination_changed: {
+    topic: null,
+    screen: 'payouts',
+    pt: ({note, due}) => [
+      'O destino dos seus saques mudou',
+      `Seus saques agora vão para ${note}. Por segurança, nada será enviado até ${due}. Se não foi você, saia de todos os aparelhos, entre de novo e corrija o destino antes disso.`,
+    ],
+    en: ({note, due}) => [
+      'Your payout destination changed',
+      `Your payouts now go to ${note}. For safety, nothing is sent until ${due}. If this was not you, sign out everywhere, sign in again and correct the destination before then.`,
+    ],
+  },
+} satisfies NoticeKinds;

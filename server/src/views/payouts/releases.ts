@@ -1,0 +1,56 @@
+import {max} from 'date-fns/max';
+import {sql} from 'kysely';
+import type {Context} from '../../context';
+import type {Row} from '../../db/connection';
+import {releaseAtOf} from '../../rules/confirmation';
+import {endOf} from '../../rules/table-state';
+
+const waitOf = (session: Row<'sessions'>, now: Date) => {
+  if (session.status === 'disputed') {
+    return {waitsOn: 'dispute', expectedAt: null} as const;
+  }
+  if (session.gmConfirmedAt) {
+    return {waitsOn: 'window', expectedAt: releaseAtOf(session)} as const;
+  }
+  const end = endOf(session);
+  return {
+    waitsOn: end > now ? 'session' : 'confirmation',
+    expectedAt: releaseAtOf({gmConfirmedAt: max([end, now])}),
+  } as const;
+};
+
+const timeOf = ({expectedAt}: {expectedAt: Date | null}) =>
+  expectedAt?.getTime() ?? Number.MAX_SAFE_INTEGER;
+
+/** Which of a GM's held money comes out first, and how much of it waits on someone. */
+export const readReleases = async ({db, clock}: Context, gmId: string) => {
+  const sessions = await db
+    .selectFrom('payments as p')
+    .innerJoin('sessions as s', 's.id', 'p.sessionId')
+    .selectAll('s')
+    .select(sql<number>`sum(p.amount_cents - p.fee_cents)`.as('amountCents'))
+    .where('p.gmId', '=', gmId)
+    .where('p.heldAt', 'is not', null)
+    .where('p.settledAt', 'is', null)
+    .groupBy('s.id')
+    .orderBy('s.startsAt')
+    .execute();
+  const now = clock.now();
+  const releases = sessions
+    .map(session => ({
+      tableId: session.tableId,
+      sessionId: session.id,
+      amountCents: session.amountCents,
+      ...waitOf(session, now),
+    }))
+    .sort((a, b) => timeOf(a) - timeOf(b));
+  const centsWaitingOn = (what: 'confirmation' | 'dispute') =>
+    releases
+      .filter(({waitsOn}) => waitsOn === what)
+      .reduce((sum, {amountCents}) => sum + amountCents, 0);
+  return {
+    nextRelease: releases[0] ?? null,
+    unconfirmedCents: centsWaitingOn('confirmation'),
+    disputedCents: centsWaitingOn('dispute'),
+  };
+};
