@@ -1,0 +1,35 @@
+import {walletChange, type Wallet} from '@vairolar/core/api/wallet';
+import {ApiError} from '~/api/api-error';
+import {requestDestinationCode, saveWallet} from '~/api/payouts-api';
+import {useForm} from '~/api/use-form';
+import {$pendingChange} from '~/screens/Payouts/Destination/pending-change';
+
+export const useDestinationForm = (wallet: Wallet, onSaved: () => void) =>
+  useForm(
+    walletChange,
+    {
+      payoutMethod: wallet.payoutMethod ?? 'pix',
+      pixKeyKind: wallet.pixKeyKind ?? 'cpf',
+      pixKey: wallet.pixKey ?? '',
+      usdtAddress: wallet.usdtAddress ?? '',
+    },
+    {
+      toInput: ({payoutMethod, usdtAddress, ...pix}) =>
+        payoutMethod === 'pix'
+          ? {payoutMethod, ...pix}
+          : {payoutMethod, usdtAddress},
+      // The server decides which changes take a code.
+      onSubmit: async change => {
+        try {
+          await saveWallet(change);
+          onSaved();
+        } catch (error) {
+          if (!(error instanceof ApiError && error.code === 'code_needed')) {
+            throw error;
+          }
+          await requestDestinationCode();
+          $pendingChange.set(change);
+        }
+      },
+    },
+  );

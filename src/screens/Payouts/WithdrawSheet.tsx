@@ -1,0 +1,78 @@
+import ArrowsLeftRight from '@phosphor-icons/core/assets/regular/arrows-left-right.svg';
+import {payoutCents} from '@vairolar/core/api/payouts';
+import type {Wallet} from '@vairolar/core/api/wallet';
+import {typedAmount} from '@vairolar/core/fields/money';
+import {MIN_PAYOUT_CENTS} from '@vairolar/core/rules/payouts';
+import {useTranslation} from 'react-i18next';
+import * as v from 'valibot';
+import {useWithdraw} from '~/api/payouts-api';
+import {useForm} from '~/api/use-form';
+import Button from '~/component/Button/Button';
+import Chip from '~/component/Chip';
+import TextField from '~/component/Inputs/TextField';
+import Fact from '~/component/Rows/Fact';
+import Row from '~/component/Rows/Row';
+import RowGroup from '~/component/Rows/RowGroup';
+import Sheet from '~/component/Sheets/Sheet';
+import DelayBanner from '~/screens/Payouts/DelayBanner';
+import {destinationRow} from '~/screens/Payouts/payout-labels';
+import {haptic} from '~/utils/haptics';
+import {formatMoney} from '~/utils/labels';
+import {toast} from '~/utils/toast';
+
+const withdrawal = v.object({amountCents: v.pipe(typedAmount, payoutCents)});
+
+const asTyped = (cents: number) => formatMoney(cents).replace(/^\D+/, '');
+
+type Props = {wallet: Wallet; open: boolean; onClose: () => void};
+
+const WithdrawSheet = ({wallet, open, onClose}: Props) => {
+  const {t} = useTranslation('payouts');
+  const withdraw = useWithdraw();
+  const form = useForm(
+    withdrawal,
+    {amountCents: ''},
+    {
+      onSubmit: async ({amountCents}): Promise<void> => {
+        await withdraw(amountCents);
+        haptic('success');
+        toast(t('withdraw.done', {amount: formatMoney(amountCents)}));
+        form.reset();
+        onClose();
+      },
+    },
+  );
+  return (
+    <Sheet open={open} onClose={onClose} title={t('withdraw.title')}>
+      <TextField
+        {...form.field('amountCents')}
+        label={t('withdraw.amount')}
+        hint={t('withdraw.minimum', {minimum: formatMoney(MIN_PAYOUT_CENTS)})}
+        prefix="R$"
+        placeholder={asTyped(0)}
+        inputMode="decimal"
+      />
+      <Chip
+        label={t('withdraw.all', {amount: formatMoney(wallet.availableCents)})}
+        onPress={() =>
+          form.change({amountCents: asTyped(wallet.availableCents)})
+        }
+      />
+      <RowGroup>
+        <Row {...destinationRow(wallet)} />
+      </RowGroup>
+      {wallet.payoutMethod === 'usdt' && (
+        <Fact icon={ArrowsLeftRight} text={t('withdraw.quoted')} />
+      )}
+      <DelayBanner until={wallet.delayedUntil} />
+      <Button
+        size="large"
+        label={t('withdraw.confirm')}
+        busy={form.busy}
+        onPress={form.submit}
+      />
+    </Sheet>
+  );
+};
+
+export default WithdrawSheet;
