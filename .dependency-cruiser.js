@@ -57,11 +57,11 @@ module.exports = {
       ['money', 'notices'],
       ['db'],
     ]),
-    forbid(
-      'views-only-read',
-      server('views'),
-      server(...doors, 'flows', 'steps', 'money', 'notices'),
-    ),
+    forbid('views-only-read', server('views'), {
+      ...server(...doors, 'flows', 'steps', 'money', 'notices'),
+      // It only puts a stored notice into words.
+      pathNot: '/notices/wording\\.ts$',
+    }),
     forbid(
       'only-routes-and-pages-import-views',
       server('scheduler', 'flows', 'steps', 'money', 'notices', 'db'),
@@ -75,6 +75,7 @@ module.exports = {
   ],
   options: {
     doNotFollow: {path: 'node_modules'},
+    exclude: '^(\\.cache|android|ios|vendor|test-results)/',
     tsConfig: {fileName: 'tsconfig.json'},
     tsPreCompilationDeps: true,
     skipAnalysisNotInRules: true,

@@ -1,7 +1,5 @@
 import axios from 'axios';
 
-export type Api = ReturnType<typeof apiClient>;
-
 /** Answers the reply's body. A refusal throws, with its status and body. */
 export const apiClient = (baseURL: string, token?: string) => {
   const call =

@@ -43,8 +43,25 @@ export const openScreen = async (
 export const reopenScreen = (page: Page) =>
   openScreen(page, ...(lastOpened.get(page) ?? ['Home']));
 
-export const setLanguage = (page: Page, language: Language) =>
-  page.evaluate(chosen => remote.chooseLanguage(chosen), language);
+export const setLanguage = async (page: Page, language: Language) => {
+  if (page.url().startsWith(process.env.PREVIEW_URL!)) {
+    await page.evaluate(chosen => remote.chooseLanguage(chosen), language);
+  } else {
+    // A page of the server's. The browser's locale would override a plain header.
+    await page.route(
+      page.url(),
+      async route => {
+        const headers = {
+          ...route.request().headers(),
+          'accept-language': language,
+        };
+        await route.fulfill({response: await route.fetch({headers})});
+      },
+      {times: 1},
+    );
+    await page.reload();
+  }
+};
 
 export const restartWithoutCache = async (page: Page) => {
   await page.evaluate(() =>

@@ -44,7 +44,7 @@ const save = (page: Page, name: string) => {
 const saveWholeScroll = async (page: Page, name: string) => {
   const hidden = await page.evaluate(() =>
     Math.max(
-      0,
+      document.documentElement.scrollHeight - window.innerHeight,
       ...[...document.body.querySelectorAll('*')]
         .filter(element =>
           /auto|scroll/.test(getComputedStyle(element).overflowY),
@@ -127,5 +127,4 @@ export const shotStates = async (
 
   reconnect();
   await page.context().setOffline(false);
-  await reopenScreen(page);
 };
