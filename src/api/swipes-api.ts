@@ -1,0 +1,104 @@
+import * as seats from '@vairolar/core/api/seats';
+import type {TableCard} from '@vairolar/core/api/tables';
+import {toApiError, type ApiError} from '~/api/api-error';
+import {call} from '~/api/call';
+import {$online, refreshQueries} from '~/store/connection';
+import {runtime} from '~/store/runtime';
+import {
+  $lastPass,
+  $queuedCount,
+  $swipes,
+  firstQueued,
+  markSent,
+  MAX_QUEUED_SWIPES,
+  queueSwipe,
+  type Swipe,
+} from '~/store/swipes';
+
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 60_000;
+
+export type SwipeOutcome = {swipe: Swipe; refusal?: string};
+
+/** Answers false when the queue is full. An undo always fits: there is one at most for a pass. */
+export const swipeTable = (table: TableCard, move: Swipe['move']) => {
+  if (move !== 'undo' && $queuedCount.get() >= MAX_QUEUED_SWIPES) {
+    return false;
+  }
+  queueSwipe({
+    id: runtime().device.randomId(),
+    tableId: table.id,
+    title: table.title,
+    move,
+  });
+  if (move !== 'right') {
+    $lastPass.set(move === 'left' ? table : null);
+  }
+  return true;
+};
+
+const isFinal = ({kind, status = 0}: ApiError) =>
+  kind === 'refused' && status < 500 && ![401, 408, 429].includes(status);
+
+/** Answers null when the swipe has to be tried again. */
+const send = async (swipe: Swipe): Promise<SwipeOutcome | null> => {
+  const {id, tableId, move} = swipe;
+  const options = {quiet: true};
+  try {
+    await (move === 'undo'
+      ? call(seats.undoPass, {params: {id: tableId}}, options)
+      : call(seats.swipe, {body: {id, tableId, direction: move}}, options));
+    return {swipe};
+  } catch (thrown) {
+    const error = toApiError(thrown);
+    return isFinal(error) ? {swipe, refusal: error.message} : null;
+  }
+};
+
+/** Sends the queue one swipe at a time, until the function that it answers is called. */
+export const startSendingSwipes = (
+  report: (outcomes: SwipeOutcome[]) => void,
+) => {
+  let sending = false;
+  let stopped = false;
+  let retryMs = FIRST_RETRY_MS;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  const sendQueue = async () => {
+    if (sending) {
+      return;
+    }
+    sending = true;
+    clearTimeout(retry);
+    retry = undefined;
+    const outcomes: SwipeOutcome[] = [];
+    for (let swipe = firstQueued(); swipe; swipe = firstQueued()) {
+      const outcome = await send(swipe);
+      if (stopped) {
+        return;
+      }
+      if (!outcome) {
+        retry = setTimeout(sendQueue, retryMs);
+        retryMs = Math.min(2 * retryMs, LONGEST_RETRY_MS);
+        break;
+      }
+      retryMs = FIRST_RETRY_MS;
+      markSent(swipe);
+      outcomes.push(outcome);
+    }
+    sending = false;
+    report(outcomes);
+    if (outcomes.some(({swipe}) => swipe.move !== 'left')) {
+      refreshQueries();
+    }
+  };
+
+  const stopSwipes = $swipes.listen(() => !retry && sendQueue());
+  const stopOnline = $online.subscribe(online => online && sendQueue());
+  return () => {
+    stopped = true;
+    clearTimeout(retry);
+    stopSwipes();
+    stopOnline();
+  };
+};

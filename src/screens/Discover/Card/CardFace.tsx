@@ -1,0 +1,30 @@
+import type {TableCard} from '@vairolar/core/api/tables';
+import {memo} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import CardFacts from '~/screens/Discover/Card/CardFacts';
+import CardHeader from '~/screens/Discover/Card/CardHeader';
+import CardLabels from '~/screens/Discover/Card/CardLabels';
+import CardMatch from '~/screens/Discover/Card/CardMatch';
+
+const ROOMY_HEIGHT = 800;
+
+type Props = {table: TableCard};
+
+const CardFace = ({table}: Props) => {
+  const {height, fontScale} = useWindowDimensions();
+  const roomy = height >= ROOMY_HEIGHT;
+  const lines = Math.round((roomy ? 2 : 1) * Math.max(1, fontScale));
+  return (
+    <>
+      <CardHeader table={table} roomy={roomy} />
+      <View className={`px-4 ${roomy ? 'gap-4 py-5' : 'gap-2.5 py-3'}`}>
+        <CardFacts table={table} lines={lines} />
+        <View className="h-px bg-line" />
+        <CardMatch table={table} />
+        <CardLabels table={table} lines={lines} />
+      </View>
+    </>
+  );
+};
+
+export default memo(CardFace);

@@ -1,0 +1,120 @@
+import X from '@phosphor-icons/core/assets/regular/x.svg';
+import {FORMATS} from '@vairolar/core/fields/play';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Button from '~/component/Button/Button';
+import IconButton from '~/component/Button/IconButton';
+import Field from '~/component/Inputs/Field';
+import SegmentedControl from '~/component/Inputs/SegmentedControl';
+import TextField from '~/component/Inputs/TextField';
+import RowGroup from '~/component/Rows/RowGroup';
+import SwitchRow from '~/component/Rows/SwitchRow';
+import {ANY, useFilterForm} from '~/screens/Discover/Filters/use-filter-form';
+import SystemPicker from '~/screens/Pickers/SystemPicker';
+import {$filters, chooseFilters} from '~/store/filters';
+import {formatDistance} from '~/utils/labels';
+
+const DISTANCES_KM = [5, 10, 25, 50];
+
+/** A widening may have set a distance that is not on offer. It takes its neighbour's place. */
+const distancesWith = (inForce?: number) => {
+  const replaced =
+    DISTANCES_KM.find(km => km >= (inForce ?? 0)) ?? DISTANCES_KM.at(-1);
+  return DISTANCES_KM.map(km => (km === replaced ? (inForce ?? km) : km));
+};
+
+type Props = {onDone: () => void};
+
+const FilterForm = ({onDone}: Props) => {
+  const {t} = useTranslation('discover');
+  const form = useFilterForm(onDone);
+  const any = {value: ANY, label: t('filters.any')} as const;
+  const clear = () => {
+    chooseFilters({}, null);
+    onDone();
+  };
+
+  return (
+    <>
+      <View className="flex-row items-end gap-1">
+        <View className="flex-1">
+          <SystemPicker
+            {...form.field('system')}
+            canAdd={false}
+            label={t('filters.system')}
+            placeholder={t('filters.mySystems')}
+          />
+        </View>
+        {form.values.system && (
+          <IconButton
+            icon={X}
+            label={t('filters.clearSystem')}
+            onPress={() => form.change({system: null})}
+          />
+        )}
+      </View>
+      <Field label={t('filters.format')}>
+        <SegmentedControl
+          {...form.field('format')}
+          label={t('filters.format')}
+          segments={[
+            any,
+            ...FORMATS.map(value => ({value, label: t(`formats.${value}`)})),
+          ]}
+        />
+      </Field>
+      <Field label={t('filters.distance')}>
+        <SegmentedControl
+          {...form.field('maxKm')}
+          label={t('filters.distance')}
+          segments={[
+            any,
+            ...distancesWith($filters.get().maxKm).map(km => ({
+              value: String(km),
+              label: formatDistance(km),
+            })),
+          ]}
+        />
+      </Field>
+      <View className="flex-row gap-3">
+        {(['minPrice', 'maxPrice'] as const).map(end => (
+          <View key={end} className="flex-1">
+            <TextField
+              {...form.field(end)}
+              label={t(`filters.${end}`)}
+              placeholder={t(`filters.${end}Blank`)}
+              prefix="R$"
+              inputMode="decimal"
+            />
+          </View>
+        ))}
+      </View>
+      <RowGroup>
+        <SwitchRow
+          {...form.field('beginnersWelcome')}
+          label={t('beginnersWelcome')}
+        />
+        <SwitchRow
+          {...form.field('publicVenue')}
+          label={t('filters.publicVenue')}
+        />
+      </RowGroup>
+      <View className="flex-row gap-2">
+        <Button
+          size="large"
+          variant="quiet"
+          label={t('buttons.clear')}
+          onPress={clear}
+        />
+        <Button
+          size="large"
+          label={t('filters.apply')}
+          onPress={form.submit}
+          className="flex-1"
+        />
+      </View>
+    </>
+  );
+};
+
+export default FilterForm;

@@ -1,0 +1,48 @@
+import {useStore} from '@nanostores/react';
+import type {Widening} from '@vairolar/core/api/deck';
+import {useTranslation} from 'react-i18next';
+import {useWidenings} from '~/api/deck-api';
+import LinkRow from '~/component/Rows/LinkRow';
+import RowGroup from '~/component/Rows/RowGroup';
+import LinesSkeleton from '~/component/Skeletons/LinesSkeleton';
+import {$filters, chooseFilters} from '~/store/filters';
+import {$queuedCount} from '~/store/swipes';
+import {formatDistance} from '~/utils/labels';
+
+const Widenings = () => {
+  const {t} = useTranslation('discover');
+  const inForce = useStore($filters);
+  // Until the server has every swipe, its counts include tables just swiped.
+  const {data, loading} = useWidenings(
+    useStore($queuedCount) > 0 ? null : inForce,
+  );
+
+  const labelOf = ({kind, system, filters}: Widening) => {
+    if (kind === 'system' && system) {
+      return system.name;
+    }
+    return kind === 'distance' && filters.maxKm
+      ? t('widen.upTo', {distance: formatDistance(filters.maxKm)})
+      : t(`widen.${kind}`);
+  };
+
+  if (!data?.items.length) {
+    return loading && <LinesSkeleton count={2} />;
+  }
+  return (
+    <RowGroup>
+      {data.items.map(widening => (
+        <LinkRow
+          key={labelOf(widening)}
+          label={labelOf(widening)}
+          detail={t(widening.capped ? 'widen.atLeast' : 'widen.tables', {
+            count: widening.count,
+          })}
+          onPress={() => chooseFilters(widening.filters, widening.system)}
+        />
+      ))}
+    </RowGroup>
+  );
+};
+
+export default Widenings;
