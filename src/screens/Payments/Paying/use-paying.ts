@@ -1,0 +1,53 @@
+import type {Payment, PaymentOrder} from '@vairolar/core/api/payments';
+import {useRef, useState} from 'react';
+import {startPayment, useCheckout, useWatchedPayment} from '~/api/payments-api';
+import {useAction} from '~/api/use-action';
+import {useNow} from '~/store/clock';
+import {runtime} from '~/store/runtime';
+import type {Routes} from '~/types/routes';
+
+/** Follows one charge from its start, or from where the server says it was left. */
+export const usePaying = ({tableId, sessionId}: Routes['Checkout']) => {
+  const [charge, setCharge] = useState<Payment>();
+  const [switching, setSwitching] = useState(false);
+  const checkout = useCheckout(tableId, sessionId ?? charge?.sessionId);
+  if (!charge && checkout.data?.payment) {
+    setCharge(checkout.data.payment);
+  }
+  const payment = useWatchedPayment(charge);
+  const now = useNow(5000);
+
+  // An order that got no answer is repeated under its id.
+  const unanswered = useRef<PaymentOrder>(null);
+  const start = useAction(async (order: PaymentOrder) => {
+    const last = unanswered.current;
+    const isRepeat =
+      last?.method === order.method && last.sessionId === order.sessionId;
+    unanswered.current = {
+      ...order,
+      id: isRepeat ? last.id : runtime().device.randomId(),
+    };
+    setCharge(await startPayment(unanswered.current));
+    unanswered.current = null;
+    setSwitching(false);
+  });
+
+  const isOpen =
+    payment?.status === 'pending' && new Date(payment.expiresAt) > now;
+  // The session may also have been bought by the charge that this one replaced.
+  const isApproved =
+    payment?.status === 'held' ||
+    (charge?.status === 'pending' &&
+      checkout.data?.obstacle?.code === 'already_paid');
+  return {
+    checkout,
+    payment,
+    isApproved,
+    openCharge: isOpen ? payment : undefined,
+    start,
+    switching,
+    switchMethod: () => setSwitching(true),
+  };
+};
+
+export type Paying = ReturnType<typeof usePaying>;
