@@ -58,7 +58,7 @@ export type Payments = {
   ) => Promise<Outcome<{pixCode: string | null}>>;
   getCharge: (chargeId: string) => Promise<Finding<{charge: Charge}>>;
   cancelCharge: (chargeId: string) => Promise<Outcome>;
-  /** Charges the card at most once for a charge. */
+  /** Takes money at most once for a charge. A refused card leaves the charge `declined`. */
   payByCard: (chargeId: string, card: Card) => Promise<Outcome>;
   /** May reject an id that it has seen, whatever became of that refund. */
   refund: (order: RefundOrder) => Promise<Outcome>;
