@@ -1,6 +1,7 @@
 import type pg from 'pg';
 import type {Logger} from 'pino';
 import type {Server} from 'socket.io';
+import type {Message} from '@vairolar/core/api/chat';
 import type {ServerEvents} from '@vairolar/core/api/events';
 import type {Db} from './db/connection';
 import type {Clock} from './ports/clock';
@@ -18,10 +19,14 @@ export type Handed = {
   payouts?: Payouts;
 };
 
+/** A message, with the token rooms of its table's group and of those who block its author. */
+export type Delivery = {message: Message; seated: string[]; blocking: string[]};
+
 /** Client events are unknown until their schema has checked them. */
 export type Sockets = Server<
   Record<string, (...args: unknown[]) => void>,
-  ServerEvents
+  ServerEvents,
+  {deliver: (delivery: Delivery) => void}
 >;
 
 export type Context = Handed & {
