@@ -48,3 +48,19 @@ export const markNoticesRead = endpoint({
   summary: 'Mark a notice and all before it as read',
   body: v.object({upToId: uuid}),
 });
+
+const reminder = v.object({
+  sessionId: v.string(),
+  /** The kind of the notice that will be sent at that time. */
+  kind: v.string(),
+  at: instant,
+});
+export type Reminder = v.InferOutput<typeof reminder>;
+
+export const listReminders = endpoint({
+  method: 'GET',
+  path: '/me/reminders',
+  summary:
+    "The viewer's next reminders, soonest first, for a phone to schedule",
+  reply: listOf(reminder),
+});

@@ -1,10 +1,11 @@
-import type {Insertable} from 'kysely';
+import {sql, type Insertable} from 'kysely';
+import type {Context} from '../context';
 import {anyOf} from '../db/any-of';
 import type {Row} from '../db/connection';
 import type {Notices} from '../db/schema';
 import type {Work} from '../db/transaction';
 import type {Kind} from './kinds/kinds';
-import {userRoom} from './rooms';
+import {tokenRoom} from './rooms';
 import {noticesToWord, wordNotice} from './wording';
 
 type About = Omit<Insertable<Notices>, 'userId' | 'kind' | 'createdAt'>;
@@ -26,6 +27,27 @@ export const aboutPayment = ({
   paymentId: id,
   amountCents,
 });
+
+/** Speaks to each live token, so that a socket that outlived its sign-out hears nothing. */
+const announce = async ({db, io}: Context, noticeIds: string[]) => {
+  const rows = await noticesToWord(db)
+    .select(
+      sql<
+        Buffer[]
+      >`array(select hash from tokens where user_id = n.user_id)`.as(
+        'tokenHashes',
+      ),
+    )
+    .where('n.id', '=', anyOf(noticeIds))
+    .execute();
+  // To Socket.IO an empty list of rooms means everyone.
+  for (const row of rows.filter(({tokenHashes}) => tokenHashes.length > 0)) {
+    io.to(row.tokenHashes.map(tokenRoom)).emit('notice.new', {
+      ...wordNotice(row, row.language),
+      createdAt: row.createdAt.toISOString(),
+    });
+  }
+};
 
 /** Writes a notice to each inbox with the change that caused it. The socket and e-mail follow. */
 export const tell = async (
@@ -51,17 +73,9 @@ export const tell = async (
     )
     .returning('id')
     .execute();
-  work.afterCommit(async ({db, io, wake}) => {
-    wake('mail');
+  work.afterCommit(async ctx => {
+    ctx.wake('mail');
     const ids = written.map(notice => notice.id);
-    for (const row of await noticesToWord(db)
-      .where('n.id', '=', anyOf(ids))
-      .execute()) {
-      const notice = wordNotice(row, row.language);
-      io.to(userRoom(row.userId)).emit('notice.new', {
-        ...notice,
-        createdAt: notice.createdAt.toISOString(),
-      });
-    }
+    await announce(ctx, ids);
   });
 };

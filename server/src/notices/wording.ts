@@ -22,6 +22,7 @@ export const noticesToWord = (db: Db) =>
     .selectAll('n')
     .select([
       'reader.email',
+      'reader.displayName as readerName',
       'reader.language',
       'reader.timeZone',
       'reader.mutedTopics',

@@ -1,11 +1,18 @@
-import {subDays} from 'date-fns/subDays';
-import type {Bilingual} from '@vairolar/core/language';
+import {addDays} from 'date-fns/addDays';
 import type {Context} from '../../context';
+import type {Row} from '../../db/connection';
+import {noticeLetter} from '../../notices/notice-letter';
 import {noticesToWord, wordNotice} from '../../notices/wording';
+import {reminderTimes} from '../../rules/reminders';
 
 const GIVE_UP_DAYS = 2;
 
-const OPEN_TABLE: Bilingual = {pt: 'Abrir a mesa', en: 'Open the table'};
+/** How long a notice waits for a mail server that is down. */
+const staleAt = ({kind, startsAt, createdAt}: Row<'notices'>) =>
+  (startsAt &&
+    reminderTimes(startsAt).find(reminder => reminder.kind === kind)
+      ?.staleAt) ??
+  addDays(createdAt, GIVE_UP_DAYS);
 
 export const mailNotice = async (
   {db, mail, clock, settings}: Context,
@@ -15,23 +22,10 @@ export const mailNotice = async (
   if (!row) {
     return;
   }
-  const now = clock.now();
-  const {title, body, topic, tableId} = wordNotice(row, row.language);
-  const isStale =
-    row.createdAt < subDays(now, GIVE_UP_DAYS) ||
-    (row.kind.startsWith('reminder_') &&
-      row.startsAt !== null &&
-      row.startsAt <= now);
-  const isMuted = topic !== null && row.mutedTopics.includes(topic);
-  if (row.email && !isStale && !isMuted) {
-    const link = tableId
-      ? `\n\n${OPEN_TABLE[row.language]}: ${settings.PUBLIC_URL}/t/${tableId}`
-      : '';
-    await mail.send({
-      to: row.email,
-      subject: row.tableTitle ? `${title} · ${row.tableTitle}` : title,
-      text: `${body}${link}\n\nVai Rolar`,
-    });
+  const notice = wordNotice(row, row.language);
+  const isMuted = notice.topic && row.mutedTopics.includes(notice.topic);
+  if (row.email && !isMuted && clock.now() < staleAt(row)) {
+    await mail.send({to: row.email, ...noticeLetter(notice, row, settings)});
   }
   await db
     .updateTable('notices')

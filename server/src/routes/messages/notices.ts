@@ -2,6 +2,7 @@ import type {FastifyInstance} from 'fastify';
 import * as api from '@vairolar/core/api/notices';
 import {markRead} from '../../flows/notices/mark-read';
 import {readInbox} from '../../views/notices/inbox';
+import {readReminders} from '../../views/notices/reminders';
 import {serve} from '../http/serve';
 
 export const noticeRoutes = async (app: FastifyInstance) => {
@@ -12,4 +13,6 @@ export const noticeRoutes = async (app: FastifyInstance) => {
   serve(app, api.markNoticesRead, ({ctx, viewer, body}) =>
     markRead(ctx, viewer.id, body.upToId),
   );
+
+  serve(app, api.listReminders, ({ctx, viewer}) => readReminders(ctx, viewer));
 };

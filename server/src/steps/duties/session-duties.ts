@@ -1,11 +1,10 @@
-import {addHours} from 'date-fns/addHours';
 import type {Work} from '../../db/transaction';
 import {cancelPending} from '../../money/payment-status';
 import {aboutSession, tell} from '../../notices/tell';
+import {owedReminders, reminderDutyName} from '../../rules/reminders';
 import {
   comingPlayerIds,
   endOf,
-  groupOf,
   openSessions,
   playerIds,
   type Session,
@@ -14,29 +13,15 @@ import {
 import {setAttendance, updateSession} from '../sessions/update-session';
 import {markDone, type Duties} from './duty';
 
-const REMINDERS = [
-  {kind: 'reminder_24h', hoursBefore: 24, staleAfterHours: 6},
-  {kind: 'reminder_1h', hoursBefore: 1, staleAfterHours: 1},
-] as const;
-
 const reminderDuties = (state: TableState, session: Session): Duties =>
-  REMINDERS.map(({kind, hoursBefore, staleAfterHours}) => {
-    const at = addHours(session.startsAt, -hoursBefore);
-    const nameFor = (userId: string) => `${kind}:${userId}`;
-    const untold = groupOf(state, session).filter(
-      id => !session.doneDuties.includes(nameFor(id)),
-    );
-    return (
-      untold.length > 0 &&
-      state.now < addHours(at, staleAfterHours) && {
-        at,
-        run: async work => {
-          await markDone(work, session, untold.map(nameFor));
-          await tell(work, untold, kind, aboutSession(session));
-        },
-      }
-    );
-  });
+  owedReminders(state, session).map(({kind, at, userIds}) => ({
+    at,
+    run: async work => {
+      const names = userIds.map(id => reminderDutyName(kind, id));
+      await markDone(work, session, names);
+      await tell(work, userIds, kind, aboutSession(session));
+    },
+  }));
 
 const start = async (work: Work, state: TableState, session: Session) => {
   await updateSession(work, session, {started: true});

@@ -1,3 +1,4 @@
+import {MAX_UNREAD} from '@vairolar/core/api/chat';
 import type {Language} from '@vairolar/core/language';
 import type {Context} from '../../context';
 import {noticesToWord, wordNotice} from '../../notices/wording';
@@ -15,11 +16,15 @@ export const readInbox = async (
     .orderBy('n.number', 'desc')
     .limit(PAGE_SIZE + 1)
     .execute();
-  const {unread} = await db
+  const someUnread = db
     .selectFrom('notices')
-    .select(eb => eb.fn.countAll<number>().as('unread'))
+    .select('userId')
     .where('userId', '=', userId)
     .where(eb => eb.not(eb.ref('read')))
+    .limit(MAX_UNREAD);
+  const {unread} = await db
+    .selectFrom(someUnread.as('someUnread'))
+    .select(eb => eb.fn.countAll<number>().as('unread'))
     .executeTakeFirstOrThrow();
   const {items, next} = pageOf(rows, row => row.number);
   return {items: items.map(row => wordNotice(row, language)), next, unread};

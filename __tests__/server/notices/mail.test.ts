@@ -1,0 +1,78 @@
+import {CITIES} from '../../support/server/forms';
+import {DAY, HOUR, MINUTE, worldPerTest} from '../../support/server/world';
+import {gather} from '../chat/group';
+
+const world = worldPerTest({env: {LOG_LEVEL: 'silent'}});
+
+// The first letter is always the sign-in code.
+const subjectsFor = user =>
+  world
+    .mailTo(user.email)
+    .slice(1)
+    .map(({subject}) => subject.split(' · ')[0]);
+
+const cutMail = () =>
+  jest.spyOn(world.mail, 'send').mockRejectedValue(new Error('ECONNREFUSED'));
+
+test("with the app closed, the reminder comes by e-mail in the reader's language and zone", async () => {
+  const gm = await world.signUp({displayName: 'Ivo'});
+  const player = await world.signUp({language: 'pt', cityId: CITIES.rioBranco});
+  const table = await world.openTable(gm);
+  await world.seat(gm, table, player);
+  await world.advance(MINUTE);
+
+  await world.goTo(table.sessions[0].startsAt, -HOUR);
+
+  expect(world.mailTo(player.email).at(-1)).toEqual({
+    to: player.email,
+    subject: 'Está quase na hora · A Mina Perdida',
+    text: [
+      'Oi, Ana!\n',
+      '“A Mina Perdida” começa sexta, 15 de janeiro, às 17:00.\n',
+      `Abrir a mesa:\nhttp://localhost/t/${table.id}\n`,
+      '-- \nVai Rolar · Vai Rolar Jogos Ltda. · contato@example.com',
+      'Para não receber e-mails como este, desligue o assunto em Configurações, no app.',
+    ].join('\n'),
+  });
+  expect(world.mailTo(gm.email).at(-1).text).toContain(
+    'Hi, Ivo!\n\n“A Mina Perdida” starts on Friday, 15 January at 19:00.',
+  );
+});
+
+test('a muted topic reaches the inbox but is not e-mailed', async () => {
+  const {ana, table} = await gather(world);
+  await ana.put('/me/preferences', {mutedTopics: ['reminders']});
+  await world.advance(MINUTE);
+
+  await world.goTo(table.sessions[0].startsAt, -DAY);
+
+  expect(await ana.notices('reminder_24h')).toHaveLength(1);
+  expect(subjectsFor(ana)).toEqual(['Request accepted!']);
+});
+
+test('a letter waits while mail is down, and goes once when it is back', async () => {
+  const {ana} = await gather(world);
+  const cut = cutMail();
+  await world.advance(MINUTE);
+  await world.advance(HOUR);
+  expect(subjectsFor(ana)).toEqual([]);
+
+  cut.mockRestore();
+  await world.advance(HOUR);
+  await world.advance(HOUR);
+
+  expect(subjectsFor(ana)).toEqual(['Request accepted!']);
+});
+
+test('a reminder that waited too long for mail is not sent late', async () => {
+  const {ana, table} = await gather(world);
+  const {startsAt} = table.sessions[0];
+  await world.advance(MINUTE);
+  const cut = cutMail();
+  await world.goTo(startsAt, -DAY);
+
+  cut.mockRestore();
+  await world.goTo(startsAt, -HOUR);
+
+  expect(subjectsFor(ana)).toEqual(['Request accepted!', 'Almost time']);
+});
