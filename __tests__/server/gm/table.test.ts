@@ -105,7 +105,7 @@ describe('requests', () => {
   test('are paged oldest first, and answering some loses none', async () => {
     const {gm, table} = await openCampaign();
     const ids = [];
-    for (let made = 0; made < 12; made++) {
+    for (let made = 0; made < 7; made++) {
       const player = await world.signUp();
       ids.push((await player.post('/memberships', {tableId: table.id})).id);
     }
@@ -117,7 +117,7 @@ describe('requests', () => {
     );
 
     expect([...first.items, ...second.items].map(({id}) => id)).toEqual(ids);
-    expect([first.total, second.total, second.next]).toEqual([12, 11, null]);
+    expect([first.total, second.total, second.next]).toEqual([7, 6, null]);
   });
 
   test('say when they come from the waiting list', async () => {
@@ -214,6 +214,20 @@ describe('attendance', () => {
     expect(attendees.Ana).toMatchObject({
       status: 'accepted',
       unpaidAtStart: false,
+    });
+  });
+
+  test('leaves out a player who left in time, and keeps one who lapsed after the start', async () => {
+    const {session, join, attendance} = await openCampaign();
+    const ana = await join('Ana');
+    await world.pay(ana, session);
+    await ana.post(`/memberships/${ana.seat.id}/leave`);
+    await world.goTo(session.startsAt, -HOUR);
+    await join('Beto');
+    await world.goTo(session.startsAt, 2 * DAY);
+
+    expect((await attendance()).attendees).toEqual({
+      Beto: expect.objectContaining({unpaidAtStart: true, seated: false}),
     });
   });
 

@@ -18,6 +18,7 @@ const afterId = v.object({after: v.optional(uuid)});
 const gmSession = v.object({
   ...session.entries,
   coming: v.number(),
+  /** These two count only until it starts. */
   unpaid: v.number(),
   skipping: v.number(),
   heldCents: v.number(),

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {schedule} from '../fields/calendar';
 import {latitude, longitude, uuid, wholeNumber} from '../fields/common';
-import {priceCents} from '../fields/money';
+import {priceCents, typedPrice} from '../fields/money';
 import {cityId, styles, systemId} from '../fields/play';
 import {line, paragraphs} from '../fields/text';
 import {problem} from '../language';
@@ -92,22 +92,36 @@ const minimumFitsSeats = <
     }
   });
 
+const inEitherFormat = <Entries extends v.ObjectEntries>(entries: Entries) =>
+  [
+    v.object({...entries, ...inPerson}),
+    v.object({...entries, ...online}),
+  ] as const;
+
 export const tableForm = v.pipe(
-  v.variant('format', [
-    v.object({...facts, ...inPerson}),
-    v.object({...facts, ...online}),
-  ]),
+  v.variant('format', inEitherFormat(facts)),
   minimumFitsSeats(),
 );
 export type TableForm = v.InferOutput<typeof tableForm>;
 
-const opening = {...facts, id: v.optional(uuid), schedule};
-
 export const newTableForm = v.pipe(
-  v.variant('format', [
-    v.object({...opening, ...inPerson}),
-    v.object({...opening, ...online}),
-  ]),
+  v.variant(
+    'format',
+    inEitherFormat({...facts, id: v.optional(uuid), schedule}),
+  ),
   minimumFitsSeats(),
 );
 export type NewTableForm = v.InferOutput<typeof newTableForm>;
+
+/** Either form as the app holds it: the price is text, and only a new table has a schedule. */
+export const typedTableForm = v.pipe(
+  v.variant(
+    'format',
+    inEitherFormat({
+      ...facts,
+      priceCents: typedPrice,
+      schedule: v.nullable(schedule),
+    }),
+  ),
+  minimumFitsSeats(),
+);

@@ -1,35 +1,35 @@
 import type {Attendee} from '@vairolar/core/api/gm';
+import type {Context} from '../../context';
+import type {Db} from '../../db/connection';
 import {whyNot} from '../../rules/session-actions';
 import {
   attendanceOf,
   heldPaymentOf,
   memberOf,
   playerIds,
+  sessionsToCome,
   standingOf,
   type Session,
   type TableState,
 } from '../../rules/table-state';
 import {partOf} from '../tables/sessions';
+import {readPlayers} from './players';
 
-/** Who has a seat for a session: today's members until it starts, then those it started with. */
-export const seatedIds = (state: TableState, session: Session) => {
-  if (!session.started) {
-    return session.status === 'cancelled' ? [] : playerIds(state);
-  }
-  // A skip or a favour leaves a row behind even if the player left before the start.
-  return session.attendance
-    .filter(
-      row =>
-        row.expected ||
-        !(row.skippedAt || row.waived) ||
-        memberOf(state, row.userId),
-    )
-    .map(row => row.userId);
+const seatedAtStart = async (db: Db, {tableId, startsAt}: Session) => {
+  const seats = await db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('tableId', '=', tableId)
+    .where('acceptedAt', '<=', startsAt)
+    .where(eb => eb('endedAt', 'is', null).or('endedAt', '>=', startsAt))
+    .execute();
+  return seats.map(seat => seat.userId);
 };
 
-/** Also former members whose money is in it, and everyone that a cancelled session refunded. */
-export const attendeeIds = (state: TableState, session: Session) => [
-  ...seatedIds(state, session),
+/** Those with a seat for it, former members whose money is in it, and those a cancellation refunded. */
+const attendeeIds = async (db: Db, state: TableState, session: Session) => [
+  ...(session.started ? await seatedAtStart(db, session) : []),
+  ...(sessionsToCome(state).includes(session) ? playerIds(state) : []),
   ...session.payments
     .filter(
       ({heldAt, status}) =>
@@ -39,11 +39,7 @@ export const attendeeIds = (state: TableState, session: Session) => [
 ];
 
 /** Where a player stood before any mark. Once it starts, a new price changes nothing. */
-export const footingOf = (
-  state: TableState,
-  session: Session,
-  userId: string,
-) => {
+const footingOf = (state: TableState, session: Session, userId: string) => {
   const standing = standingOf(state, session, userId);
   if (standing === 'skipping' || standing === 'paid') {
     return standing;
@@ -71,17 +67,16 @@ const paymentOf = (session: Session, userId: string) => {
     : null;
 };
 
-export const attendeeOf = (
-  state: TableState,
-  session: Session,
-  userId: string,
-) => {
+const attendeeOf = (state: TableState, session: Session, userId: string) => {
   const attendance = attendanceOf(session, userId);
   const footing = footingOf(state, session, userId);
+  const seated = memberOf(state, userId) !== undefined;
   const held = heldPaymentOf(session, userId);
   const actions: Attendee['actions'] = [];
+  // Someone who skipped or left before the start was not waited for, so is not absent.
+  const wasAwaited = attendance?.expected || (seated && footing !== 'skipping');
   if (
-    attendance &&
+    wasAwaited &&
     !whyNot('mark_attendance', state, session, state.table.gmId)
   ) {
     actions.push('mark_attendance');
@@ -91,11 +86,26 @@ export const attendeeOf = (
   }
   return {
     status: attendance?.mark ?? footing,
-    seated: memberOf(state, userId) !== undefined,
+    seated,
     unpaidAtStart: session.started && footing === 'unpaid',
     dueAt: partOf(state, userId)(session)?.dueAt ?? null,
     confirmed: attendance?.playerConfirmed ?? false,
     payment: paymentOf(session, userId),
     actions,
   } as const;
+};
+
+export const readAttendees = async (
+  ctx: Context,
+  state: TableState,
+  session: Session,
+) => {
+  const players = await readPlayers(
+    ctx,
+    await attendeeIds(ctx.db, state, session),
+  );
+  return players.map(player => ({
+    player,
+    ...attendeeOf(state, session, player.id),
+  }));
 };

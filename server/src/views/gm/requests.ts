@@ -8,7 +8,7 @@ import {pageOf} from '../page';
 import {matchOf} from '../tables/cards';
 import {ownCard} from './own-card';
 
-const REQUESTS_PAGE_SIZE = 10;
+const REQUESTS_PAGE_SIZE = 5;
 
 /** Counts for all these tables at once, and answers how many requests wait at each. */
 export const countRequests = async (db: Db, tableIds: string[]) => {

@@ -3,16 +3,18 @@ import type {Context} from '../../context';
 import {loadTableState} from '../../db/table-state';
 import {sessionsInScope} from '../../rules/refunds';
 import {
+  playerIds,
   sessionIn,
+  sessionsToCome,
+  standingOf,
   type Session,
   type TableState,
 } from '../../rules/table-state';
 import type {Viewer} from '../../rules/viewer';
 import {pageOf} from '../page';
 import {loadSession, sessionsAsSeenBy} from '../tables/sessions';
-import {attendeeIds, attendeeOf, footingOf, seatedIds} from './attendees';
+import {readAttendees} from './attendees';
 import {ownCard} from './own-card';
-import {readPlayers} from './players';
 
 const SETTLED_PAGE_SIZE = 10;
 
@@ -26,14 +28,16 @@ export const toGmSession = (
   gm: Viewer,
   session: Session,
 ) => {
-  const footings = seatedIds(state, session).map(id =>
-    footingOf(state, session, id),
-  );
-  const count = (...wanted: typeof footings) =>
-    footings.filter(footing => wanted.includes(footing)).length;
+  const standings = sessionsToCome(state).includes(session)
+    ? playerIds(state).map(id => standingOf(state, session, id))
+    : [];
+  const count = (...wanted: typeof standings) =>
+    standings.filter(standing => wanted.includes(standing)).length;
   return {
     ...sessionsAsSeenBy(state, gm)(session),
-    coming: count('accepted', 'paid'),
+    coming: session.started
+      ? session.attendance.filter(row => row.expected).length
+      : count('free', 'paid'),
     unpaid: count('unpaid'),
     skipping: count('skipping'),
     heldCents: netCents(session, 'held'),
@@ -48,15 +52,11 @@ export const readAttendance = async (
 ) => {
   const {state, session} = await loadSession(ctx, sessionId);
   const table = await ownCard(ctx, gm, session.tableId);
-  const players = await readPlayers(ctx, attendeeIds(state, session));
   return {
     table,
     session: toGmSession(state, gm, session),
     following: sessionsInScope(state, session, 'following').length - 1,
-    attendees: players.map(player => ({
-      player,
-      ...attendeeOf(state, session, player.id),
-    })),
+    attendees: await readAttendees(ctx, state, session),
   };
 };
 
