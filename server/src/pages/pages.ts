@@ -3,6 +3,9 @@ import type {FastifyInstance} from 'fastify';
 import type {Bilingual} from '@vairolar/core/language';
 import {describeError} from '../routes/http/errors';
 import {cardPage} from './card/card-page';
+import {legalPages} from './legal/legal-pages';
+import {deletionPage} from './deletion/deletion-page';
+import {tablePage} from './table/table-page';
 import {operatorPages} from './operator/operator-pages';
 import {pageAssets} from './shared/page-assets';
 import {showPage} from './shared/show-page';
@@ -20,5 +23,8 @@ export const pages = async (app: FastifyInstance) => {
   });
   app.register(pageAssets);
   app.register(cardPage);
+  app.register(tablePage);
+  app.register(deletionPage);
+  app.register(legalPages);
   app.register(operatorPages);
 };

@@ -1,3 +1,6 @@
+import {ALERT_NOTICES} from './alerts';
+import {TRUST_NOTICES} from './trust';
+import {MODERATION_NOTICES} from './moderation';
 import {DISPUTE_NOTICES} from './disputes';
 import {PAYOUT_NOTICES} from './payouts';
 import {PAYMENT_NOTICES} from './payments';
@@ -10,6 +13,9 @@ export const KINDS = {
   ...PAYMENT_NOTICES,
   ...PAYOUT_NOTICES,
   ...DISPUTE_NOTICES,
+  ...MODERATION_NOTICES,
+  ...TRUST_NOTICES,
+  ...ALERT_NOTICES,
 };
 
 export type Kind = keyof typeof KINDS;

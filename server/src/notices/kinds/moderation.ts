@@ -1,0 +1,3 @@
+import type {NoticeKinds} from './notice-kind';
+
+export const MODERATION_NOTICES = {} satisfies NoticeKinds;

@@ -1,0 +1,3 @@
+import type {FastifyInstance} from 'fastify';
+
+export const demandRoutes = async (_app: FastifyInstance) => {};

@@ -1,0 +1,3 @@
+import type {FastifyInstance} from 'fastify';
+
+export const reportRoutes = async (_app: FastifyInstance) => {};
