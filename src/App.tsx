@@ -1,7 +1,11 @@
 import '../global.css';
 
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {useEffect, useMemo, useState} from 'react';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
+import {useEffect, useMemo, useState, type Ref} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -15,9 +19,12 @@ import {startTexts} from '~/store/language';
 import {watchLinks} from '~/store/links';
 import {$runtime, type Runtime} from '~/store/runtime';
 import {loadSavedAtoms} from '~/store/saved-atom';
+import type {Routes} from '~/types/routes';
 import {usePalette} from '~/utils/palette';
 
-const App = (runtime: Runtime) => {
+type Props = Runtime & {navigationRef?: Ref<NavigationContainerRef<Routes>>};
+
+const App = ({navigationRef, ...runtime}: Props) => {
   // Before the first render, so that it already shows the right screen and language.
   useState(() => {
     $runtime.set(runtime);
@@ -51,6 +58,7 @@ const App = (runtime: Runtime) => {
         <KeyboardProvider>
           <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
           <NavigationContainer
+            ref={navigationRef}
             theme={theme}
             onReady={() => BootSplash.hide({fade: true})}>
             <SheetHost>

@@ -20,18 +20,15 @@ Object.assign(TextInput.State, {
 muteLibraryWarnings();
 
 const navigationRef = createNavigationContainerRef<Routes>();
-Object.assign(window, {
-  remote: remoteControl(navigationRef),
-  // React Navigation announces its container here, for developer tools.
-  REACT_NAVIGATION_DEVTOOLS: {
-    set: (container: typeof navigationRef.current) => {
-      navigationRef.current = container;
-    },
-  },
-});
+Object.assign(window, {remote: remoteControl(navigationRef)});
 
 createRoot(document.getElementById('root')!).render(
-  <App device={browserDevice} apiUrl={apiUrl} notifier={browserNotifier} />,
+  <App
+    device={browserDevice}
+    apiUrl={apiUrl}
+    notifier={browserNotifier}
+    navigationRef={navigationRef}
+  />,
 );
 
 // A phone holds every font and screen when it goes offline, so the preview must too.
