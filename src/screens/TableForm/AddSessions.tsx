@@ -1,3 +1,11 @@
-const AddSessions = () => null;
+import WithTable from '~/screens/TableForm/Frame/WithTable';
+import AddSessionsForm from '~/screens/TableForm/Schedule/AddSessionsForm';
+import type {ScreenProps} from '~/types/routes';
+
+const AddSessions = ({route}: ScreenProps<'AddSessions'>) => (
+  <WithTable tableId={route.params.tableId} needs="edit">
+    {table => <AddSessionsForm table={table} />}
+  </WithTable>
+);
 
 export default AddSessions;

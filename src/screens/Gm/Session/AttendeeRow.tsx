@@ -1,0 +1,87 @@
+import Scales from '@phosphor-icons/core/assets/regular/scales.svg';
+import {useNavigation} from '@react-navigation/native';
+import type {Attendee, GmSession} from '@vairolar/core/api/gm';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Button from '~/component/Button/Button';
+import Chip from '~/component/Chip';
+import Text from '~/component/Text';
+import PlayerLink from '~/screens/Gm/Parts/PlayerLink';
+import AttendanceMarks from '~/screens/Gm/Session/AttendanceMarks';
+import RefundButton from '~/screens/Gm/Session/RefundButton';
+import {formatInstant} from '~/utils/dates';
+import {formatMoney, personName} from '~/utils/labels';
+import type {Tone} from '~/utils/palette';
+
+const STATUS_TONES: Record<Attendee['status'], Tone> = {
+  accepted: 'accent',
+  unpaid: 'warn',
+  paid: 'good',
+  refunded: 'muted',
+  skipping: 'muted',
+  present: 'good',
+  absent: 'bad',
+};
+
+type Props = {session: GmSession; attendee: Attendee};
+
+const AttendeeRow = ({session, attendee}: Props) => {
+  const {t} = useTranslation('gm');
+  const navigation = useNavigation();
+  const {player, status, payment, dueAt, unpaidAtStart, actions} = attendee;
+  const notes = [
+    unpaidAtStart
+      ? t('attendance.notExpected')
+      : dueAt &&
+        t('members.dueBy', {when: formatInstant(dueAt, session.utcOffsetMin)}),
+    payment &&
+      t(`attendance.money.${payment.status}`, {
+        amount: formatMoney(payment.amountCents),
+      }),
+    attendee.confirmed && t('attendance.confirmed'),
+  ].filter(Boolean);
+
+  return (
+    <View className="gap-3 px-4 py-3">
+      <View className="-mr-3 flex-row items-start">
+        <PlayerLink player={player}>
+          <View className="flex-row flex-wrap gap-1.5">
+            {!(unpaidAtStart && status === 'unpaid') && (
+              <Chip
+                tone={STATUS_TONES[status]}
+                label={t(`attendance.statuses.${status}`)}
+              />
+            )}
+            {unpaidAtStart && (
+              <Chip tone="warn" label={t('attendance.unpaidAtStart')} />
+            )}
+            {!attendee.seated && <Chip label={t('attendance.former')} />}
+          </View>
+          {notes.length > 0 && (
+            <Text variant="small" tone="muted">
+              {notes.join('\n')}
+            </Text>
+          )}
+        </PlayerLink>
+        {payment && actions.includes('refund') && (
+          <RefundButton name={personName(player)} payment={payment} />
+        )}
+      </View>
+      {actions.includes('mark_attendance') && (
+        <AttendanceMarks sessionId={session.id} attendee={attendee} />
+      )}
+      {payment?.disputed && (
+        <Button
+          variant="danger"
+          icon={Scales}
+          label={t('attendance.seeDispute')}
+          onPress={() =>
+            navigation.navigate('DisputeCase', {paymentId: payment.id})
+          }
+        />
+      )}
+    </View>
+  );
+};
+
+export default AttendeeRow;

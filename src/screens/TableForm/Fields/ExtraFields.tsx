@@ -1,0 +1,93 @@
+import SlidersHorizontal from '@phosphor-icons/core/assets/regular/sliders-horizontal.svg';
+import {SAFETY_TOOLS, VENUES} from '@vairolar/core/api/table-form';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import CheckList from '~/component/Inputs/CheckList';
+import ChoiceList from '~/component/Inputs/ChoiceList';
+import Stepper from '~/component/Inputs/Stepper';
+import RowGroup from '~/component/Rows/RowGroup';
+import SwitchRow from '~/component/Rows/SwitchRow';
+import FoldRow from '~/screens/Gm/Parts/FoldRow';
+import AnchoredText from '~/screens/TableForm/Fields/AnchoredText';
+import type {FieldsProps} from '~/screens/TableForm/table-values';
+
+/** What a table can do without, folded away so that a first one is quick to open. */
+const ExtraFields = ({form}: FieldsProps) => {
+  const {t} = useTranslation('tableForm');
+  const [open, setOpen] = useState(false);
+  const {values, errors} = form;
+  if (!open && (errors.contentNotes || errors.bring)) {
+    setOpen(true);
+  }
+
+  return (
+    <>
+      <FoldRow
+        icon={SlidersHorizontal}
+        label={t('extras.title')}
+        detail={t('extras.detail')}
+        open={open}
+        onChange={setOpen}
+      />
+      {open && (
+        <>
+          <Stepper
+            {...form.field('minPlayers')}
+            label={t('extras.minPlayers')}
+            hint={t('extras.minHint')}
+            min={0}
+            max={values.seats}
+            format={count =>
+              count > 0 ? String(count) : t('extras.noMinimum')
+            }
+          />
+          <RowGroup>
+            <SwitchRow
+              {...form.field('beginnersWelcome')}
+              label={t('beginnersWelcome')}
+              detail={t('extras.beginnersHint')}
+            />
+            <SwitchRow
+              {...form.field('unlisted')}
+              label={t('extras.unlisted')}
+              detail={t('extras.unlistedHint')}
+            />
+          </RowGroup>
+          {values.format === 'in_person' && (
+            <ChoiceList
+              {...form.field('venue')}
+              label={t('extras.venue')}
+              choices={[
+                ...VENUES.map(value => ({value, label: t(`venues.${value}`)})),
+                {value: null, label: t('extras.noVenue')},
+              ]}
+            />
+          )}
+          <AnchoredText
+            {...form.field('contentNotes')}
+            label={t('extras.contentNotes')}
+            placeholder={t('extras.contentExample')}
+            limit={140}
+          />
+          <CheckList
+            {...form.field('safetyTools')}
+            label={t('extras.safety')}
+            choices={SAFETY_TOOLS.map(value => ({
+              value,
+              label: t(`safetyTools.${value}`),
+              detail: t(`safetyToolHints.${value}`),
+            }))}
+          />
+          <AnchoredText
+            {...form.field('bring')}
+            label={t('extras.bring')}
+            placeholder={t('extras.bringExample')}
+            limit={140}
+          />
+        </>
+      )}
+    </>
+  );
+};
+
+export default ExtraFields;

@@ -1,0 +1,64 @@
+import {useNavigation} from '@react-navigation/native';
+import * as tables from '@vairolar/core/api/tables';
+import type {TableDetail} from '@vairolar/core/api/tables';
+import {useTranslation} from 'react-i18next';
+import {addSessions} from '~/api/gm-api';
+import {useForm} from '~/api/use-form';
+import Card from '~/component/Layout/Card';
+import TableName from '~/screens/Gm/Parts/TableName';
+import FormPage from '~/screens/TableForm/Frame/FormPage';
+import {
+  lastSessionOf,
+  scheduleAfter,
+} from '~/screens/TableForm/Schedule/plan-dates';
+import ScheduleFields from '~/screens/TableForm/Schedule/ScheduleFields';
+import {serverNow} from '~/store/clock';
+import {formatInstant} from '~/utils/dates';
+import {toast} from '~/utils/toast';
+
+type Props = {table: TableDetail};
+
+const AddSessionsForm = ({table}: Props) => {
+  const {t} = useTranslation('tableForm');
+  const navigation = useNavigation();
+  const form = useForm(
+    tables.addSessions.body,
+    scheduleAfter(table, serverNow()),
+    {
+      toInput: schedule => ({schedule}),
+      onSubmit: async ({schedule}) => {
+        await addSessions(table.id, schedule);
+        toast(t('add.done'));
+        navigation.goBack();
+      },
+    },
+  );
+  const {repeat, count} = form.values;
+  const last = lastSessionOf(table);
+
+  return (
+    <FormPage
+      form={form}
+      submitLabel={t('add.submit', {count: repeat === 'none' ? 1 : count})}>
+      <Card>
+        <TableName
+          table={table}
+          detail={
+            last &&
+            t('add.last', {
+              when: formatInstant(last.startsAt, last.tableUtcOffsetMin),
+            })
+          }
+        />
+      </Card>
+      <ScheduleFields
+        value={form.values}
+        onChange={form.change}
+        errors={form.errors}
+        tableId={table.id}
+      />
+    </FormPage>
+  );
+};
+
+export default AddSessionsForm;

@@ -1,0 +1,103 @@
+import {useNavigation} from '@react-navigation/native';
+import * as sessions from '@vairolar/core/api/sessions';
+import type {TableDetail} from '@vairolar/core/api/tables';
+import {useTranslation} from 'react-i18next';
+import {moveSession} from '~/api/gm-api';
+import {useForm} from '~/api/use-form';
+import ChoiceList from '~/component/Inputs/ChoiceList';
+import Card from '~/component/Layout/Card';
+import Banner from '~/component/States/Banner';
+import TableName from '~/screens/Gm/Parts/TableName';
+import FormPage from '~/screens/TableForm/Frame/FormPage';
+import DatesPreview from '~/screens/TableForm/Schedule/DatesPreview';
+import DayAndTime from '~/screens/TableForm/Schedule/DayAndTime';
+import DurationField from '~/screens/TableForm/Schedule/DurationField';
+import {
+  shiftedDates,
+  wallClockOf,
+} from '~/screens/TableForm/Schedule/plan-dates';
+import {formatInstant} from '~/utils/dates';
+import {toast} from '~/utils/toast';
+
+type Props = {table: TableDetail; session: sessions.Session};
+
+const MoveSessionForm = ({table, session}: Props) => {
+  const {t} = useTranslation('tableForm');
+  const navigation = useNavigation();
+  const old: Required<sessions.Move> = {
+    ...wallClockOf(session),
+    durationMin: session.durationMin,
+    scope: 'one',
+  };
+  const later = table.sessions.filter(
+    ({startsAt, actions}) =>
+      startsAt > session.startsAt && actions.includes('move'),
+  );
+  const movingWith = (scope: sessions.Scope) =>
+    scope === 'following' ? later : [];
+
+  const form = useForm(sessions.moveSession.body, old, {
+    onSubmit: async move => {
+      await moveSession(session.id, move);
+      toast(t('move.done', {count: movingWith(move.scope).length + 1}));
+      navigation.goBack();
+    },
+  });
+  const {date, time, durationMin, scope} = form.values;
+  const dates = shiftedDates(session, movingWith(scope), date);
+
+  return (
+    <FormPage
+      form={form}
+      submitLabel={t('move.submit', {count: dates.length})}
+      disabled={
+        date === old.date &&
+        time === old.time &&
+        durationMin === old.durationMin &&
+        scope === old.scope
+      }>
+      <Card>
+        <TableName
+          table={table}
+          detail={t('move.from', {
+            when: formatInstant(session.startsAt, session.tableUtcOffsetMin),
+          })}
+        />
+      </Card>
+      {table.openSeats < table.seats && (
+        <Banner
+          text={t(table.priceCents > 0 ? 'move.effectPaid' : 'move.effect')}
+        />
+      )}
+      <DayAndTime
+        dayLabel={t('move.day')}
+        day={form.field('date')}
+        time={form.field('time')}
+      />
+      <DurationField {...form.field('durationMin')} />
+      {later.length > 0 && (
+        <ChoiceList
+          {...form.field('scope')}
+          label={t('scope.label')}
+          choices={[
+            {value: 'one', label: t('scope.one')},
+            {
+              value: 'following',
+              label: t('scope.following', {count: later.length}),
+            },
+          ]}
+        />
+      )}
+      <DatesPreview
+        tableId={table.id}
+        movingId={session.id}
+        scope={scope}
+        dates={dates}
+        time={time}
+        durationMin={durationMin}
+      />
+    </FormPage>
+  );
+};
+
+export default MoveSessionForm;

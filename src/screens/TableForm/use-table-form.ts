@@ -1,0 +1,68 @@
+import {useNavigation} from '@react-navigation/native';
+import {typedTableForm} from '@vairolar/core/api/table-form';
+import type {TableDetail} from '@vairolar/core/api/tables';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {createTable, editTable} from '~/api/gm-api';
+import {useForm, type Form} from '~/api/use-form';
+import {scheduleLike} from '~/screens/TableForm/Schedule/plan-dates';
+import {
+  tableValues,
+  toTableInput,
+  type TableValues,
+} from '~/screens/TableForm/table-values';
+import {$me} from '~/store/account';
+import {readDraft} from '~/store/drafts';
+import {runtime} from '~/store/runtime';
+import type {Navigation} from '~/types/routes';
+import {haptic} from '~/utils/haptics';
+import {toast} from '~/utils/toast';
+
+export type TableSource = {edited?: TableDetail; copied?: TableDetail};
+
+export const useTableForm = ({edited, copied}: TableSource) => {
+  const {t} = useTranslation('tableForm');
+  const navigation = useNavigation<Navigation>();
+  const draft = edited ? `table:${edited.id}` : `new-table:${copied?.id ?? ''}`;
+  const [restored, setRestored] = useState(() => Boolean(readDraft(draft)));
+  const [initial] = useState(() =>
+    tableValues(
+      $me.get(),
+      edited ?? copied,
+      edited ? null : scheduleLike(copied),
+    ),
+  );
+
+  // Under the id of a table that did reach the server, changes would be dropped unseen.
+  const idFor = (table: object) => {
+    const json = JSON.stringify(table);
+    const {sent} = form.values;
+    const id = sent.json === json ? sent.id : runtime().device.randomId();
+    form.change({sent: {id, json}});
+    return id;
+  };
+
+  const form: Form<TableValues> = useForm(typedTableForm, initial, {
+    draft,
+    toInput: toTableInput,
+    onSubmit: async ({schedule, ...facts}) => {
+      if (edited) {
+        await editTable(edited.id, facts);
+        toast(t('saved'));
+        navigation.goBack();
+      } else if (schedule) {
+        const table = {...facts, schedule};
+        const {id: tableId} = await createTable({...table, id: idFor(table)});
+        haptic('success');
+        toast(t('created'));
+        navigation.replace('ManageTable', {tableId});
+      }
+    },
+  });
+
+  const discardDraft = () => {
+    form.reset();
+    setRestored(false);
+  };
+  return {form, restored, discardDraft};
+};
