@@ -1,4 +1,4 @@
-import {isValidCreditCard} from '@brazilian-utils/brazilian-utils';
+import {isValidCreditCard} from '@brazilian-utils/brazilian-utils/is-valid-credit-card';
 import * as v from 'valibot';
 import {problem} from '../language';
 import {line, tidy} from './text';

@@ -7,6 +7,7 @@ import {checkCharge} from '../../flows/payments/check-charge';
 import {claimEarlyCheck} from '../../flows/payments/claim-early-check';
 import {sendCard} from '../../flows/payments/send-card';
 import {spendRate} from '../../routes/http/rate-limit';
+import {BANKING_ZONE} from '../../rules/banking-days';
 import {NOT_FOUND, Refusal} from '../../rules/refusal';
 import {dateIn} from '../../rules/zones';
 import {readPaymentByCardLink} from '../../views/payments/payment-by-card-link';
@@ -104,7 +105,7 @@ export const cardPage = async (app: FastifyInstance) => {
   app.post('/card/:link', ROUTE, async (request, reply) => {
     const payment = await paymentOf(request);
     if (payment.stage === 'form') {
-      const today = dateIn(ctx.clock.now(), 'America/Sao_Paulo');
+      const today = dateIn(ctx.clock.now(), BANKING_ZONE);
       const card = checkInput(
         cardForm(today),
         request.body ?? {},

@@ -2,10 +2,14 @@ import {addHours} from 'date-fns/addHours';
 import type {Context} from '../../context';
 import type {Row} from '../../db/connection';
 import {notFound} from '../../db/find';
+import type {PaymentFailure} from '../../db/schema';
+
+export type CardStage =
+  'form' | 'waiting' | 'approved' | 'returned' | PaymentFailure;
 
 type Attempted = Row<'payments'> & {awaitedUntil: Date | null};
 
-const stageOf = (payment: Attempted, now: Date) => {
+const stageOf = (payment: Attempted, now: Date): CardStage => {
   const {status, failure, heldAt, expiresAt, awaitedUntil} = payment;
   if (status !== 'pending') {
     return failure ?? (heldAt ? 'approved' : 'returned');
@@ -15,8 +19,6 @@ const stageOf = (payment: Attempted, now: Date) => {
   }
   return awaitedUntil && awaitedUntil > now ? 'waiting' : 'form';
 };
-
-export type CardStage = ReturnType<typeof stageOf>;
 
 /** The link is the only proof of who asks, so it stops working soon after the charge. */
 export const readPaymentByCardLink = async (
