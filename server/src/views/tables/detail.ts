@@ -43,6 +43,15 @@ export const toWhereabouts = (
       }
     : {linkNote: linkNote ?? undefined};
 
+type SeenSession = ReturnType<ReturnType<typeof sessionsAsSeenBy>>;
+
+export const nextPaymentOf = (sessions: SeenSession[]) => {
+  const toPay = sessions.find(
+    ({actions, mine}) => actions.includes('pay') && mine?.standing === 'unpaid',
+  );
+  return toPay ? {sessionId: toPay.id, dueAt: toPay.mine?.dueAt ?? null} : null;
+};
+
 export const readTable = async (
   ctx: Context,
   viewer: Viewer,
@@ -75,14 +84,12 @@ export const readTable = async (
       .executeTakeFirst());
 
   const sessions = state.sessions.map(sessionsAsSeenBy(state, viewer));
-  const toPay = sessions.find(
-    ({actions, mine}) => actions.includes('pay') && mine?.standing === 'unpaid',
-  );
+  const nextPayment = nextPaymentOf(sessions);
   const isGm = card.gmId === viewer.id;
   const offered: Record<TableAction, unknown> = {
     request: !isLive(membership) && !whyNotRequest(state, viewer.id),
     withdraw: membership?.status === 'requested',
-    pay: toPay,
+    pay: nextPayment,
     leave: membership?.status === 'accepted',
     chat: inGroup,
     join_waitlist:
@@ -98,9 +105,7 @@ export const readTable = async (
     sessions,
     membership: membership ?? null,
     waitlistPosition: position || null,
-    nextPayment: toPay
-      ? {sessionId: toPay.id, dueAt: toPay.mine?.dueAt ?? null}
-      : null,
+    nextPayment,
     actions: (Object.keys(offered) as TableAction[]).filter(
       action => offered[action],
     ),
