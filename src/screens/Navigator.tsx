@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {useAccount} from '~/api/use-account';
 import ScreenHeader from '~/component/Layout/ScreenHeader';
 import ScreenBoundary from '~/component/States/ScreenBoundary';
+import SeatWatcher from '~/screens/Agenda/SeatWatcher';
 import SwipeSender from '~/screens/Discover/SwipeSender';
 import {FIRST_SCREENS, INNER_SCREENS} from '~/screens/lazy-screens';
 import NoticeWatcher from '~/screens/Notices/NoticeWatcher';
@@ -54,6 +55,7 @@ const Navigator = () => {
       {first === 'Home' && (
         <>
           <NoticeWatcher />
+          <SeatWatcher />
           <SwipeSender />
         </>
       )}

@@ -1,0 +1,47 @@
+import {useStore} from '@nanostores/react';
+import {useEffect} from 'react';
+import {useAgenda, useEndedSeats} from '~/api/agenda-api';
+import {$socket, useSocketEvent} from '~/api/socket';
+import {forgetSecrets} from '~/store/query-cache';
+import {savedAtom} from '~/store/saved-atom';
+
+/** The ended seats whose secrets this phone has already dropped. */
+const $forgottenSeatIds = savedAtom<string[]>('forgotten-seats', []);
+
+/**
+ * Mounted for as long as a user with a profile is signed in. It keeps the agenda saved
+ * for offline reading, and catches up on seats that ended while the socket was closed.
+ */
+const SeatWatcher = () => {
+  const socket = useStore($socket);
+  const agenda = useAgenda({live: false});
+  const {data: ended, refresh} = useEndedSeats();
+
+  useSocketEvent('notice.new', agenda.refresh);
+
+  useEffect(() => {
+    socket?.on('connect', refresh);
+    return () => {
+      socket?.off('connect', refresh);
+    };
+  }, [socket, refresh]);
+
+  useEffect(() => {
+    const seats = ended?.items ?? [];
+    const missed = seats.filter(
+      ({id}) => !$forgottenSeatIds.get().includes(id),
+    );
+    if (missed.length > 0) {
+      // All at once, since each order to forget makes the open screens load again.
+      forgetSecrets((...entry) => {
+        const text = JSON.stringify(entry);
+        return missed.some(({tableId}) => text.includes(tableId));
+      });
+      $forgottenSeatIds.set(seats.map(({id}) => id));
+    }
+  }, [ended]);
+
+  return null;
+};
+
+export default SeatWatcher;

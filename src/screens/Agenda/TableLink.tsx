@@ -1,0 +1,38 @@
+import {useNavigation} from '@react-navigation/native';
+import type {PastSession} from '@vairolar/core/api/agenda';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import Touchable from '~/component/Button/Touchable';
+import SystemEmblem from '~/component/Icons/SystemEmblem';
+import Text from '~/component/Text';
+
+type Props = {
+  table: PastSession['table'];
+  detail: string;
+  disabled?: boolean;
+  /** A control beside the part that opens the table. */
+  children?: ReactNode;
+};
+
+const TableLink = ({table, detail, disabled, children}: Props) => {
+  const {navigate} = useNavigation();
+  return (
+    <View className="flex-row items-center gap-3 pr-4">
+      <Touchable
+        disabled={disabled}
+        onPress={() => navigate('TableDetail', {tableId: table.id})}
+        className="flex-1 flex-row items-center gap-3 py-3 pl-4">
+        <SystemEmblem systemId={table.systemId} size={44} />
+        <View className="flex-1">
+          <Text variant="strong">{table.title}</Text>
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        </View>
+      </Touchable>
+      {children}
+    </View>
+  );
+};
+
+export default TableLink;

@@ -1,0 +1,77 @@
+import HandWaving from '@phosphor-icons/core/assets/regular/hand-waving.svg';
+import * as seats from '@vairolar/core/api/seats';
+import type {TableDetail} from '@vairolar/core/api/tables';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {requestSeat} from '~/api/seats-api';
+import {useForm} from '~/api/use-form';
+import FloatingAction from '~/component/Button/FloatingAction';
+import TextField from '~/component/Inputs/TextField';
+import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
+import Banner from '~/component/States/Banner';
+import {haptic} from '~/utils/haptics';
+import {formatMoney} from '~/utils/labels';
+import {toast} from '~/utils/toast';
+
+const MESSAGE_LIMIT = 300;
+
+type Props = {table: TableDetail; refresh: () => Promise<void>};
+
+/** At a full table it stays in sight, disabled. */
+const RequestAction = ({table, refresh}: Props) => {
+  const {t} = useTranslation('table');
+  const [asking, setAsking] = useState(false);
+  const offered = table.actions.includes('request');
+  const paid = table.priceCents > 0;
+  const label = t(paid && offered ? 'actions.payAndJoin' : 'actions.request');
+
+  const form = useForm(
+    seats.requestSeat.body,
+    {message: ''},
+    {
+      draft: `request:${table.id}`,
+      toInput: values => ({...values, tableId: table.id}),
+      onSubmit: async ({message}) => {
+        await requestSeat(table.id, message);
+        await refresh();
+        setAsking(false);
+        haptic('success');
+        toast(t('request.sent'));
+      },
+    },
+  );
+
+  return (
+    <>
+      <FloatingAction
+        icon={HandWaving}
+        label={label}
+        disabled={!offered}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmSheet
+        open={asking}
+        onClose={() => setAsking(false)}
+        title={label}
+        confirmLabel={t('request.send')}
+        busy={form.busy}
+        onConfirm={form.submit}>
+        {paid && (
+          <Banner
+            title={t('request.nothingNow')}
+            text={t('request.payLater', {price: formatMoney(table.priceCents)})}
+          />
+        )}
+        <TextField
+          {...form.field('message')}
+          multiline
+          limit={MESSAGE_LIMIT}
+          label={t('request.message')}
+          placeholder={t('request.messageHint')}
+        />
+      </ConfirmSheet>
+    </>
+  );
+};
+
+export default RequestAction;

@@ -1,0 +1,30 @@
+import type {TableDetail} from '@vairolar/core/api/tables';
+import {t} from 'i18next';
+import {formatInstant} from '~/utils/dates';
+import {cityName} from '~/utils/labels';
+
+export type Located = Pick<
+  TableDetail,
+  'format' | 'city' | 'place' | 'linkNote'
+>;
+
+/** The whole address, as a maps app takes it, or the link note. Empty for an outsider. */
+export const whereaboutsOf = ({place, city, linkNote = ''}: Located) =>
+  place
+    ? [place.address, place.district, city && cityName(city)]
+        .filter(Boolean)
+        .join(', ')
+    : linkNote;
+
+type Offsets = {utcOffsetMin: number; tableUtcOffsetMin?: number};
+
+/** The time on the table's own clock, when the viewer's differs. */
+export const tableTimeOf = (
+  instant: string,
+  {utcOffsetMin, tableUtcOffsetMin = utcOffsetMin}: Offsets,
+) =>
+  utcOffsetMin === tableUtcOffsetMin
+    ? undefined
+    : t('table:tableTime', {
+        time: formatInstant(instant, tableUtcOffsetMin, 'time'),
+      });
