@@ -1,0 +1,35 @@
+import type {NewDispute} from '@vairolar/core/api/disputes';
+import type {Context} from '../../context';
+import {paymentById} from '../../db/find';
+import {aboutPayment, aboutSession, tell} from '../../notices/tell';
+import {NOT_FOUND, refuseIf} from '../../rules/refusal';
+import {whyNot} from '../../rules/session-actions';
+import {NO_HELD_PAYMENT} from '../../rules/session-reasons';
+import {changeSession} from '../../steps/sessions/act-on-session';
+
+/** Writes the dispute. The session's duties then mark it disputed and stop its release. */
+export const openDispute = async (
+  ctx: Context,
+  userId: string,
+  dispute: NewDispute,
+) => {
+  const paid = await paymentById(ctx.db, dispute.paymentId);
+  refuseIf(paid.userId !== userId && NOT_FOUND);
+  await changeSession(ctx, paid.sessionId, async (work, state, session) => {
+    const payment = session.payments.find(({id}) => id === paid.id);
+    if (payment?.disputeStatus) {
+      return;
+    }
+    refuseIf(payment?.status !== 'held' && NO_HELD_PAYMENT);
+    refuseIf(whyNot('dispute', state, session, userId));
+    await work.db
+      .insertInto('disputes')
+      .values({...dispute, openedBy: userId, createdAt: work.now})
+      .execute();
+    await tell(work, [paid.gmId], 'dispute_opened', {
+      ...aboutSession(session),
+      ...aboutPayment(paid),
+      actorId: userId,
+    });
+  });
+};

@@ -1,0 +1,84 @@
+import type {Context} from '../../context';
+import type {Work} from '../../db/transaction';
+import {aboutSession, tell} from '../../notices/tell';
+import {refuseIf} from '../../rules/refusal';
+import {
+  heldPayments,
+  type Session,
+  type TableState,
+} from '../../rules/table-state';
+import {settleDispute, type Outcome} from '../../steps/disputes/settle-dispute';
+import {partiesTo, refuseIfParty} from '../../steps/operator/impartiality';
+import {logAction, type Warrant} from '../../steps/operator/log-action';
+import {
+  ALREADY_DECIDED,
+  CASE_CHANGED,
+} from '../../steps/operator/stale-reasons';
+import {changeSession} from '../../steps/sessions/act-on-session';
+import {cancelSessions} from '../../steps/sessions/cancel-sessions';
+import {confirmAndRelease} from '../../steps/sessions/confirm-and-release';
+
+const RULINGS = {
+  release: {
+    action: 'confirm_session',
+    notice: 'ruled_took_place',
+    settle: confirmAndRelease,
+  },
+  refund: {
+    action: 'cancel_session',
+    notice: 'ruled_did_not_happen',
+    settle: (work: Work, _: TableState, session: Session) =>
+      cancelSessions(work, [session], 'operator'),
+  },
+} as const;
+
+/**
+ * Rules that a disputed or overdue session took place (release) or did not (refund).
+ * `seenDisputed` lists the disputed payments that the operator read, joined by commas.
+ */
+export const ruleOnSession = (
+  ctx: Context,
+  warrant: Warrant,
+  sessionId: string,
+  outcome: Outcome,
+  seenDisputed?: string,
+) =>
+  changeSession(ctx, sessionId, async (work, state, session) => {
+    await refuseIfParty(work, warrant, partiesTo(state, session));
+    const disputed = session.payments.filter(
+      payment => payment.disputeStatus === 'open',
+    );
+    const isOverdue = session.overdueAt && !session.settledAt;
+    refuseIf(disputed.length === 0 && !isOverdue && ALREADY_DECIDED);
+    refuseIf(
+      seenDisputed !== undefined &&
+        seenDisputed !== disputed.map(({id}) => id).join() &&
+        CASE_CHANGED,
+    );
+
+    const {action, notice, settle} = RULINGS[outcome];
+    const {id: tableId, gmId} = state.table;
+    const held = heldPayments(session);
+    for (const payment of disputed) {
+      await settleDispute(work, payment, outcome, warrant.reason);
+    }
+    // A session that its GM cancelled stays cancelled: everyone else has had their refund.
+    if (session.status !== 'cancelled') {
+      const rest = {
+        ...session,
+        payments: session.payments.filter(one => !disputed.includes(one)),
+      };
+      const payerIds = heldPayments(rest).map(({userId}) => userId);
+      await tell(work, [gmId, ...payerIds], notice, {
+        ...aboutSession(session),
+        note: warrant.reason,
+      });
+      await settle(work, state, rest);
+    }
+    await logAction(work, warrant, action, {
+      tableId,
+      sessionId,
+      userId: gmId,
+      amountCents: held.reduce((sum, one) => sum + one.amountCents, 0),
+    });
+  });

@@ -1,0 +1,37 @@
+import type {Work} from '../../db/transaction';
+import {refundPayments, releasePayment} from '../../money/hold';
+import {aboutPayment, tell} from '../../notices/tell';
+import type {SessionPayment} from '../../rules/table-state';
+
+export type Outcome = 'release' | 'refund';
+
+/** Ends an open dispute. One whose payment was charged back meanwhile can only end as a refund. */
+export const settleDispute = async (
+  work: Work,
+  payment: SessionPayment,
+  outcome: Outcome,
+  decision: string,
+) => {
+  const isHeld = payment.status === 'held';
+  const releases = isHeld && outcome === 'release';
+  await work.db
+    .updateTable('disputes')
+    .set({
+      status: releases ? 'resolved_release' : 'resolved_refund',
+      decision,
+      decidedAt: work.now,
+    })
+    .where('paymentId', '=', payment.id)
+    .execute();
+  await tell(
+    work,
+    [payment.userId, payment.gmId],
+    releases ? 'dispute_released' : 'dispute_refunded',
+    {...aboutPayment(payment), note: decision},
+  );
+  if (releases) {
+    await releasePayment(work, payment);
+  } else if (isHeld) {
+    await refundPayments(work, [payment], 'dispute');
+  }
+};
