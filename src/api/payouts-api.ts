@@ -14,7 +14,11 @@ export const usePayouts = () =>
 
 /** With no month, the present one. */
 export const useStatement = (month?: string) =>
-  useQuery(payouts.getStatement, {query: {month}}, {cache: 'secret'});
+  useQuery(
+    payouts.getStatement,
+    {query: {month}},
+    {cache: 'secret', keepPrevious: true},
+  );
 
 export const saveWallet = (body: Partial<wallet.WalletChange>) =>
   call(wallet.saveWallet, {body});

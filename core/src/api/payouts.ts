@@ -78,9 +78,9 @@ export type StatementLine = v.InferOutput<typeof statementLine>;
 
 const statement = v.object({
   month: v.string(),
-  /** Null before the account's first month and after the present one. */
-  previousMonth: v.nullable(v.string()),
-  nextMonth: v.nullable(v.string()),
+  /** The account's first month, and the present one. */
+  firstMonth: v.string(),
+  lastMonth: v.string(),
   utcOffsetMin: v.number(),
   lines: v.array(statementLine),
   totals: statementAmounts,

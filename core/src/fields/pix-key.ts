@@ -84,6 +84,17 @@ const phone = v.pipe(
   v.transform(number => `+55${number}`),
 );
 
+const emailKey = v.pipe(
+  email,
+  v.maxLength(
+    77,
+    problem(
+      'Uma chave PIX de e-mail tem no máximo 77 caracteres.',
+      'A PIX e-mail key has at most 77 characters.',
+    ),
+  ),
+);
+
 const random = v.pipe(
   unpunctuated,
   v.toLowerCase(),
@@ -102,6 +113,6 @@ export const PIX_KEYS: Record<PixKeyKind, v.GenericSchema<string>> = {
   cpf,
   cnpj,
   phone,
-  email,
+  email: emailKey,
   random,
 };

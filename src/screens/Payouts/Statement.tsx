@@ -8,17 +8,20 @@ import FloatingAction from '~/component/Button/FloatingAction';
 import ListPage from '~/component/Layout/ListPage';
 import EmptyState from '~/component/States/EmptyState';
 import LineCard from '~/screens/Payouts/Months/LineCard';
+import MonthBar from '~/screens/Payouts/Months/MonthBar';
 import MonthSummary from '~/screens/Payouts/Months/MonthSummary';
 
 const Statement = () => {
   const {t} = useTranslation('payouts');
-  const [month, setMonth] = useState<string | null>(null);
-  const query = useStatement(month ?? undefined);
+  const [month, setMonth] = useState<string>();
+  const query = useStatement(month);
   const share = useAction(shareStatement);
-  const statement = query.data;
+  // The last month read keeps the arrows working, but its figures are not this month's.
+  const lastRead = query.data;
+  const statement = !month || lastRead?.month === month ? lastRead : undefined;
   return (
     <ListPage
-      query={query}
+      query={{...query, data: statement}}
       items={statement?.lines}
       keyOf={line => line.id}
       kindOf={line => (line.session ? 'session' : 'payout')}
@@ -28,7 +31,18 @@ const Statement = () => {
         )
       }
       header={
-        statement && <MonthSummary statement={statement} onMonth={setMonth} />
+        lastRead && (
+          <>
+            <MonthBar
+              {...lastRead}
+              month={month ?? lastRead.month}
+              onChange={setMonth}
+            />
+            {statement && statement.lines.length > 0 && (
+              <MonthSummary totals={statement.totals} />
+            )}
+          </>
+        )
       }
       empty={
         <EmptyState

@@ -20,8 +20,8 @@ const NOTHING: StatementAmounts = {
 
 const monthOf = (instant: Date) => bankingDayOf(instant).slice(0, 7);
 const startOf = (month: string) => startOfBankingDay(`${month}-01`);
-const shift = (month: string, by: number) =>
-  monthOf(addMonths(startOf(month), by, {in: tz(BANKING_ZONE)}));
+const endOf = (month: string) =>
+  new Date(addMonths(startOf(month), 1, {in: tz(BANKING_ZONE)}));
 
 const sessionLines = async (db: Db, gmId: string, month: string) => {
   const rows = await db
@@ -45,7 +45,7 @@ const sessionLines = async (db: Db, gmId: string, month: string) => {
     .where('p.gmId', '=', gmId)
     .where('p.heldAt', 'is not', null)
     .where('p.settledAt', '>=', startOf(month))
-    .where('p.settledAt', '<', startOf(shift(month, 1)))
+    .where('p.settledAt', '<', endOf(month))
     .groupBy(['s.id', 't.id'])
     .orderBy('s.startsAt')
     .execute();
@@ -70,7 +70,7 @@ const payoutLines = async (db: Db, gmId: string, month: string) => {
     .where('gmId', '=', gmId)
     .where('status', '=', 'sent')
     .where('settledAt', '>=', startOf(month))
-    .where('settledAt', '<', startOf(shift(month, 1)))
+    .where('settledAt', '<', endOf(month))
     .orderBy('number')
     .$narrowType<{at: NotNull}>()
     .execute();
@@ -97,8 +97,8 @@ export const readStatement = async (
   ].sort((a, b) => a.at.getTime() - b.at.getTime());
   return {
     month,
-    previousMonth: month > monthOf(gm.createdAt) ? shift(month, -1) : null,
-    nextMonth: month < monthOf(clock.now()) ? shift(month, 1) : null,
+    firstMonth: monthOf(gm.createdAt),
+    lastMonth: monthOf(clock.now()),
     utcOffsetMin: tzOffset(BANKING_ZONE, startOf(month)),
     lines,
     totals: lines.reduce(add, NOTHING),
