@@ -1,0 +1,64 @@
+import {earn} from '../support/earnings';
+import {openScreen} from '../support/phone';
+import {shot, shotStates} from '../support/shot';
+import {pay} from '../support/tables';
+import {test} from '../support/test';
+
+const LONGEST_TITLE =
+  'A Interminável Maldição do Farol Abandonado de Monte Sombrio';
+
+test('a new GM', async ({signIn}) => {
+  const {page} = await signIn({role: 'gm', screen: 'Payouts'});
+  await shot(page, 'empty');
+  await shotStates(page, 'payouts', '/wallet');
+  await openScreen(page, 'PayoutDestination');
+  await shot(page, 'destination-pix');
+  await shotStates(page, 'destination', '/wallet');
+  await openScreen(page, 'Statement');
+  await shot(page, 'statement-empty');
+  await shotStates(page, 'statement', '/statement');
+});
+
+test('a GM with earnings', async ({newUser, newTable, openApp, server}) => {
+  const [gm, player] = [await newUser(), await newUser()];
+  const table = await newTable(gm, {title: LONGEST_TITLE, priceCents: 200_000});
+  await earn(server, gm, player, table);
+  await Promise.all(
+    table.sessions.slice(1, 3).map(session => pay(player, session)),
+  );
+  await player.api.post(`/sessions/${table.sessions[2].id}/skip`);
+  await gm.api.put('/wallet', {
+    payoutMethod: 'usdt',
+    usdtAddress: '0xF34D8F12ef3853C8d1E9eb458Fcf1c55D7629eBf',
+  });
+  for (const payouts of ['rejected', 'done']) {
+    await server.api.post('/dev/provider', {outcome: 'approve', payouts});
+    await gm.api.post('/payouts', {amountCents: 45_050});
+    await server.advanceClock({minutes: 1});
+  }
+
+  const page = await openApp({user: gm, role: 'gm', screen: 'Payouts'});
+  const press = (name: string | RegExp) =>
+    page.getByRole('button', {name, exact: true}).click();
+  await press('Sacar');
+  await press(/^Tudo/);
+  await shot(page, 'withdraw');
+
+  await openScreen(page, 'PayoutDestination');
+  await page.getByRole('textbox', {name: 'Endereço da carteira'}).fill('0x123');
+  await press('Salvar');
+  await shot(page, 'destination-usdt');
+  await page.getByRole('radio', {name: /PIX/}).click();
+  await page.getByRole('textbox').fill('12345678909');
+  await press('Salvar');
+  await shot(page, 'destination-code');
+  await page.getByRole('textbox').fill(await server.nextCode(gm.email));
+  await press('Confirmar troca');
+  await press('Sacar');
+  await page.getByRole('textbox').fill('120');
+  await press('Confirmar saque');
+  await shot(page, 'history');
+
+  await openScreen(page, 'Statement');
+  await shot(page, 'statement');
+});
