@@ -54,6 +54,8 @@ test('a GM with earnings', async ({newUser, newTable, openApp, server}) => {
   await shot(page, 'destination-code');
   await page.getByRole('textbox').fill(await server.nextCode(gm.email));
   await press('Confirmar troca');
+  await page.getByText('Destino dos saques salvo').waitFor();
+  await openScreen(page, 'Payouts');
   await press('Sacar');
   await page.getByRole('textbox').fill('120');
   await press('Confirmar saque');

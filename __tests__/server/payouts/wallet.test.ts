@@ -106,7 +106,7 @@ test('a change is e-mailed even with payments muted, and delays payouts by 24 h'
   await gm.put('/me/preferences', {mutedTopics: ['payments']});
   await changeDestination(world, gm, {...TRON, autoWithdraw: true});
   await gm.post('/payouts', {amountCents: 2000});
-  await world.advance(DAY - 5 * MINUTE);
+  await world.advance(DAY - MINUTE);
   expect(world.mailTo(gm.email)).toContainEqual(
     expect.objectContaining({
       subject: 'Your payout destination changed',
@@ -115,7 +115,7 @@ test('a change is e-mailed even with payments muted, and delays payouts by 24 h'
   );
   expect(await sentCents(world)).toEqual([]);
 
-  await world.advance(5 * MINUTE);
+  await world.advance(MINUTE);
   expect((await sentCents(world)).sort()).toEqual([2000, 3000]);
   expect(await gm.get('/wallet')).toMatchObject({
     delayedUntil: null,

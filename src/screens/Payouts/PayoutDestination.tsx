@@ -17,7 +17,9 @@ const PayoutDestination = ({navigation}: ScreenProps<'PayoutDestination'>) => {
 
   const finish = () => {
     toast(t('destination.saved'));
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
     $pendingChange.set(null);
   };
 

@@ -36,8 +36,11 @@ const whileQueued = <Result>(
 const settle = (ctx: Context, seen: Payout, ending: PayoutEnding) =>
   whileQueued(ctx, seen, (work, payout) => settlePayout(work, payout, ending));
 
-const mustWait = ({now}: Work, {suspendedAt, delayedUntil}: LockedWallet) =>
-  Boolean(suspendedAt || (delayedUntil && delayedUntil > now));
+const isDelayed = ({now}: Work, {delayedUntil}: LockedWallet) =>
+  delayedUntil !== null && delayedUntil > now;
+
+const mustWait = (work: Work, wallet: LockedWallet) =>
+  wallet.suspendedAt !== null || isDelayed(work, wallet);
 
 const quoteFor = async (ctx: Context, {network, orderedAt}: Payout) =>
   network && !orderedAt
@@ -82,12 +85,21 @@ const commitOrder = async (ctx: Context, seen: Payout) => {
 const lookUp = (ctx: Context, {providerRef}: Payout) =>
   askProvider(ctx, ({payouts}) => payouts.get(providerRef));
 
+// Asked before the quote too, so that a payout that must wait is not quoted over and over.
+const postpone = (ctx: Context, seen: Payout) =>
+  whileQueued(ctx, seen, async (work, {id}, wallet) => {
+    if (isDelayed(work, wallet)) {
+      await work.db
+        .updateTable('payouts')
+        .set({checkAt: wallet.delayedUntil})
+        .where('id', '=', id)
+        .execute();
+    }
+    return mustWait(work, wallet);
+  });
+
 const send = async (ctx: Context, seen: Payout) => {
-  // Asked before the quote too, so that a payout that waits a day is not quoted all day.
-  const waits = await whileQueued(ctx, seen, async (work, _payout, wallet) =>
-    mustWait(work, wallet),
-  );
-  const payout = !waits && (await commitOrder(ctx, seen));
+  const payout = !(await postpone(ctx, seen)) && (await commitOrder(ctx, seen));
   if (!payout) {
     return null;
   }

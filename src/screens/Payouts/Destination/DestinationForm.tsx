@@ -3,6 +3,7 @@ import {PAYOUT_METHODS, type Wallet} from '@vairolar/core/api/wallet';
 import {PIX_KEY_KINDS} from '@vairolar/core/fields/pix-key';
 import {networkOf} from '@vairolar/core/rules/payouts';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import FloatingAction from '~/component/Button/FloatingAction';
 import ChoiceList from '~/component/Inputs/ChoiceList';
 import TextField from '~/component/Inputs/TextField';
@@ -81,6 +82,9 @@ const DestinationForm = ({wallet, onSaved}: Props) => {
             {...VERBATIM}
             label={t('destination.address')}
             hint={t('destination.addressHint')}
+            multiline
+            submitBehavior="blurAndSubmit"
+            style={styles.address}
           />
           {network && (
             <Banner
@@ -96,5 +100,10 @@ const DestinationForm = ({wallet, onSaved}: Props) => {
     </Page>
   );
 };
+
+const styles = StyleSheet.create({
+  // Two lines, so that the whole address can be checked at a glance.
+  address: {minHeight: 64},
+});
 
 export default DestinationForm;
