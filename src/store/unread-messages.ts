@@ -2,7 +2,11 @@ import {MAX_UNREAD, type Chat} from '@vairolar/core/api/chat';
 import {savedAtom} from '~/store/saved-atom';
 
 /** The server's last count, and what this phone has heard and read, which may be newer. */
-type Tally = Omit<Chat, 'tableId'> & {heard: number[]; readNumber: number};
+type Tally = Omit<Chat, 'tableId'> & {
+  isCounted?: true;
+  heard: number[];
+  readNumber: number;
+};
 
 const NO_TALLY: Tally = {lastNumber: 0, unread: 0, heard: [], readNumber: 0};
 
@@ -20,12 +24,15 @@ export const unreadIn = ({lastNumber, unread, heard, readNumber} = NO_TALLY) =>
   (readNumber < lastNumber ? unread : 0) +
   heard.filter(number => number > Math.max(lastNumber, readNumber)).length;
 
+export const countedTableIds = () =>
+  Object.keys($tallies.get()).filter(tableId => tallyOf(tableId).isCounted);
+
 export const tallyChats = (chats: Chat[]) =>
   $tallies.set(
     Object.fromEntries(
       chats.map(({tableId, ...counted}) => [
         tableId,
-        {...tallyOf(tableId), ...counted},
+        {...tallyOf(tableId), ...counted, isCounted: true},
       ]),
     ),
   );

@@ -1,0 +1,69 @@
+import {useStore} from '@nanostores/react';
+import type {Message} from '@vairolar/core/api/chat';
+import {t} from 'i18next';
+import {useCallback, useMemo} from 'react';
+import {toApiError} from '~/api/api-error';
+import {sendMessage} from '~/api/chat-api';
+import type {ShownMessage} from '~/screens/Chat/chat-rows';
+import {$me} from '~/store/account';
+import {serverNow} from '~/store/clock';
+import {$online} from '~/store/connection';
+import {
+  $outbox,
+  $sending,
+  addToOutbox,
+  removeFromOutbox,
+  type Unsent,
+} from '~/store/outbox';
+import {runtime} from '~/store/runtime';
+import {toast} from '~/utils/toast';
+
+/** A table's messages that the server has yet to take, and the ways to send one. */
+export const useOutbox = (tableId: string, onSent: (sent: Message) => void) => {
+  const me = useStore($me);
+  const outbox = useStore($outbox);
+  const sending = useStore($sending);
+  const unsent = useMemo(
+    () =>
+      outbox
+        .filter(message => message.tableId === tableId)
+        .map((message): ShownMessage => ({
+          ...message,
+          status: sending[message.id] ? 'sending' : 'failed',
+        })),
+    [outbox, sending, tableId],
+  );
+
+  const resend = useCallback(
+    async (message: Unsent) => {
+      if (!$online.get()) {
+        return toast(t('problems.offline'), {tone: 'warn'});
+      }
+      try {
+        onSent(await sendMessage(message));
+        removeFromOutbox([message]);
+      } catch (thrown) {
+        toast(toApiError(thrown).message, {tone: 'warn'});
+      }
+    },
+    [onSent],
+  );
+
+  const send = (body: string) => {
+    if (me) {
+      const {id, displayName, avatarUrl, isFounder} = me;
+      const message = {
+        id: runtime().device.randomId(),
+        tableId,
+        userId: id,
+        author: {id, displayName, avatarUrl, isFounder},
+        body,
+        createdAt: new Date(serverNow()).toISOString(),
+      };
+      addToOutbox(message);
+      resend(message);
+    }
+  };
+
+  return {me, unsent, send, resend};
+};
