@@ -1,16 +1,23 @@
-import {listNotices} from '@vairolar/core/api/notices';
-import {useEffect} from 'react';
-import {useQuery} from '~/api/use-query';
-import {$unreadNotices} from '~/store/account';
+import {useNavigation} from '@react-navigation/native';
+import {useWatchChats} from '~/api/chat-api';
+import {useCountUnreadNotices, useDriveNotifier} from '~/api/notices-api';
+import {useSocketEvent} from '~/api/socket';
+import {actionToOpen} from '~/screens/Notices/open-notice';
+import {toast} from '~/utils/toast';
 
 /** Mounted for as long as a user with a profile is signed in. */
 const NoticeWatcher = () => {
-  const {data} = useQuery(listNotices, {query: {}});
-  useEffect(() => {
-    if (data) {
-      $unreadNotices.set(data.unread);
-    }
-  }, [data]);
+  const navigation = useNavigation();
+  useCountUnreadNotices();
+  useDriveNotifier();
+  useWatchChats();
+  useSocketEvent('notice.new', notice =>
+    toast(notice.title, {
+      tone: 'accent',
+      detail: notice.body,
+      onPress: () => navigation.dispatch(actionToOpen(notice)),
+    }),
+  );
   return null;
 };
 
