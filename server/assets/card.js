@@ -1,6 +1,6 @@
 /* global document, DOMParser, location */
 
-const RELOAD_MS = 3000;
+const POLL_MS = 3000;
 
 const digitsOf = text => text.replace(/\D/g, '');
 
@@ -31,48 +31,54 @@ const showProblem = (input, problem) => {
 };
 
 /** The server never sends a card back, so its problems are copied onto the form as it was typed. */
-const showReply = (form, html) => {
-  const page = new DOMParser().parseFromString(html, 'text/html');
-  if (!page.querySelector('form')) {
-    document.querySelector('main').replaceWith(page.querySelector('main'));
-    return reloadWhileWaiting();
-  }
+const copyProblems = page => {
   document.getElementById('no-answer').hidden =
     page.getElementById('no-answer').hidden;
-  for (const input of form.querySelectorAll('input')) {
+  for (const input of document.querySelectorAll('input')) {
     showProblem(input, page.getElementById(`${input.id}-problem`).textContent);
   }
-  form.querySelector('[aria-invalid=true]')?.focus();
+  document.querySelector('[aria-invalid=true]')?.focus();
 };
 
-const send = async event => {
+const askServer = async request => {
+  const reply = await fetch(location.href, request);
+  if (reply.status >= 500) {
+    throw new Error(reply.statusText);
+  }
+  const page = new DOMParser().parseFromString(await reply.text(), 'text/html');
+  if (page.forms.length && document.forms.length) {
+    return copyProblems(page);
+  }
+  const [shown, fresh] = [document, page].map(root =>
+    root.querySelector('main'),
+  );
+  if (!shown.isEqualNode(fresh)) {
+    document.title = page.title;
+    shown.replaceWith(fresh);
+  }
+};
+
+const sendCard = async event => {
   event.preventDefault();
-  const form = event.target;
-  const button = form.querySelector('button');
+  const button = event.target.querySelector('button');
+  const noAnswer = document.getElementById('no-answer');
+  const body = new URLSearchParams(new FormData(event.target));
   button.disabled = true;
-  try {
-    const body = new URLSearchParams(new FormData(form));
-    const reply = await fetch(location.href, {method: 'POST', body});
-    if (reply.status >= 500) {
-      throw new Error(reply.statusText);
-    }
-    showReply(form, await reply.text());
-  } catch {
-    const banner = document.getElementById('no-answer');
-    banner.hidden = false;
-    banner.scrollIntoView();
-  } finally {
-    button.disabled = false;
-  }
+  await askServer({method: 'POST', body}).catch(() => {
+    noAnswer.hidden = false;
+    noAnswer.scrollIntoView();
+  });
+  button.disabled = false;
 };
 
-const reloadWhileWaiting = () => {
+const pollWhileWaiting = async () => {
   if (document.querySelector('[data-stage=waiting]')) {
-    setTimeout(() => location.reload(), RELOAD_MS);
+    await askServer().catch(() => {});
   }
+  setTimeout(pollWhileWaiting, POLL_MS);
 };
 
 document.addEventListener('input', applyMask);
 document.addEventListener('input', ({target}) => showProblem(target, ''));
-document.addEventListener('submit', send);
-reloadWhileWaiting();
+document.addEventListener('submit', sendCard);
+pollWhileWaiting();

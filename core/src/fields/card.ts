@@ -5,14 +5,17 @@ import {line, tidy} from './text';
 
 const EXPIRY = /^(0[1-9]|1[0-2]|[1-9](?!\d))[\s/.-]*(?:20)?(\d\d)$/;
 
+// Providers take Hipercard's long numbers even where the check digit does not add up.
+const LONG_HIPERCARD = /^3841\d{15}$/;
+
 const typed = v.pipe(v.string(), v.transform(tidy));
 
 const cardNumber = v.pipe(
   typed,
   v.nonEmpty(problem('Digite o número do cartão.', 'Type the card number.')),
-  v.transform(text => text.replace(/[\s.–-]/g, '')),
+  v.transform(text => text.replace(/[\s./–-]/g, '')),
   v.check(
-    digits => /^\d+$/.test(digits) && isValidCreditCard(digits),
+    digits => LONG_HIPERCARD.test(digits) || isValidCreditCard(digits),
     problem(
       'Confira o número: tem dígito errado ou faltando.',
       'Check the number: a digit is wrong or missing.',

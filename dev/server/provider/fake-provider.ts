@@ -13,6 +13,8 @@ export const TEST_CARDS = {
   declined: '4000000000000002',
 };
 
+export const REFUSED_PIX_KEY = 'conta-encerrada@example.com';
+
 const ANSWER_DELAY_MS = 2000;
 const USDT_RATE_MILLIONTHS = 5_432_100;
 
@@ -123,8 +125,12 @@ export const createFakeProvider = (
       outcome: 'done',
       rateMillionths: USDT_RATE_MILLIONTHS,
     }),
-    send: async ({payoutId, amountCents}) => {
-      await bank.placeOrder('payout', payoutId, amountCents, behaviour.payouts);
+    send: async order => {
+      const {payoutId, amountCents} = order;
+      const isRefused =
+        order.method === 'pix' && order.pixKey === REFUSED_PIX_KEY;
+      const outcome = isRefused ? 'rejected' : behaviour.payouts;
+      await bank.placeOrder('payout', payoutId, amountCents, outcome);
       return answerFor(payoutId, (await bank.readOrder(payoutId)) ?? 'pending');
     },
     get: findOrder,

@@ -1,0 +1,126 @@
+import {expect} from '@playwright/test';
+import {TEST_CARDS} from '../../dev/server/provider/fake-provider';
+import {openScreen} from '../support/phone';
+import {shot, shotStates} from '../support/shot';
+import {seat} from '../support/tables';
+import {test} from '../support/test';
+
+const LONGEST = {
+  title: 'As Extraordinárias Desventuras da Companhia do Dragão Dorido',
+  priceCents: 200_000,
+};
+
+test('checkout', async ({signIn, newUser, newTable, server}) => {
+  const gm = await newUser();
+  const table = await newTable(gm, LONGEST);
+  const player = await signIn();
+  const {page} = player;
+  const press = (name: string) => page.getByRole('button', {name}).click();
+  await seat(gm, player, table);
+  await server.setProvider('silent');
+
+  await openScreen(page, 'Checkout', {tableId: table.id});
+  await shotStates(page, 'checkout', /\/checkout/);
+  await shot(page, 'method');
+
+  await page.getByRole('radio', {name: 'Cartão'}).click();
+  await press('com cartão');
+  await expect(page.frameLocator('iframe').getByLabel('CVV')).toBeVisible();
+  await shot(page, 'card');
+
+  await press('Pagar de outro jeito');
+  await page.getByRole('radio', {name: 'PIX'}).click();
+  await press('com PIX');
+  await expect(page.getByText('Aguardando seu PIX')).toBeVisible();
+  await shot(page, 'pix');
+  const {items} = await player.api.get('/payments');
+
+  await server.advanceClock({hours: 1});
+  await expect(page.getByText('O código PIX expirou')).toBeVisible();
+  await shot(page, 'expired');
+
+  await server.advanceClock({days: 1});
+  await server.api.post('/dev/provider/pay', {paymentId: items[0].id});
+  await expect(page.getByText('Acompanhar reembolso')).toBeVisible();
+  await page.reload();
+  await openScreen(page, 'Checkout', {tableId: table.id});
+  await shot(page, 'lapsed-and-refunded');
+});
+
+test('card page', async ({openApp, newUser, newTable, server}) => {
+  const [gm, player] = [await newUser(), await newUser()];
+  const table = await newTable(gm, LONGEST);
+  await seat(gm, player, table);
+  await server.setProvider('silent');
+  const page = await openApp();
+  const send = () => page.getByRole('button').click();
+  const openCharge = async () => {
+    const sessionId = table.sessions[0].id;
+    const payment = await player.api.post('/payments', {
+      sessionId,
+      method: 'card',
+    });
+    await page.goto(payment.cardUrl);
+    return payment;
+  };
+  const sendCard = async (number: string) => {
+    for (const [index, typed] of [number, '08/60', '123', 'Ana'].entries()) {
+      await page.getByRole('textbox').nth(index).fill(typed);
+    }
+    await send();
+  };
+  const shotOnceItSays = async (text: string, name: string) => {
+    await expect(page.getByText(text)).toBeVisible();
+    await shot(page, `card-page-${name}`);
+  };
+
+  await openCharge();
+  await send();
+  await shotOnceItSays('Digite o número do cartão.', 'problems');
+  await sendCard(TEST_CARDS.declined);
+  await shotOnceItSays('Cartão recusado', 'declined');
+
+  await openCharge();
+  await server.advanceClock({minutes: 31});
+  await page.reload();
+  await shotOnceItSays('O tempo para pagar acabou', 'expired');
+
+  const {id: paymentId} = await openCharge();
+  await sendCard(TEST_CARDS.approved);
+  await shotOnceItSays('Aguardando o banco', 'waiting');
+  await server.api.post('/dev/provider/pay', {paymentId});
+  await shotOnceItSays('Pagamento aprovado', 'approved');
+});
+
+test('payment history', async ({signIn, newUser, newTable, server}) => {
+  const gm = await newUser();
+  const table = await newTable(gm, LONGEST);
+  const player = await signIn({screen: 'PaymentHistory'});
+  const {page, api} = player;
+  await shot(page, 'history-empty');
+
+  await seat(gm, player, table);
+  await server.setProvider('silent');
+  const charge = ({id}: {id: string}) =>
+    api.post('/payments', {sessionId: id, method: 'pix'});
+  for (const session of table.sessions) {
+    await server.api.post('/dev/provider/pay', {
+      paymentId: (await charge(session)).id,
+    });
+  }
+  const [confirmed, ended, cancelled, skipped] = table.sessions;
+  await gm.api.post(`/sessions/${cancelled.id}/cancel`, {});
+  await server.advanceTo(ended.startsAt, {hours: 4});
+  await api.post(`/sessions/${confirmed.id}/confirm`);
+  await server.api.post('/dev/provider', {
+    outcome: 'silent',
+    refunds: 'pending',
+  });
+  await api.post(`/sessions/${skipped.id}/skip`);
+  await server.advanceClock({minutes: 1});
+  await server.api.post('/dev/provider', {outcome: 'silent', refunds: 'done'});
+  await charge(skipped);
+
+  await shotStates(page, 'history', '/payments');
+  await shot(page, 'history');
+});
