@@ -5,8 +5,6 @@ import type {DB} from '../db/schema';
 /** Does one batch of what is due, and answers how much that was. */
 export type Sweep = (ctx: Context) => Promise<number>;
 
-const LANES = 4;
-
 /** Runs a flow for each row whose deadline column has come. The flow sets the next deadline. */
 export const eachDue =
   <Table extends keyof DB>(
@@ -26,6 +24,8 @@ export const eachDue =
         );
       }
     };
-    await Promise.all(Array.from({length: LANES}, lane));
+    // A third of the pool, so that requests still find a connection.
+    const lanes = Math.floor(ctx.settings.DATABASE_POOL_SIZE / 3);
+    await Promise.all(Array.from({length: lanes}, lane));
     return ids.length;
   };

@@ -1,0 +1,101 @@
+import assert from 'node:assert/strict';
+import {ruleOnSession} from '../../../server/src/flows/disputes/rule-on-session';
+import {retryRefund} from '../../../server/src/flows/operator/retry-refund';
+import {Refusal} from '../../../server/src/rules/refusal';
+import {SWEEPS} from '../../../server/src/scheduler/sweeps';
+import {booksDifferences, brokenInvariants} from '../server/invariants';
+import {DAY, HOUR} from '../server/world';
+import {diceFrom} from './dice';
+import {Crash, rollFault} from './faults';
+import {MONEY_MOVES, WARRANT} from './money-moves';
+import {makeRepeatable, snapshotOf} from './snapshot';
+import {TABLE_MOVES} from './table-moves';
+
+export const STEPS_PER_EPISODE = 250;
+
+const MOVES = Object.entries({...TABLE_MOVES, ...MONEY_MOVES}).flatMap(([name, [weight, ...move]]) =>
+  Array(weight * 10).fill([name, ...move]),
+);
+
+const DESTINATIONS = [
+  {payoutMethod: 'pix', pixKeyKind: 'cpf', pixKey: '12345678909'},
+  {payoutMethod: 'usdt', usdtAddress: 'TY9g7ZQBfjtXmcKE5hveWEYwUBgYtU6GGS'},
+];
+
+const castOf = async world => {
+  const cast = {gms: [], players: []};
+  for (const [index, destination] of DESTINATIONS.entries()) {
+    const gm = await world.signUp({isFounder: index === 0});
+    await gm.put('/wallet', destination);
+    cast.gms.push({...gm, timeZone: 'America/Sao_Paulo'});
+  }
+  while (cast.players.length < 6) {
+    cast.players.push(await world.signUp());
+  }
+  return cast;
+};
+
+const outcomeOf = error => {
+  if (error instanceof Refusal || error instanceof Crash) {
+    return error instanceof Crash ? 'crashed' : 'refused';
+  }
+  throw error;
+};
+
+/** The provider recovers and operators clear their queues. Then no money may be left in flight. */
+const quieten = async ({world, ctx, pass}) => {
+  Object.assign(world.provider.behaviour, {refunds: 'done', payouts: 'done'});
+  await world.provider.bank.settleOrders('done');
+  for (const wait of [HOUR, 20 * DAY, 2 * DAY]) {
+    await pass(wait);
+    const {payments, refunds} = await snapshotOf(world.store);
+    for (const payment of payments.filter(({status}) => status === 'held')) {
+      await ruleOnSession(ctx, WARRANT, payment.session_id, 'release').catch(outcomeOf);
+    }
+    for (const refund of refunds.filter(({status}) => status === 'stuck')) {
+      await retryRefund(ctx, WARRANT, refund.id).catch(outcomeOf);
+    }
+  }
+  const {rows: inFlight} = await world.store.query(`
+    select 'payment' from payments where status in ('pending', 'held')
+    union all select 'refund' from refunds where status <> 'done'
+    union all select 'payout' from payouts where status = 'queued'
+    union all select key from statement_differences`);
+  assert.deepEqual([...inFlight, ...(await booksDifferences(world.store))], []);
+};
+
+/** Plays one seed's story on an emptied world, checking every invariant after each step. */
+export const playEpisode = async ({world, setFault, errors, tally}, seed) => {
+  await world.reset();
+  await makeRepeatable(world.store);
+  const dice = diceFrom(seed);
+  const pass = async ms => {
+    world.clock.set(world.clock.now().getTime() + ms);
+    for (const name of Object.keys(SWEEPS).filter(sweep => sweep !== 'mail')) {
+      await world.scheduler.sweep(name);
+    }
+  };
+  const stage = {world, ctx: world.ctx, dice, pass, ...(await castOf(world))};
+  const check = async () => assert.deepEqual([...errors, ...(await brokenInvariants(world.store))], []);
+
+  let at = 'the start';
+  try {
+    for (let step = 1; step <= STEPS_PER_EPISODE; step++) {
+      const play = {...stage, ...(await snapshotOf(world.store))};
+      let name, choose, act, calls, subject;
+      while (!subject) {
+        [name, choose, act, calls = []] = dice.pick(MOVES);
+        subject = choose(play);
+      }
+      at = `step ${step} (${name}, ${JSON.stringify(setFault(rollFault(dice, calls)))})`;
+      tally(name, await (async () => act(play, subject))().then(() => 'done', outcomeOf));
+      setFault();
+      await check();
+    }
+    at = 'the quiet end';
+    await quieten(stage);
+    await check();
+  } catch (cause) {
+    throw new Error(`Failed at ${at}. Replay: npm run simulate -- --seed ${seed} --steps 1\n${cause.stack}`);
+  }
+};

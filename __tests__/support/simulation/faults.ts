@@ -1,0 +1,48 @@
+export class Crash extends Error {}
+
+/**
+ * Stands between the server and both its provider and its database. While a
+ * fault is set, calls are lost, or succeed but time out, or the process dies:
+ * from then on no statement of that step reaches the database.
+ */
+export const injectFaults = ({ctx, provider}) => {
+  let fault: {lost?: string; timesOut?: string; diesAfter?: string; statementsLeft?: number} = {};
+  const isDead = () => fault.statementsLeft <= 0;
+
+  for (const port of [provider.payments, provider.payouts]) {
+    for (const [name, call] of Object.entries(port)) {
+      port[name] = async (...args) => {
+        if (isDead() || fault.lost === name) {
+          throw new Error('lost');
+        }
+        const answer = await call(...args);
+        if (fault.diesAfter === name) {
+          fault.statementsLeft = 0;
+        }
+        return fault.timesOut === name ? {outcome: 'unknown'} : answer;
+      };
+    }
+  }
+
+  ctx.db = ctx.db.withPlugin({
+    transformQuery: ({node}) => {
+      if (isDead()) {
+        throw new Crash();
+      }
+      return node;
+    },
+    transformResult: async ({result}) => {
+      fault.statementsLeft--;
+      return result;
+    },
+  });
+
+  return (next = {}) => (fault = next);
+};
+
+export const rollFault = (dice, calls) => {
+  const call = dice.pick(calls);
+  return dice.chance(call ? 0.35 : 0.1)
+    ? dice.pick([{lost: call}, {timesOut: call}, {diesAfter: call}, {statementsLeft: 1 + dice.upTo(40)}])
+    : {};
+};
