@@ -1,7 +1,13 @@
 import {existsSync} from 'node:fs';
 import path from 'node:path';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell opens a page for a fifth of the work.
+const NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export const findChromium = () => {
   const folders = (process.env.PATH ?? '').split(path.delimiter);

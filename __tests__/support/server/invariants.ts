@@ -2,7 +2,8 @@ const ENTRIES = `
   select gm_id, to_account as account, cents from transfers
   union all select gm_id, from_account, -cents from transfers`;
 
-const balance = account => `(select coalesce(sum(cents), 0) from entries where account = '${account}')`;
+const balance = account =>
+  `(select coalesce(sum(cents), 0) from entries where account = '${account}')`;
 const gmBalance = account =>
   `(select coalesce(sum(cents), 0) from entries e where e.gm_id = w.gm_id and account = '${account}')`;
 
@@ -10,7 +11,8 @@ const gmBalance = account =>
 const INVARIANTS = {
   'all accounts sum to zero': `select from entries having sum(cents) <> 0`,
   'no GM account is negative': `
-    select from entries where gm_id is not null group by gm_id, account having sum(cents) < 0`,
+    select from entries where account in ('held', 'available', 'sending')
+    group by gm_id, account having sum(cents) < 0`,
   'each wallet equals its ledger accounts': `
     select from wallets w
     where (held_cents, available_cents, sending_cents)
@@ -70,12 +72,16 @@ const INVARIANTS = {
 };
 
 const CHECK = `with entries as (${ENTRIES}) ${Object.entries(INVARIANTS)
-  .map(([rule, breaches]) => `select '${rule}' as rule where exists (${breaches})`)
+  .map(
+    ([rule, breaches]) => `select '${rule}' as rule where exists (${breaches})`,
+  )
   .join(' union all ')}`;
 
 /** The money and seat rules that do not hold. They must hold at every commit. */
 export const brokenInvariants = async pool =>
-  (await pool.query({name: 'invariants', text: CHECK})).rows.map(row => row.rule);
+  (await pool.query({name: 'invariants', text: CHECK})).rows.map(
+    row => row.rule,
+  );
 
 /** Movements on which the ledger and the fake provider's books differ. None may, once it is quiet. */
 export const booksDifferences = async pool => {

@@ -13,8 +13,8 @@ import {TABLE_MOVES} from './table-moves';
 
 export const STEPS_PER_EPISODE = 250;
 
-const MOVES = Object.entries({...TABLE_MOVES, ...MONEY_MOVES}).flatMap(([name, [weight, ...move]]) =>
-  Array(weight * 10).fill([name, ...move]),
+const MOVES = Object.entries({...TABLE_MOVES, ...MONEY_MOVES}).flatMap(
+  ([name, [weight, ...move]]) => Array(weight * 10).fill([name, ...move]),
 );
 
 const DESTINATIONS = [
@@ -50,7 +50,9 @@ const quieten = async ({world, ctx, pass}) => {
     await pass(wait);
     const {payments, refunds} = await snapshotOf(world.store);
     for (const payment of payments.filter(({status}) => status === 'held')) {
-      await ruleOnSession(ctx, WARRANT, payment.session_id, 'release').catch(outcomeOf);
+      await ruleOnSession(ctx, WARRANT, payment.session_id, 'release').catch(
+        outcomeOf,
+      );
     }
     for (const refund of refunds.filter(({status}) => status === 'stuck')) {
       await retryRefund(ctx, WARRANT, refund.id).catch(outcomeOf);
@@ -76,7 +78,8 @@ export const playEpisode = async ({world, setFault, errors, tally}, seed) => {
     }
   };
   const stage = {world, ctx: world.ctx, dice, pass, ...(await castOf(world))};
-  const check = async () => assert.deepEqual([...errors, ...(await brokenInvariants(world.store))], []);
+  const check = async () =>
+    assert.deepEqual([...errors, ...(await brokenInvariants(world.store))], []);
 
   let at = 'the start';
   try {
@@ -88,7 +91,10 @@ export const playEpisode = async ({world, setFault, errors, tally}, seed) => {
         subject = choose(play);
       }
       at = `step ${step} (${name}, ${JSON.stringify(setFault(rollFault(dice, calls)))})`;
-      tally(name, await (async () => act(play, subject))().then(() => 'done', outcomeOf));
+      tally(
+        name,
+        await (async () => act(play, subject))().then(() => 'done', outcomeOf),
+      );
       setFault();
       await check();
     }
@@ -96,6 +102,8 @@ export const playEpisode = async ({world, setFault, errors, tally}, seed) => {
     await quieten(stage);
     await check();
   } catch (cause) {
-    throw new Error(`Failed at ${at}. Replay: npm run simulate -- --seed ${seed} --steps 1\n${cause.stack}`);
+    throw new Error(
+      `Failed at ${at}. Replay: npm run simulate -- --seed ${seed} --steps 1\n${cause.stack}`,
+    );
   }
 };

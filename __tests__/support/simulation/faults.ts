@@ -6,7 +6,12 @@ export class Crash extends Error {}
  * from then on no statement of that step reaches the database.
  */
 export const injectFaults = ({ctx, provider}) => {
-  let fault: {lost?: string; timesOut?: string; diesAfter?: string; statementsLeft?: number} = {};
+  let fault: {
+    lost?: string;
+    timesOut?: string;
+    diesAfter?: string;
+    statementsLeft?: number;
+  } = {};
   const isDead = () => fault.statementsLeft <= 0;
 
   for (const port of [provider.payments, provider.payouts]) {
@@ -43,6 +48,11 @@ export const injectFaults = ({ctx, provider}) => {
 export const rollFault = (dice, calls) => {
   const call = dice.pick(calls);
   return dice.chance(call ? 0.35 : 0.1)
-    ? dice.pick([{lost: call}, {timesOut: call}, {diesAfter: call}, {statementsLeft: 1 + dice.upTo(40)}])
+    ? dice.pick([
+        {lost: call},
+        {timesOut: call},
+        {diesAfter: call},
+        {statementsLeft: 1 + dice.upTo(40)},
+      ])
     : {};
 };

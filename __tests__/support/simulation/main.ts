@@ -2,7 +2,10 @@ import {parseArgs} from 'node:util';
 import {simulate} from './simulate';
 
 const {values} = parseArgs({
-  options: {seed: {type: 'string', default: '1'}, steps: {type: 'string', default: '10000'}},
+  options: {
+    seed: {type: 'string', default: '1'},
+    steps: {type: 'string', default: '10000'},
+  },
 });
 
 simulate({

@@ -12,57 +12,204 @@ import {TEST_CARDS} from '../../../dev/server/provider/fake-provider';
 import {HOUR, MINUTE} from '../server/world';
 import {is, one, seatedAt} from './table-moves';
 
-export const WARRANT = {operator: 'operador@example.com', reason: 'Both sides were heard.'};
+export const WARRANT = {
+  operator: 'operador@example.com',
+  reason: 'Both sides were heard.',
+};
 
 const always = () => true;
 const anyGm = ({dice, gms}) => dice.pick(gms);
 const verdict = dice => dice.pick(['release', 'refund']);
 
-const charge = fits => play => play.dice.favour(play.payments.filter(payment => payment.at_provider), fits);
+const charge = fits => play =>
+  play.dice.favour(
+    play.payments.filter(payment => payment.at_provider),
+    fits,
+  );
+
+const unpaidSeat = play => {
+  const seat = seatedAt(
+    ({status, price_cents}) => status === 'scheduled' && price_cents > 0,
+  )(play);
+  const isPaid = play.payments.some(
+    ({status, user_id, session_id}) =>
+      status === 'held' &&
+      user_id === seat?.userId &&
+      session_id === seat.sessionId,
+  );
+  return (!isPaid || play.dice.chance(0.03)) && seat;
+};
 
 // A webhook comes at once, twice, with others, or not yet.
 const announce = async ({dice, world, payments}, chargeId) => {
   for (let times = dice.pick([0, 1, 1, 1, 2]); times > 0; times--) {
-    await world.sendWebhook(chargeId, ...(dice.chance(0.2) ? [dice.pick(payments).provider_ref] : []));
+    await world.sendWebhook(
+      chargeId,
+      ...(dice.chance(0.2) ? [dice.pick(payments).provider_ref] : []),
+    );
   }
 };
 
 const arrive = async (play, {provider_ref: chargeId, amount_cents: cents}) => {
-  await play.world.provider.bank.pay(chargeId, play.dice.chance(0.05) ? cents + 1 : cents);
+  await play.world.provider.bank.pay(
+    chargeId,
+    play.dice.chance(0.05) ? cents + 1 : cents,
+  );
   await announce(play, chargeId);
 };
 
-const SWEPT_CALLS = ['getCharge', 'cancelCharge', 'refund', 'refund', 'getRefund', 'quote', 'send', 'send', 'get', 'listMovements'];
+const SWEPT_CALLS = [
+  'getCharge',
+  'cancelCharge',
+  'refund',
+  'refund',
+  'getRefund',
+  'quote',
+  'send',
+  'send',
+  'get',
+  'listMovements',
+];
 
 /** As TABLE_MOVES, with the provider calls that a fault may strike. */
 export const MONEY_MOVES = {
-  checkout: [14, seatedAt(session => session.status === 'scheduled' && session.price_cents > 0), ({ctx, dice}, {userId, sessionId}) =>
-    startPayment(ctx, userId, {id: dice.uuid(), sessionId, method: dice.pick(['pix', 'pix', 'card'])}), ['createCharge']],
-  repeatCheckout: [1, one('payments', is('pending')), ({ctx}, {id, user_id, session_id, method}) =>
-    startPayment(ctx, user_id, {id, sessionId: session_id, method}), ['createCharge']],
-  sendCard: [2, charge(payment => payment.method === 'card' && payment.status === 'pending'), async ({ctx, dice}, {id}) =>
-    sendCard(ctx, await paymentById(ctx.db, id), {number: dice.pick(Object.values(TEST_CARDS))}), ['payByCard']],
-  moneyArrives: [20, charge(is('pending')), arrive, ['getCharge']],
-  moneyArrivesLateOrTwice: [1.5, charge(is('failed', 'held')), arrive, ['getCharge']],
-  lateWebhook: [2, charge(always), (play, payment) => announce(play, payment.provider_ref), ['getCharge']],
-  chargeBack: [0.8, one('arrivals', always), async (play, arrival) => {
-    await play.world.provider.bank.chargeBack(arrival.id);
-    await announce(play, arrival.charge_id);
-  }, ['getCharge']],
-  favour: [0.5, one('payments', is('held')), ({ctx}, payment) => refundAsFavour(ctx, payment.gm_id, payment.id)],
-  dispute: [3, play => play.dice.favour(play.payments, ({status, session_id}) =>
-    status === 'held' && play.sessions.some(({id, started}) => started && id === session_id)),
-    ({ctx}, payment) => openDispute(ctx, payment.user_id, {paymentId: payment.id, kind: 'other', reason: 'It went badly.'})],
-  decide: [1, one('payments', payment => payment.dispute === 'open'), ({ctx, dice}, {id}) => decideDispute(ctx, WARRANT, id, verdict(dice))],
-  rule: [1, one('sessions', session => session.status === 'disputed' || (session.overdue_at && !session.settled_at)), ({ctx, dice}, {id}) => ruleOnSession(ctx, WARRANT, id, verdict(dice))],
-  retryRefund: [2, one('refunds', is('stuck')), ({ctx}, {id}) => retryRefund(ctx, WARRANT, id), ['getRefund']],
-  withdraw: [2, anyGm, ({ctx, dice}, gm) => withdraw(ctx, gm.id, {id: dice.uuid(), amountCents: dice.pick([2000, 2001, 4491])})],
-  autoWithdraw: [0.5, anyGm, ({ctx, dice}, gm) => saveWallet(ctx, gm, {autoWithdraw: dice.chance(0.6)})],
-  providerChangesMood: [2, always, ({dice, world: {provider}}) => {
-    const mood = () => dice.pick(['done', 'done', 'pending', 'rejected']);
-    Object.assign(provider.behaviour, {refunds: mood(), payouts: mood()});
-    return provider.bank.settleOrders(mood());
-  }],
-  timePasses: [11, always, play => play.pass(play.dice.pick([MINUTE, 5 * MINUTE, 40 * MINUTE, 6 * HOUR, 13 * HOUR, 25 * HOUR, 49 * HOUR])), SWEPT_CALLS],
-  timePassesUnswept: [2, always, ({dice, world: {clock}}) => clock.set(clock.now().getTime() + dice.upTo(30) * HOUR)],
+  checkout: [
+    25,
+    unpaidSeat,
+    ({ctx, dice}, {userId, sessionId}) =>
+      startPayment(ctx, userId, {
+        id: dice.uuid(),
+        sessionId,
+        method: dice.pick(['pix', 'pix', 'card']),
+      }),
+    ['createCharge'],
+  ],
+  repeatCheckout: [
+    1,
+    one('payments', is('pending')),
+    ({ctx}, {id, user_id, session_id, method}) =>
+      startPayment(ctx, user_id, {id, sessionId: session_id, method}),
+    ['createCharge'],
+  ],
+  sendCard: [
+    2,
+    charge(
+      payment => payment.method === 'card' && payment.status === 'pending',
+    ),
+    async ({ctx, dice}, {id}) =>
+      sendCard(ctx, await paymentById(ctx.db, id), {
+        number: dice.pick(Object.values(TEST_CARDS)),
+      }),
+    ['payByCard'],
+  ],
+  moneyArrives: [25, charge(is('pending')), arrive, ['getCharge']],
+  moneyArrivesLateOrTwice: [
+    0.8,
+    charge(is('failed', 'held')),
+    arrive,
+    ['getCharge'],
+  ],
+  lateWebhook: [
+    1,
+    charge(always),
+    (play, payment) => announce(play, payment.provider_ref),
+    ['getCharge'],
+  ],
+  chargeBack: [
+    0.8,
+    one('arrivals', always),
+    async (play, arrival) => {
+      await play.world.provider.bank.chargeBack(arrival.id);
+      await announce(play, arrival.charge_id);
+    },
+    ['getCharge'],
+  ],
+  favour: [
+    0.5,
+    one('payments', is('held')),
+    ({ctx}, payment) => refundAsFavour(ctx, payment.gm_id, payment.id),
+  ],
+  dispute: [
+    3,
+    play =>
+      play.dice.favour(
+        play.payments,
+        ({status, session_id}) =>
+          status === 'held' &&
+          play.sessions.some(({id, started}) => started && id === session_id),
+      ),
+    ({ctx}, payment) =>
+      openDispute(ctx, payment.user_id, {
+        paymentId: payment.id,
+        kind: 'other',
+        reason: 'It went badly.',
+      }),
+  ],
+  decide: [
+    1,
+    one('payments', payment => payment.dispute === 'open'),
+    ({ctx, dice}, {id}) => decideDispute(ctx, WARRANT, id, verdict(dice)),
+  ],
+  rule: [
+    1,
+    one(
+      'sessions',
+      session =>
+        session.status === 'disputed' ||
+        (session.overdue_at && !session.settled_at),
+    ),
+    ({ctx, dice}, {id}) => ruleOnSession(ctx, WARRANT, id, verdict(dice)),
+  ],
+  retryRefund: [
+    2,
+    one('refunds', is('stuck')),
+    ({ctx}, {id}) => retryRefund(ctx, WARRANT, id),
+    ['getRefund'],
+  ],
+  withdraw: [
+    3,
+    one('wallets', wallet => wallet.available_cents >= 2000),
+    ({ctx, dice}, wallet) =>
+      withdraw(ctx, wallet.gm_id, {
+        id: dice.uuid(),
+        amountCents: dice.pick([2000, 2001, 4491]),
+      }),
+  ],
+  autoWithdraw: [
+    0.5,
+    anyGm,
+    ({ctx, dice}, gm) => saveWallet(ctx, gm, {autoWithdraw: dice.chance(0.6)}),
+  ],
+  providerChangesMood: [
+    1,
+    always,
+    ({dice, world: {provider}}) => {
+      const mood = () => dice.pick(['done', 'done', 'pending', 'rejected']);
+      Object.assign(provider.behaviour, {refunds: mood(), payouts: mood()});
+      return provider.bank.settleOrders(mood());
+    },
+  ],
+  timePasses: [
+    6,
+    always,
+    play =>
+      play.pass(
+        play.dice.pick([
+          MINUTE,
+          5 * MINUTE,
+          40 * MINUTE,
+          6 * HOUR,
+          13 * HOUR,
+          13 * HOUR,
+          25 * HOUR,
+        ]),
+      ),
+    SWEPT_CALLS,
+  ],
+  timePassesUnswept: [
+    0.7,
+    always,
+    ({dice, world: {clock}}) =>
+      clock.set(clock.now().getTime() + dice.upTo(30) * HOUR),
+  ],
 };

@@ -1,7 +1,13 @@
 import * as v from 'valibot';
 import {newTableForm} from '@vairolar/core/api/table-form';
-import {acceptRequest, declineRequest} from '../../../server/src/flows/seats/answer-request';
-import {leaveTable, removePlayer} from '../../../server/src/flows/seats/end-seat';
+import {
+  acceptRequest,
+  declineRequest,
+} from '../../../server/src/flows/seats/answer-request';
+import {
+  leaveTable,
+  removePlayer,
+} from '../../../server/src/flows/seats/end-seat';
 import {requestSeat} from '../../../server/src/flows/seats/request-seat';
 import {joinWaitlist} from '../../../server/src/flows/seats/waitlist';
 import {addSessions} from '../../../server/src/flows/sessions/add-sessions';
@@ -32,10 +38,10 @@ const rollForm = ({dice, ctx}) =>
       priceCents: dice.pick([0, 7, 1999, 2505, 4990, 5000, 200_000]),
       ...(dice.chance(0.3) && {place: HOME}),
       schedule: {
-        firstDate: after(ctx.clock.now(), dice.upTo(4) * DAY).slice(0, 10),
+        firstDate: after(ctx.clock.now(), dice.upTo(3) * DAY).slice(0, 10),
         time: dice.pick(['09:00', '19:00', '23:30']),
         repeat: 'weekly',
-        count: 1 + dice.upTo(2),
+        count: dice.pick([1, 1, 2]),
       },
     }),
   );
@@ -45,10 +51,19 @@ const gmOf = (play, table) => play.gms.find(gm => gm.id === table.gm_id);
 /** A member with one of their table's sessions, the sooner the likelier. */
 export const seatedAt = fits => play => {
   const session = play.dice.favour(play.sessions, fits);
-  const members = play.memberships.filter(row => row.table_id === session?.table_id);
+  const members = play.memberships.filter(
+    row => row.table_id === session?.table_id,
+  );
   const member = play.dice.favour(members, is('accepted'));
-  const first = play.sessions.find(other => other.table_id === session?.table_id && fits(other));
-  return member && {userId: member.user_id, sessionId: (first && play.dice.chance(0.7) ? first : session).id};
+  const first = play.sessions.find(
+    other => other.table_id === session?.table_id && fits(other),
+  );
+  return (
+    member && {
+      userId: member.user_id,
+      sessionId: (first && play.dice.chance(0.7) ? first : session).id,
+    }
+  );
 };
 
 export const one = (kind, fits) => play => play.dice.favour(play[kind], fits);
@@ -58,24 +73,103 @@ const ended = is('awaiting_confirmation', 'disputed');
 
 /** Each move is [weight, what it acts on, what it does]. With nothing to act on it is not made. */
 export const TABLE_MOVES = {
-  create: [3, play => play.tables.filter(is('open', 'full')).length < 3 && play.dice.pick(play.gms), (play, gm) => createTable(play.ctx, gm, rollForm(play))],
-  edit: [1, liveTable, (play, table) => editTable(play.ctx, gmOf(play, table), table.id, rollForm(play))],
-  close: [0.3, liveTable, ({ctx}, table) => closeTable(ctx, table.gm_id, table.id)],
-  addSessions: [2, liveTable, (play, table) => addSessions(play.ctx, table.gm_id, table.id, rollForm(play).schedule)],
-  request: [8, one('tables', is('open')), ({ctx, dice, players}, table) => requestSeat(ctx, dice.pick(players).id, table.id)],
-  wait: [2, one('tables', is('full')), ({ctx, dice, players}, table) => joinWaitlist(ctx, dice.pick(players).id, table.id)],
-  accept: [10, one('memberships', is('requested')), ({ctx}, row) => acceptRequest(ctx, row.gm_id, row.id)],
-  decline: [1, one('memberships', is('requested')), ({ctx}, row) => declineRequest(ctx, row.gm_id, row.id)],
-  leave: [1, one('memberships', is('accepted', 'requested')), ({ctx}, row) => leaveTable(ctx, row.user_id, row.id)],
-  remove: [0.5, one('memberships', is('accepted')), ({ctx}, row) => removePlayer(ctx, row.gm_id, row.id)],
-  skip: [1.5, seatedAt(is('scheduled')), ({ctx}, {userId, sessionId}) => skipSession(ctx, userId, sessionId)],
-  move: [1, one('sessions', is('scheduled')), (play, session) => {
-    const {firstDate: date, time} = rollForm(play).schedule;
-    return moveSession(play.ctx, session.gm_id, session.id, {date, time, scope: play.dice.pick(['one', 'following'])});
-  }],
-  cancel: [1, one('sessions', session => !session.settled_at), ({ctx, dice}, session) =>
-    cancelSession(ctx, session.gm_id, session.id, dice.pick(['one', 'one', 'following']))],
-  runAnyway: [1, one('sessions', is('scheduled')), ({ctx}, session) => runAnyway(ctx, session.gm_id, session.id)],
-  gmConfirms: [3, one('sessions', ended), ({ctx}, session) => confirmSession(ctx, session.gm_id, session.id)],
-  playerConfirms: [3, seatedAt(ended), ({ctx}, {userId, sessionId}) => confirmSession(ctx, userId, sessionId)],
+  create: [
+    3,
+    play =>
+      play.tables.filter(is('open', 'full')).length < 2 &&
+      play.dice.pick(play.gms),
+    (play, gm) => createTable(play.ctx, gm, rollForm(play)),
+  ],
+  edit: [
+    0.6,
+    liveTable,
+    (play, table) =>
+      editTable(play.ctx, gmOf(play, table), table.id, rollForm(play)),
+  ],
+  close: [
+    0.2,
+    liveTable,
+    ({ctx}, table) => closeTable(ctx, table.gm_id, table.id),
+  ],
+  addSessions: [
+    1,
+    liveTable,
+    (play, table) =>
+      addSessions(play.ctx, table.gm_id, table.id, rollForm(play).schedule),
+  ],
+  request: [
+    6,
+    one('tables', table => table.listed),
+    ({ctx, dice, players}, table) =>
+      requestSeat(ctx, dice.pick(players).id, table.id),
+  ],
+  wait: [
+    2,
+    one('tables', is('full')),
+    ({ctx, dice, players}, table) =>
+      joinWaitlist(ctx, dice.pick(players).id, table.id),
+  ],
+  accept: [
+    20,
+    one('memberships', is('requested')),
+    ({ctx}, row) => acceptRequest(ctx, row.gm_id, row.id),
+  ],
+  decline: [
+    1,
+    one('memberships', is('requested')),
+    ({ctx}, row) => declineRequest(ctx, row.gm_id, row.id),
+  ],
+  leave: [
+    1,
+    one('memberships', is('accepted', 'requested')),
+    ({ctx}, row) => leaveTable(ctx, row.user_id, row.id),
+  ],
+  remove: [
+    0.5,
+    one('memberships', is('accepted')),
+    ({ctx}, row) => removePlayer(ctx, row.gm_id, row.id),
+  ],
+  skip: [
+    1.5,
+    seatedAt(is('scheduled')),
+    ({ctx}, {userId, sessionId}) => skipSession(ctx, userId, sessionId),
+  ],
+  move: [
+    0.6,
+    one('sessions', is('scheduled')),
+    (play, session) => {
+      const {firstDate: date, time} = rollForm(play).schedule;
+      return moveSession(play.ctx, session.gm_id, session.id, {
+        date,
+        time,
+        scope: play.dice.pick(['one', 'following']),
+      });
+    },
+  ],
+  cancel: [
+    0.6,
+    one('sessions', session => !session.settled_at),
+    ({ctx, dice}, session) =>
+      cancelSession(
+        ctx,
+        session.gm_id,
+        session.id,
+        dice.pick(['one', 'one', 'following']),
+      ),
+  ],
+  runAnyway: [
+    0.4,
+    one('sessions', is('scheduled')),
+    ({ctx}, session) => runAnyway(ctx, session.gm_id, session.id),
+  ],
+  gmConfirms: [
+    3,
+    one('sessions', ended),
+    ({ctx}, session) => confirmSession(ctx, session.gm_id, session.id),
+  ],
+  playerConfirms: [
+    3,
+    seatedAt(ended),
+    ({ctx}, {userId, sessionId}) => confirmSession(ctx, userId, sessionId),
+  ],
 };

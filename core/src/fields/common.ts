@@ -1,7 +1,11 @@
 import * as v from 'valibot';
 import {problem} from '../language';
 
-export const uuid = v.pipe(v.string(), v.uuid(), v.toLowerCase());
+export const uuid = v.pipe(
+  v.string(),
+  v.toLowerCase(),
+  v.regex(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/),
+);
 
 export const byId = v.object({id: uuid});
 
