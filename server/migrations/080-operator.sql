@@ -27,10 +27,9 @@ CREATE TABLE operator_actions (
 );
 CREATE INDEX ON operator_actions (user_id, number) WHERE user_id IS NOT NULL;
 CREATE INDEX ON operator_actions (session_id, number) WHERE session_id IS NOT NULL;
-CREATE INDEX ON operator_actions (report_id, number) WHERE report_id IS NOT NULL;
 
 -- Without case or accents, so that "joao" finds João.
 CREATE FUNCTION folded(name text) RETURNS text LANGUAGE sql IMMUTABLE AS $$
   SELECT lower(regexp_replace(normalize(name, NFD), '[\u0300-\u036f]', '', 'g'))
 $$;
-CREATE INDEX users_by_name ON users ((folded(display_name) COLLATE "C"));
+CREATE INDEX users_by_name ON users ((folded(display_name) COLLATE "C"), id);

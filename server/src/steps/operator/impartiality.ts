@@ -8,7 +8,7 @@ import {
 } from '../../rules/table-state';
 import type {Warrant} from './log-action';
 
-const OWN_CASE = reason(
+export const OWN_CASE = reason(
   403,
   'own_case',
   'Você é parte neste caso. Peça a outra pessoa da equipe.',

@@ -3,7 +3,7 @@ import type {OperatorActionKind, OperatorActions} from '../../db/schema';
 import type {Work} from '../../db/transaction';
 
 /** Who acts, by their address in the settings, and why. */
-export type Warrant = {operator: string; reason: string};
+export type Warrant = {operator: string; reason: string; reportId?: string};
 
 type About = Omit<
   Insertable<OperatorActions>,
@@ -12,11 +12,11 @@ type About = Omit<
 
 export const logAction = (
   {db, now}: Work,
-  {operator, reason}: Warrant,
+  {operator, reason, reportId}: Warrant,
   kind: OperatorActionKind,
   about: About,
 ) =>
   db
     .insertInto('operatorActions')
-    .values({...about, operator, reason, kind, createdAt: now})
+    .values({...about, operator, reason, reportId, kind, createdAt: now})
     .execute();

@@ -1,0 +1,81 @@
+import {latestMembership, stopWaiting} from '../../db/seats';
+import type {Work} from '../../db/transaction';
+import {tell} from '../../notices/tell';
+import {Refusal} from '../../rules/refusal';
+import {playerIds, sessionsToCome} from '../../rules/table-state';
+import {endAllTokens} from '../accounts/tokens';
+import {endMembership} from '../seats/end-membership';
+import {withTable} from '../tables/change-table';
+import {refuseIfParty} from './impartiality';
+import {logAction, type Warrant} from './log-action';
+import {CASE_CHANGED} from './stale-reasons';
+
+// Entering a table is what lists or unlists it.
+const visitOwnTables = async (
+  work: Work,
+  gmId: string,
+  news: 'gm_suspended' | 'gm_reinstated',
+) => {
+  const tables = await work.db
+    .selectFrom('gameTables')
+    .select('id as tableId')
+    .where('gmId', '=', gmId)
+    .where('closedAt', 'is', null)
+    .orderBy('id')
+    .execute();
+  for (const {tableId} of tables) {
+    await withTable(work, tableId, async (_, state) => {
+      if (sessionsToCome(state).length > 0) {
+        await tell(work, playerIds(state), news, {tableId});
+      }
+    });
+  }
+};
+
+const endRequestsAndWaits = async (work: Work, userId: string) => {
+  const {db} = work;
+  const tables = await db
+    .selectFrom('memberships')
+    .select('tableId')
+    .where('userId', '=', userId)
+    .where('status', '=', 'requested')
+    .union(
+      db.selectFrom('waitlist').select('tableId').where('userId', '=', userId),
+    )
+    .orderBy('tableId')
+    .execute();
+  for (const {tableId} of tables) {
+    await withTable(work, tableId, async (_, state) => {
+      await stopWaiting(db, tableId, userId);
+      const membership = await latestMembership(db, tableId, userId);
+      if (membership?.status === 'requested') {
+        await endMembership(work, state, membership, 'withdrawn');
+      }
+    });
+  }
+};
+
+/** Payouts need no step here: they wait for as long as `suspendedAt` is set. */
+export const setSuspended = async (
+  work: Work,
+  warrant: Warrant,
+  userId: string,
+  suspends: boolean,
+) => {
+  await refuseIfParty(work, warrant, [userId]);
+  await work.db
+    .updateTable('users')
+    .set({suspendedAt: suspends ? work.now : null})
+    .where('id', '=', userId)
+    .where('suspendedAt', suspends ? 'is' : 'is not', null)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new Refusal(CASE_CHANGED));
+  if (suspends) {
+    await endAllTokens(work, userId);
+    await endRequestsAndWaits(work, userId);
+  }
+  const change = suspends ? 'suspended' : 'reinstated';
+  await visitOwnTables(work, userId, `gm_${change}`);
+  await tell(work, [userId], `account_${change}`);
+  await logAction(work, warrant, suspends ? 'suspend' : 'reinstate', {userId});
+};

@@ -1,0 +1,136 @@
+import {subHours} from 'date-fns/subHours';
+import {sql, type SelectQueryBuilder} from 'kysely';
+import type {Context} from '../../context';
+import {PAGE_SIZE, pageOf} from '../page';
+
+const SLOW_AFTER_HOURS = 24;
+const MAX_COUNT = 999;
+
+const slowSince = ({clock}: Context) => subHours(clock.now(), SLOW_AFTER_HOURS);
+
+const paymentsBySession = ({db}: Context) =>
+  db
+    .selectFrom('sessions as s')
+    .innerJoin('gameTables as t', 't.id', 's.tableId')
+    .innerJoin('users as gm', 'gm.id', 't.gmId')
+    .innerJoin('payments as p', 'p.sessionId', 's.id')
+    .select(['s.id', 's.startsAt', 't.title', 'gm.displayName as gmName'])
+    .select(({fn}) => [
+      fn.countAll<number>().as('count'),
+      fn.sum<number>('p.amountCents').as('amountCents'),
+    ])
+    .groupBy(['s.id', 't.id', 'gm.id']);
+
+/** Everything that waits for an operator, oldest first. Each starts from a partial index. */
+const QUEUES = {
+  disputes: (ctx: Context) =>
+    paymentsBySession(ctx)
+      .innerJoin('disputes as d', 'd.paymentId', 'p.id')
+      .select(({fn}) => [
+        fn.min('d.createdAt').as('since'),
+        fn.count<number>('d.answeredAt').as('answered'),
+      ])
+      .where('d.status', '=', 'open')
+      .orderBy('since')
+      .orderBy('s.id'),
+
+  reports: ({db}: Context) =>
+    db
+      .selectFrom('reports as r')
+      .innerJoin('users as u', 'u.id', 'r.accusedId')
+      .leftJoin('gameTables as t', 't.id', 'r.tableId')
+      .select(['r.subject', 'u.displayName', 't.title'])
+      .select(({fn}) => [
+        sql<string>`(array_agg(r.id order by r.number))[1]`.as('id'),
+        sql<string[]>`array_agg(distinct r.kind::text)`.as('kinds'),
+        fn.countAll<number>().as('count'),
+        fn.min('r.createdAt').as('since'),
+      ])
+      .where('r.status', '=', 'open')
+      .groupBy(['r.subject', 'r.subjectId', 'u.id', 't.id'])
+      .orderBy(({fn}) => fn.min('r.number')),
+
+  unconfirmed: (ctx: Context) =>
+    paymentsBySession(ctx)
+      .select('s.overdueAt as since')
+      .where('s.overdueAt', 'is not', null)
+      .where('s.settledAt', 'is', null)
+      .where('s.status', '=', 'awaiting_confirmation')
+      .where('p.status', '=', 'held')
+      .orderBy('since')
+      .orderBy('s.id'),
+
+  refunds: (ctx: Context) =>
+    ctx.db
+      .selectFrom('refunds as r')
+      .innerJoin('payments as p', 'p.id', 'r.paymentId')
+      .innerJoin('users as u', 'u.id', 'p.userId')
+      .innerJoin('gameTables as t', 't.id', 'p.tableId')
+      .selectAll('r')
+      .select([
+        'p.userId',
+        'p.sessionId',
+        'p.method',
+        'u.displayName',
+        't.title',
+      ])
+      .where('r.status', '<>', 'done')
+      .where(eb =>
+        eb('r.status', '=', 'stuck').or('r.createdAt', '<=', slowSince(ctx)),
+      )
+      .orderBy('r.createdAt')
+      .orderBy('r.id'),
+
+  payouts: (ctx: Context) =>
+    ctx.db
+      .selectFrom('payouts as p')
+      .innerJoin('users as u', 'u.id', 'p.gmId')
+      .select(['p.gmId', 'p.amountCents', 'p.method', 'p.destinationHint'])
+      .select(['p.providerRef', 'p.createdAt', 'p.orderedAt'])
+      .select(['u.displayName', 'u.suspendedAt'])
+      .where('p.status', '=', 'queued')
+      .where('p.createdAt', '<=', slowSince(ctx))
+      .orderBy('p.createdAt')
+      .orderBy('p.id'),
+
+  differences: ({db}: Context) =>
+    db
+      .selectFrom('statementDifferences')
+      .selectAll()
+      .orderBy('createdAt')
+      .orderBy('key'),
+};
+
+type Queue = keyof typeof QUEUES;
+
+export const QUEUE_NAMES = Object.keys(QUEUES) as Queue[];
+
+const rowsOf = (ctx: Context, queue: Queue) =>
+  QUEUES[queue](ctx) as unknown as SelectQueryBuilder<object, never, object>;
+
+export const readQueue = async (ctx: Context, queue: Queue, skipped = 0) =>
+  pageOf(
+    await rowsOf(ctx, queue)
+      .offset(skipped)
+      .limit(PAGE_SIZE + 1)
+      .execute(),
+    () => skipped + PAGE_SIZE,
+  );
+
+/** Each queue's length as a badge shows it: nothing for none, and "999+" for a great many. */
+export const readQueueCounts = async (ctx: Context) => {
+  const counts = await ctx.db
+    .selectNoFrom(
+      QUEUE_NAMES.map(queue => {
+        const rows = rowsOf(ctx, queue)
+          .clearOrderBy()
+          .limit(MAX_COUNT + 1);
+        return sql<number>`(select count(*) from ${rows} as waiting)`.as(queue);
+      }),
+    )
+    .executeTakeFirstOrThrow();
+  return QUEUE_NAMES.map(name => ({
+    name,
+    count: counts[name] > MAX_COUNT ? `${MAX_COUNT}+` : counts[name],
+  }));
+};
