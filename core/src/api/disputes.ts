@@ -34,7 +34,11 @@ const dispute = v.object({
   payer: person,
   gm: person,
   table: v.object({title: v.string(), systemId: v.string()}),
-  session: v.object({startsAt: instant, utcOffsetMin: v.number()}),
+  session: v.object({
+    id: v.string(),
+    startsAt: instant,
+    utcOffsetMin: v.number(),
+  }),
   viewerIs: v.picklist(['payer', 'gm']),
   actions: v.array(v.picklist(['answer'])),
 });

@@ -1,3 +1,63 @@
-const FileReport = () => null;
+import EyeSlash from '@phosphor-icons/core/assets/regular/eye-slash.svg';
+import Flag from '@phosphor-icons/core/assets/regular/flag.svg';
+import * as reports from '@vairolar/core/api/reports';
+import {useTranslation} from 'react-i18next';
+import {fileReport} from '~/api/reports-api';
+import {useForm} from '~/api/use-form';
+import FloatingAction from '~/component/Button/FloatingAction';
+import ChoiceList from '~/component/Inputs/ChoiceList';
+import Page from '~/component/Layout/Page';
+import Banner from '~/component/States/Banner';
+import ReasonField from '~/screens/Disputes/ReasonField';
+import type {ScreenProps} from '~/types/routes';
+import {toast} from '~/utils/toast';
+
+const FileReport = ({route, navigation}: ScreenProps<'FileReport'>) => {
+  const {t} = useTranslation('disputes');
+  const {subject, subjectId} = route.params;
+  const form = useForm(
+    reports.fileReport.body,
+    {kind: '', reason: ''},
+    {
+      draft: `report:${subjectId}`,
+      toInput: values => ({...values, subject, subjectId}),
+      onSubmit: async report => {
+        await fileReport(report);
+        toast(t('report.sent'), {detail: t('report.next')});
+        navigation.goBack();
+      },
+    },
+  );
+  const {kind} = form.values;
+
+  return (
+    <Page
+      form
+      action={
+        <FloatingAction
+          icon={Flag}
+          label={t('report.send')}
+          busy={form.busy}
+          onPress={form.submit}
+        />
+      }>
+      <Banner icon={EyeSlash} text={t('report.private')} />
+      <ChoiceList
+        {...form.field('kind')}
+        label={t(`report.about.${subject}`)}
+        choices={reports.CONDUCT_KINDS.map(value => ({
+          value,
+          label: t(`kinds.${value}`),
+          detail: value === 'danger' ? t('report.emergency') : undefined,
+        }))}
+      />
+      <ReasonField
+        {...form.field('reason')}
+        label={t(kind === 'other' ? 'problem.reason' : 'report.details')}
+        hint={t('problem.report.hint')}
+      />
+    </Page>
+  );
+};
 
 export default FileReport;

@@ -26,7 +26,7 @@ export const readDispute = async (
     .innerJoin('sessions as s', 's.id', 'p.sessionId')
     .innerJoin('gameTables as t', 't.id', 'p.tableId')
     .selectAll('d')
-    .select(['p.amountCents', 'p.gmId', 's.startsAt'])
+    .select(['p.amountCents', 'p.gmId', 'p.sessionId', 's.startsAt'])
     .select(['t.title', 't.systemId', 't.format', 't.timeZone'])
     .where('d.paymentId', '=', paymentId)
     .where(eb => eb('p.userId', '=', viewer.id).or('p.gmId', '=', viewer.id))
@@ -39,7 +39,11 @@ export const readDispute = async (
     payer: await readPerson(ctx, row.openedBy),
     gm: await readPerson(ctx, row.gmId),
     table: row,
-    session: {startsAt, ...shownOffsets(row, viewer, startsAt)},
+    session: {
+      id: row.sessionId,
+      startsAt,
+      ...shownOffsets(row, viewer, startsAt),
+    },
     viewerIs: isGm ? ('gm' as const) : ('payer' as const),
     actions: canAnswer ? ['answer' as const] : [],
   };

@@ -1,0 +1,128 @@
+import {
+  endedSession,
+  OTTO,
+  signInOperator,
+  STAFFED,
+} from '../../support/server/operator';
+import {DAY, HOUR, worldPerTest} from '../../support/server/world';
+
+const world = worldPerTest(STAFFED);
+
+const theRefund = () =>
+  world.db.selectFrom('refunds').selectAll().executeTakeFirstOrThrow();
+
+const timesPaid = async kind =>
+  (await world.store.query('select from dev.movements where kind = $1', [kind]))
+    .rowCount;
+
+const refundThatIs = async outcome => {
+  const {gm, session} = await endedSession(world);
+  world.provider.behaviour.refunds = outcome;
+  await gm.post(`/sessions/${session.id}/cancel`);
+  await world.advance(0);
+  world.provider.behaviour.refunds = 'done';
+  return theRefund();
+};
+
+const retry = (operator, {id}) => operator.act('/refunds', 'retry_refund', id);
+
+test('a rejected refund goes again under a new id, once for two operators', async () => {
+  const refund = await refundThatIs('rejected');
+  const staff = [
+    await signInOperator(world),
+    await signInOperator(world, OTTO),
+  ];
+  expect((await staff[0].open('/refunds')).text).toMatch(
+    /Refunds 1 .*Conta de destino encerrada/,
+  );
+
+  const pages = await Promise.all(staff.map(one => retry(one, refund)));
+  await world.advance(0);
+
+  expect(pages.map(page => page.status).sort()).toEqual([303, 409]);
+  expect((await theRefund()).providerRef).not.toBe(refund.providerRef);
+  expect(await timesPaid('refund')).toBe(1);
+  expect((await staff[0].open('/refunds')).text).toContain('No stuck refunds');
+});
+
+test('a refund that the provider made after all is not made again', async () => {
+  const refund = await refundThatIs('rejected');
+  await world.store.query(`update dev.orders set outcome = 'pending'`);
+  await world.provider.bank.settleOrders('done');
+
+  await retry(await signInOperator(world), refund);
+  await world.advance(0);
+
+  expect(await theRefund()).toMatchObject({
+    status: 'done',
+    providerRef: refund.providerRef,
+  });
+  expect(await timesPaid('refund')).toBe(1);
+});
+
+test.each([
+  ['unknown', 'stuck'],
+  ['missing', 'pending'],
+])(
+  'a refund keeps its id when the provider finds it %s',
+  async (outcome, status) => {
+    const refund = await refundThatIs('rejected');
+    jest.spyOn(world.ctx.payments, 'getRefund').mockResolvedValue({outcome});
+
+    await retry(await signInOperator(world), refund);
+
+    expect(await theRefund()).toMatchObject({
+      status,
+      providerRef: refund.providerRef,
+    });
+  },
+);
+
+test('a pending refund is listed after a day, but cannot be sent again', async () => {
+  const refund = await refundThatIs('pending');
+  const early = await signInOperator(world);
+  expect((await early.open('/refunds')).text).toContain('No stuck refunds');
+  await world.advance(DAY);
+
+  const page = await retry(await signInOperator(world), refund);
+
+  expect(page.status).toBe(409);
+  expect(page.text).toContain('Waiting for the provider');
+});
+
+test("a suspended GM's payout waits in the queue until they are reinstated", async () => {
+  const {gm, player, session} = await endedSession(world);
+  await player.post(`/sessions/${session.id}/confirm`);
+  await gm.put('/wallet', {
+    payoutMethod: 'pix',
+    pixKeyKind: 'email',
+    pixKey: 'ivo@example.com',
+    autoWithdraw: false,
+  });
+  await gm.post('/payouts', {amountCents: 4500});
+  await (await signInOperator(world)).manage(gm, 'suspend');
+  await world.advance(DAY);
+  const olga = await signInOperator(world);
+  expect((await olga.open('/payouts')).text).toMatch(
+    /Payouts 1 .*R\$45\.00 · PIX Account suspended/,
+  );
+  expect(await timesPaid('payout')).toBe(0);
+
+  await olga.manage(gm, 'reinstate');
+  await world.advance(HOUR);
+
+  expect(await timesPaid('payout')).toBe(1);
+});
+
+test('money that only the provider knows of is listed as a difference', async () => {
+  await endedSession(world);
+  await world.provider.bank.placeOrder('payout', 'stray', 1234, 'done');
+  await world.advance(2 * DAY);
+  await world.advance(DAY);
+
+  const {text} = await (await signInOperator(world)).open('/differences');
+
+  expect(text).toMatch(
+    /Differences 1 .*At the provider R\$12\.34 In our ledger R\$0\.00.*stray/,
+  );
+});

@@ -1,0 +1,36 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import Card from '~/component/Layout/Card';
+import Text from '~/component/Text';
+
+type Props = {
+  portrait: ReactNode;
+  author: string;
+  detail: string;
+  title?: string;
+  text: string | null;
+};
+
+const CaseEntry = ({portrait, author, detail, title, text}: Props) => (
+  <Card>
+    <View className="flex-row items-center gap-3">
+      {portrait}
+      <View className="flex-1">
+        <Text role="heading" variant="strong">
+          {author}
+        </Text>
+        <Text variant="small" tone="muted">
+          {detail}
+        </Text>
+      </View>
+    </View>
+    {title || text ? (
+      <View className="gap-0.5">
+        {title ? <Text variant="strong">{title}</Text> : null}
+        <Text selectable>{text}</Text>
+      </View>
+    ) : null}
+  </Card>
+);
+
+export default CaseEntry;
