@@ -1,0 +1,56 @@
+import {expect} from '@playwright/test';
+import {movedBy} from '@vairolar/core/rules/geo';
+import {button, drag} from '../support/deck';
+import {shot, shotStates} from '../support/shot';
+import {test} from '../support/test';
+
+const BELO_HORIZONTE = '3106200';
+
+const TABLES = [
+  ['A Mina Perdida do Curral', 'old-dragon', 'Savassi', 0, -1, 1],
+  [
+    'As Desventuras da Companhia Mambembe nas Montanhas Uivantes!',
+    'fate',
+    'Jardim Nossa Senhora Aparecida do Alto da Boa Vista',
+    200_000,
+    3,
+    -4,
+  ],
+  ['Neon na Pampulha', 'cyberpunk-red', 'Pampulha', 2500, 6, 1],
+  ['Uivos na Serra', 'werewolf', 'Buritis', 0, -6, -3],
+  ['O Trem das Almas', 'savage-worlds', null, 4000, 1, 7],
+] as const;
+
+test('map', async ({signIn, newUser, newTable}) => {
+  const profile = {cityId: BELO_HORIZONTE};
+  const gm = await newUser({profile});
+  for (const [title, systemId, district, priceCents, north, east] of TABLES) {
+    await newTable(gm, {
+      title,
+      systemId,
+      priceCents,
+      place: {...profile, district, ...movedBy(gm.me.city, north, east)},
+    });
+  }
+  const {page} = await signIn({profile, screen: 'TableMap'});
+
+  await expect(button(page, 'Permitir')).toBeVisible();
+  await shot(page, 'location-denied');
+  await button(page, 'Ver lista').click();
+  await shot(page, 'list');
+  await button(page, 'Ver mapa').click();
+
+  const {lat, lng} = movedBy(gm.me.city, -50, 45);
+  await page.context().setGeolocation({latitude: lat, longitude: lng});
+  await page.context().grantPermissions(['geolocation']);
+  await button(page, 'Permitir').click();
+  await expect(button(page, 'Ver no mapa')).toBeVisible();
+  await shot(page, 'empty');
+
+  await button(page, 'Ver no mapa').click();
+  await expect(button(page, 'O Trem das Almas')).toBeVisible();
+  await drag(page.getByTestId('map'), 70, 0);
+  await shot(page, 'panned');
+
+  await shotStates(page, 'map', '/tables/map');
+});
