@@ -14,17 +14,19 @@ const $forgottenSeatIds = savedAtom<string[]>('forgotten-seats', []);
  */
 const SeatWatcher = () => {
   const socket = useStore($socket);
-  const agenda = useAgenda({live: false});
+  const {refresh: saveAgenda} = useAgenda({live: false});
   const {data: ended, refresh} = useEndedSeats();
 
-  useSocketEvent('notice.new', agenda.refresh);
+  useSocketEvent('notice.new', saveAgenda);
 
   useEffect(() => {
     socket?.on('connect', refresh);
+    socket?.io.on('reconnect', saveAgenda);
     return () => {
       socket?.off('connect', refresh);
+      socket?.io.off('reconnect', saveAgenda);
     };
-  }, [socket, refresh]);
+  }, [socket, refresh, saveAgenda]);
 
   useEffect(() => {
     const seats = ended?.items ?? [];

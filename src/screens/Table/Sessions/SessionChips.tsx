@@ -4,6 +4,7 @@ import DiceFive from '@phosphor-icons/core/assets/regular/dice-five.svg';
 import Timer from '@phosphor-icons/core/assets/regular/timer.svg';
 import UsersThree from '@phosphor-icons/core/assets/regular/users-three.svg';
 import type {Session} from '@vairolar/core/api/sessions';
+import {min} from 'date-fns/min';
 import {t} from 'i18next';
 import type {ComponentProps, ReactNode} from 'react';
 import {View} from 'react-native';
@@ -47,7 +48,7 @@ const quorumChip = ({quorum}: Session): ChipProps | undefined => {
 };
 
 const standingChip = (
-  {mine, status, utcOffsetMin}: Session,
+  {mine, status, startsAt, utcOffsetMin}: Session,
   now: Date,
 ): ChipProps | undefined => {
   if (!mine || status !== 'scheduled') {
@@ -55,7 +56,8 @@ const standingChip = (
   }
   const {standing, dueAt} = mine;
   if (dueAt) {
-    const when = formatInstant(dueAt, utcOffsetMin);
+    // A new seat can be held past the start, but the session expects only those who paid.
+    const when = formatInstant(min([dueAt, startsAt]), utcOffsetMin);
     return {
       label: t('table:sessions.dueBy', {when}),
       tone: isPressing(dueAt, now) ? 'warn' : 'muted',
