@@ -24,7 +24,9 @@ const TableLink = ({table, detail, disabled, children}: Props) => {
         className="flex-1 flex-row items-center gap-3 py-3 pl-4">
         <SystemEmblem systemId={table.systemId} size={44} />
         <View className="flex-1">
-          <Text variant="strong">{table.title}</Text>
+          <Text variant="strong" numberOfLines={2}>
+            {table.title}
+          </Text>
           <Text variant="small" tone="muted">
             {detail}
           </Text>

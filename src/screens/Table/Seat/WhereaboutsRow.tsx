@@ -6,9 +6,9 @@ import Text from '~/component/Text';
 import {whereaboutsOf, type Located} from '~/screens/Table/table-labels';
 import {copyText} from '~/utils/copy-text';
 
-type Props = {table: Located};
+type Props = {table: Located; lines?: number};
 
-const WhereaboutsRow = ({table}: Props) => {
+const WhereaboutsRow = ({table, lines}: Props) => {
   const {t} = useTranslation('table');
   const text = whereaboutsOf(table);
   return (
@@ -17,7 +17,7 @@ const WhereaboutsRow = ({table}: Props) => {
         <Text variant="caption" tone="muted">
           {t(`whereabouts.${table.format}.title`)}
         </Text>
-        <Text selectable variant="small">
+        <Text selectable={!lines} variant="small" numberOfLines={lines}>
           {text}
         </Text>
       </View>
