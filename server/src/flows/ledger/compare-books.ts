@@ -60,7 +60,7 @@ const replaceDifferences = async (
  */
 export const compareBooks = (ctx: Context, day: string) =>
   transact(ctx, async work => {
-    const {db, now} = work;
+    const {db} = work;
     const {fetchedAt} = await db
       .selectFrom('statementDays')
       .select('fetchedAt')
