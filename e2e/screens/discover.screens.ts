@@ -66,5 +66,7 @@ test('discover', async ({signIn, newUser, newTable, system}) => {
   await expect(button(page, /Presencial e online/)).toBeVisible();
   await shot(page, 'empty');
 
-  await shotStates(page, 'deck', '/deck');
+  await shotStates(page, 'deck', '/deck', () =>
+    button(page, 'Passar').waitFor(),
+  );
 });

@@ -52,5 +52,8 @@ test('map', async ({signIn, newUser, newTable}) => {
   await drag(page.getByTestId('map'), 70, 0);
   await shot(page, 'panned');
 
-  await shotStates(page, 'map', '/tables/map');
+  await shotStates(page, 'map', '/tables/map', async () => {
+    await page.getByRole('tab', {name: 'Mapa'}).click();
+    await page.getByTestId('map-circle').waitFor();
+  });
 });

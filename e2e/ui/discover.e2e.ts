@@ -82,10 +82,15 @@ test('a player drags, passes, takes it back, requests and opens a table', async 
     expect(membership.status).toBe('requested');
   });
 
-  await test.step('a tap opens the table', async () => {
+  await test.step('a table requested in its detail leaves the deck', async () => {
     await untilStill(page);
     await card.click();
     await expect(button(page, 'Voltar')).toBeVisible();
+    await button(page, 'Pedir vaga').click();
+    await page.getByRole('dialog').getByRole('button', {name: /pedi/i}).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await button(page, 'Voltar').click();
+    await expect(card).toContainText('Terceira');
   });
 });
 

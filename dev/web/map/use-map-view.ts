@@ -1,5 +1,10 @@
 import {select} from 'd3-selection';
-import {zoom, type D3ZoomEvent, type ZoomTransform} from 'd3-zoom';
+import {
+  zoom,
+  zoomTransform,
+  type D3ZoomEvent,
+  type ZoomTransform,
+} from 'd3-zoom';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {MapViewProps} from '~/types/device';
 import {areaOf, viewOf, type Size} from './projection';
@@ -62,6 +67,14 @@ export const useMapView = ({
       moveTo(camera);
     }
   }, [camera, isMeasured]);
+
+  // A sheet that rises or falls changes what can be seen.
+  const reportCurrentArea = useEffectEvent(() => {
+    if (view) {
+      reportArea(zoomTransform(surface.current!));
+    }
+  });
+  useEffect(() => reportCurrentArea(), [uncovered.height]);
 
   const zoomBy = (factor: number) =>
     gestures.scaleBy(select(surface.current!), factor, [

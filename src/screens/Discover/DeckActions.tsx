@@ -30,7 +30,7 @@ const DeckActions = ({
   const {bottom} = useSafeAreaInsets();
   return (
     <View
-      className="flex-row items-center gap-2 pt-4"
+      className="flex-row items-center gap-1.5 pt-4"
       style={{paddingBottom: bottom + 12}}>
       <IconButton
         variant="card"
@@ -43,7 +43,7 @@ const DeckActions = ({
         aria-label={t('pass')}
         disabled={!canDecide}
         onPress={() => onDecide('left')}
-        className={`h-14 w-16 items-center justify-center rounded-2xl border ${canDecide ? 'border-line bg-card' : 'border-well bg-well'}`}>
+        className={`h-14 w-14 items-center justify-center rounded-2xl border ${canDecide ? 'border-line bg-card' : 'border-well bg-well'}`}>
         <Icon as={X} size={24} tone={canDecide ? 'ink' : 'muted'} />
       </Touchable>
       <Button

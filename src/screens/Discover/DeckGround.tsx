@@ -8,7 +8,7 @@ type Props = {query: Query<unknown>; finished: boolean; onFilter: () => void};
 
 /** What shows when there is no card. */
 const DeckGround = ({query, finished, onFilter}: Props) =>
-  finished || query.error ? (
+  finished || query.offline || query.error ? (
     <ScrollView contentContainerClassName="grow justify-center px-1">
       {finished ? (
         <EmptyDeck onFilter={onFilter} />

@@ -41,7 +41,9 @@ const SwipeCard = ({table, place, decisions, onOpen}: Props) => {
         style={[StyleSheet.absoluteFill, style]}>
         <View className="flex-1 overflow-hidden rounded-2xl border border-line bg-card">
           {/* It scrolls only when large text or a short screen leaves no room. */}
-          <ScrollView bounces={false} contentContainerStyle={styles.fill}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.fill}>
             <Pressable
               role="button"
               tabIndex={place === 'top' ? 0 : -1}
