@@ -47,6 +47,6 @@ export const sessionMoney = (session: GmSession) =>
   (['held', 'released'] as const)
     .filter(kind => session[`${kind}Cents`] > 0)
     .map(kind =>
-      t(`gm:sessions.${kind}`, {amount: formatMoney(session[`${kind}Cents`])}),
+      t(`gm:money.${kind}`, {amount: formatMoney(session[`${kind}Cents`])}),
     )
     .join(' · ');

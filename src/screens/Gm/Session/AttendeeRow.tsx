@@ -8,7 +8,7 @@ import Chip from '~/component/Chip';
 import Text from '~/component/Text';
 import PlayerLink from '~/screens/Gm/Parts/PlayerLink';
 import AttendanceMarks from '~/screens/Gm/Session/AttendanceMarks';
-import RefundButton from '~/screens/Gm/Session/RefundButton';
+import PaymentLine from '~/screens/Gm/Session/PaymentLine';
 import {formatInstant} from '~/utils/dates';
 import {formatMoney, personName} from '~/utils/labels';
 import type {Tone} from '~/utils/palette';
@@ -34,39 +34,37 @@ const AttendeeRow = ({session, attendee}: Props) => {
       ? t('attendance.notExpected')
       : dueAt &&
         t('members.dueBy', {when: formatInstant(dueAt, session.utcOffsetMin)}),
-    payment &&
-      t(`attendance.money.${payment.status}`, {
-        amount: formatMoney(payment.amountCents),
-      }),
     attendee.confirmed && t('attendance.confirmed'),
   ].filter(Boolean);
 
   return (
-    <View className="gap-3 px-4 py-3">
-      <View className="-mr-3 flex-row items-start">
-        <PlayerLink player={player}>
-          <View className="flex-row flex-wrap gap-1.5">
-            {!(unpaidAtStart && status === 'unpaid') && (
-              <Chip
-                tone={STATUS_TONES[status]}
-                label={t(`attendance.statuses.${status}`)}
-              />
-            )}
-            {unpaidAtStart && (
-              <Chip tone="warn" label={t('attendance.unpaidAtStart')} />
-            )}
-            {!attendee.seated && <Chip label={t('attendance.former')} />}
-          </View>
-          {notes.length > 0 && (
-            <Text variant="small" tone="muted">
-              {notes.join('\n')}
-            </Text>
+    <View className="gap-2 px-4 py-3">
+      <PlayerLink player={player}>
+        <View className="flex-row flex-wrap gap-1.5">
+          {!(unpaidAtStart && status === 'unpaid') && (
+            <Chip
+              tone={STATUS_TONES[status]}
+              label={t(`attendance.statuses.${status}`)}
+            />
           )}
-        </PlayerLink>
-        {payment && actions.includes('refund') && (
-          <RefundButton name={personName(player)} payment={payment} />
+          {unpaidAtStart && (
+            <Chip tone="warn" label={t('attendance.unpaidAtStart')} />
+          )}
+          {!attendee.seated && <Chip label={t('attendance.former')} />}
+        </View>
+        {notes.length > 0 && (
+          <Text variant="small" tone="muted">
+            {notes.join('\n')}
+          </Text>
         )}
-      </View>
+      </PlayerLink>
+      {payment && (
+        <PaymentLine
+          name={personName(player)}
+          payment={payment}
+          canRefund={actions.includes('refund')}
+        />
+      )}
       {actions.includes('mark_attendance') && (
         <AttendanceMarks sessionId={session.id} attendee={attendee} />
       )}

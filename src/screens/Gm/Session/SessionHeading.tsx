@@ -37,7 +37,9 @@ const SessionHeading = ({table, session}: Props) => {
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Chip label={t('sessionStatuses.scheduled')} {...chip} />
-        {money ? <Chip icon={Coins} label={money} /> : null}
+        {money ? (
+          <Chip icon={Coins} label={t('session.share', {money})} />
+        ) : null}
       </View>
       <Touchable
         onPress={() =>

@@ -1,0 +1,70 @@
+import {openScreen} from '../support/phone';
+import {shot, shotStates} from '../support/shot';
+import {dateIn, seat} from '../support/tables';
+import {test} from '../support/test';
+
+const LONGEST_TITLE =
+  'As Crônicas Esquecidas do Império Submerso de Valkaria: XIII';
+
+test('a new table', async ({signIn, newTable, server}) => {
+  const gm = await signIn({
+    role: 'gm',
+    screen: 'TableForm',
+    profile: {systems: ['tormenta20']},
+  });
+  const {page} = gm;
+  const tap = name => page.getByRole('button', {name}).click();
+  const fill = (name, text) => page.getByRole('textbox', {name}).fill(text);
+  await newTable(gm);
+  await shot(page, 'blank');
+
+  await page.getByRole('radio', {name: 'Presencial'}).click();
+  await fill('Preço por jogador', '12,3456');
+  await tap('Usar minha localização');
+  await tap('Abrir mesa');
+  await shot(page, 'errors');
+
+  await fill('Nome da mesa', LONGEST_TITLE);
+  await fill('Endereço', 'Rua das Tavernas, 20');
+  await fill('Preço por jogador', '2.000');
+  await tap('Usar o centro de São Paulo');
+  await tap('Primeiro dia');
+  await page.locator('dialog input').fill(await dateIn(server, 24));
+  await tap('OK');
+  await openScreen(page, 'TableForm');
+  await tap('Mais opções');
+  await shot(page, 'draft');
+});
+
+test('changes to a table', async ({signIn, newUser, newTable}) => {
+  const gm = await signIn({role: 'gm'});
+  const {page} = gm;
+  const table = await newTable(gm, {
+    title: LONGEST_TITLE,
+    systemId: 'vampire',
+    format: 'in_person',
+    priceCents: 3500,
+  });
+  const tableId = table.id;
+  await seat(gm, await newUser(), table);
+
+  await openScreen(page, 'TableForm', {tableId});
+  await page.getByRole('textbox', {name: 'Endereço'}).fill('Rua Nova, 1');
+  await page.getByRole('textbox', {name: 'Preço por jogador'}).fill('40');
+  await shot(page, 'edit');
+
+  await openScreen(page, 'MoveSession', {
+    tableId,
+    sessionId: table.sessions[1].id,
+  });
+  await page.getByRole('radio', {name: 'Esta e as 2 seguintes'}).click();
+  await shot(page, 'move-session');
+
+  await openScreen(page, 'AddSessions', {tableId});
+  await shot(page, 'add-sessions');
+  await shotStates(page, 'add-sessions', `/tables/${tableId}`);
+
+  await gm.api.post(`/tables/${tableId}/close`);
+  await openScreen(page, 'TableForm', {tableId});
+  await shot(page, 'closed');
+});
