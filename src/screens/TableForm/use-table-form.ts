@@ -5,6 +5,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {createTable, editTable} from '~/api/gm-api';
 import {useForm, type Form} from '~/api/use-form';
+import {useFinish} from '~/screens/TableForm/Frame/use-finish';
 import {scheduleLike} from '~/screens/TableForm/Schedule/plan-dates';
 import {
   tableValues,
@@ -16,13 +17,13 @@ import {readDraft} from '~/store/drafts';
 import {runtime} from '~/store/runtime';
 import type {Navigation} from '~/types/routes';
 import {haptic} from '~/utils/haptics';
-import {toast} from '~/utils/toast';
 
 export type TableSource = {edited?: TableDetail; copied?: TableDetail};
 
 export const useTableForm = ({edited, copied}: TableSource) => {
   const {t} = useTranslation('tableForm');
   const navigation = useNavigation<Navigation>();
+  const finish = useFinish();
   const draft = edited ? `table:${edited.id}` : `new-table:${copied?.id ?? ''}`;
   const [restored, setRestored] = useState(() => Boolean(readDraft(draft)));
   const [initial] = useState(() =>
@@ -48,14 +49,12 @@ export const useTableForm = ({edited, copied}: TableSource) => {
     onSubmit: async ({schedule, ...facts}) => {
       if (edited) {
         await editTable(edited.id, facts);
-        toast(t('saved'));
-        navigation.goBack();
+        finish(t('saved'));
       } else if (schedule) {
         const table = {...facts, schedule};
         const {id: tableId} = await createTable({...table, id: idFor(table)});
         haptic('success');
-        toast(t('created'));
-        navigation.replace('ManageTable', {tableId});
+        finish(t('created'), () => navigation.replace('ManageTable', {tableId}));
       }
     },
   });

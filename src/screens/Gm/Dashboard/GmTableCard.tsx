@@ -2,7 +2,6 @@ import HandWaving from '@phosphor-icons/core/assets/regular/hand-waving.svg';
 import ListChecks from '@phosphor-icons/core/assets/regular/list-checks.svg';
 import {useNavigation} from '@react-navigation/native';
 import type {GmTable} from '@vairolar/core/api/gm';
-import {distanceKm} from '@vairolar/core/rules/geo';
 import {useTranslation} from 'react-i18next';
 import Chip from '~/component/Chip';
 import Fact from '~/component/Rows/Fact';

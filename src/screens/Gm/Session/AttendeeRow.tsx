@@ -10,7 +10,7 @@ import PlayerLink from '~/screens/Gm/Parts/PlayerLink';
 import AttendanceMarks from '~/screens/Gm/Session/AttendanceMarks';
 import PaymentLine from '~/screens/Gm/Session/PaymentLine';
 import {formatInstant} from '~/utils/dates';
-import {formatMoney, personName} from '~/utils/labels';
+import {personName} from '~/utils/labels';
 import type {Tone} from '~/utils/palette';
 
 const STATUS_TONES: Record<Attendee['status'], Tone> = {

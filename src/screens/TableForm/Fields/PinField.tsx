@@ -12,7 +12,6 @@ import Button from '~/component/Button/Button';
 import Field from '~/component/Inputs/Field';
 import Fact from '~/component/Rows/Fact';
 import Banner from '~/component/States/Banner';
-import {locate} from '~/store/position';
 import {runtime} from '~/store/runtime';
 import {formatDistance} from '~/utils/labels';
 import {usePalette} from '~/utils/palette';

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import * as tables from '@vairolar/core/api/tables';
 import type {TableDetail} from '@vairolar/core/api/tables';
 import {useTranslation} from 'react-i18next';
@@ -7,6 +6,7 @@ import {useForm} from '~/api/use-form';
 import Card from '~/component/Layout/Card';
 import TableName from '~/screens/Gm/Parts/TableName';
 import FormPage from '~/screens/TableForm/Frame/FormPage';
+import {useFinish} from '~/screens/TableForm/Frame/use-finish';
 import {
   lastSessionOf,
   scheduleAfter,
@@ -14,13 +14,12 @@ import {
 import ScheduleFields from '~/screens/TableForm/Schedule/ScheduleFields';
 import {serverNow} from '~/store/clock';
 import {formatInstant} from '~/utils/dates';
-import {toast} from '~/utils/toast';
 
 type Props = {table: TableDetail};
 
 const AddSessionsForm = ({table}: Props) => {
   const {t} = useTranslation('tableForm');
-  const navigation = useNavigation();
+  const finish = useFinish();
   const form = useForm(
     tables.addSessions.body,
     scheduleAfter(table, serverNow()),
@@ -28,8 +27,7 @@ const AddSessionsForm = ({table}: Props) => {
       toInput: schedule => ({schedule}),
       onSubmit: async ({schedule}) => {
         await addSessions(table.id, schedule);
-        toast(t('add.done'));
-        navigation.goBack();
+        finish(t('add.done'));
       },
     },
   );

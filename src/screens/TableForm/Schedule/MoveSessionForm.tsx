@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import * as sessions from '@vairolar/core/api/sessions';
 import type {TableDetail} from '@vairolar/core/api/tables';
 import {useTranslation} from 'react-i18next';
@@ -9,6 +8,7 @@ import Card from '~/component/Layout/Card';
 import Banner from '~/component/States/Banner';
 import TableName from '~/screens/Gm/Parts/TableName';
 import FormPage from '~/screens/TableForm/Frame/FormPage';
+import {useFinish} from '~/screens/TableForm/Frame/use-finish';
 import DatesPreview from '~/screens/TableForm/Schedule/DatesPreview';
 import DayAndTime from '~/screens/TableForm/Schedule/DayAndTime';
 import DurationField from '~/screens/TableForm/Schedule/DurationField';
@@ -17,13 +17,12 @@ import {
   wallClockOf,
 } from '~/screens/TableForm/Schedule/plan-dates';
 import {formatInstant} from '~/utils/dates';
-import {toast} from '~/utils/toast';
 
 type Props = {table: TableDetail; session: sessions.Session};
 
 const MoveSessionForm = ({table, session}: Props) => {
   const {t} = useTranslation('tableForm');
-  const navigation = useNavigation();
+  const finish = useFinish();
   const old: Required<sessions.Move> = {
     ...wallClockOf(session),
     durationMin: session.durationMin,
@@ -39,8 +38,7 @@ const MoveSessionForm = ({table, session}: Props) => {
   const form = useForm(sessions.moveSession.body, old, {
     onSubmit: async move => {
       await moveSession(session.id, move);
-      toast(t('move.done', {count: movingWith(move.scope).length + 1}));
-      navigation.goBack();
+      finish(t('move.done', {count: movingWith(move.scope).length + 1}));
     },
   });
   const {date, time, durationMin, scope} = form.values;
