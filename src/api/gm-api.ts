@@ -96,9 +96,6 @@ export const moveSession = (sessionId: string, body: sessions.Move) =>
 export const cancelSession = (sessionId: string, scope: sessions.Scope) =>
   call(sessions.cancelSession, {...byId(sessionId), body: {scope}});
 
-export const confirmSession = (sessionId: string) =>
-  call(sessions.confirmSession, byId(sessionId));
-
 export const runAnyway = (sessionId: string) =>
   call(sessions.runAnyway, byId(sessionId));
 

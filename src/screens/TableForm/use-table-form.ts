@@ -54,7 +54,9 @@ export const useTableForm = ({edited, copied}: TableSource) => {
         const table = {...facts, schedule};
         const {id: tableId} = await createTable({...table, id: idFor(table)});
         haptic('success');
-        finish(t('created'), () => navigation.replace('ManageTable', {tableId}));
+        finish(t('created'), () =>
+          navigation.replace('ManageTable', {tableId}),
+        );
       }
     },
   });

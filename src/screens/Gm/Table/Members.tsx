@@ -2,13 +2,13 @@ import ShareNetwork from '@phosphor-icons/core/assets/regular/share-network.svg'
 import UsersThree from '@phosphor-icons/core/assets/regular/users-three.svg';
 import type {ManagedTable} from '@vairolar/core/api/gm';
 import {useTranslation} from 'react-i18next';
+import {shareTable} from '~/api/tables-api';
 import {useAction} from '~/api/use-action';
 import Button from '~/component/Button/Button';
 import Section from '~/component/Layout/Section';
 import RowGroup from '~/component/Rows/RowGroup';
 import EmptyState from '~/component/States/EmptyState';
 import MemberRow from '~/screens/Gm/Table/MemberRow';
-import {shareTable} from '~/screens/Gm/Table/share-table';
 
 type Props = {table: ManagedTable};
 

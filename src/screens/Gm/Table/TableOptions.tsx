@@ -7,6 +7,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {TableCard} from '@vairolar/core/api/tables';
 import {useTranslation} from 'react-i18next';
 import {closeTable, useClosingRefund} from '~/api/gm-api';
+import {shareTable} from '~/api/tables-api';
 import {useAction} from '~/api/use-action';
 import Section from '~/component/Layout/Section';
 import LinkRow from '~/component/Rows/LinkRow';
@@ -14,7 +15,6 @@ import RowGroup from '~/component/Rows/RowGroup';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
 import RefundNote from '~/screens/Gm/Parts/RefundNote';
 import {useConfirmation} from '~/screens/Gm/Parts/use-confirmation';
-import {shareTable} from '~/screens/Gm/Table/share-table';
 
 type Props = {table: TableCard};
 
