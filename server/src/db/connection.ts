@@ -23,6 +23,8 @@ export const openPool = (url: string, size: number, log: Logger) => {
     connectionTimeoutMillis: 10_000,
     lock_timeout: 10_000,
     idle_in_transaction_session_timeout: 60_000,
+    // Compiling a query takes far longer than any of ours runs.
+    options: '-c jit=off',
   });
   // A dropped connection with no listener would end the process.
   pool.on('error', () => {});

@@ -11,11 +11,26 @@ export const instantAt = (date: string, time: string, timeZone: string) =>
 export const dateIn = (instant: Date, timeZone: string) =>
   lightFormat(new TZDate(instant, timeZone), 'yyyy-MM-dd');
 
+const HOUR_MS = 3_600_000;
+const MAX_KNOWN_OFFSETS = 50_000;
+const knownOffsets = new Map<string, number>();
+
+/** In minutes. Intl is slow to say, and Brazil's clocks change only on the hour. */
+export const utcOffsetAt = (timeZone: string, at: Date) => {
+  const key = timeZone + Math.floor(at.getTime() / HOUR_MS);
+  const offset = knownOffsets.get(key) ?? tzOffset(timeZone, at);
+  if (knownOffsets.size >= MAX_KNOWN_OFFSETS) {
+    knownOffsets.clear();
+  }
+  knownOffsets.set(key, offset);
+  return offset;
+};
+
 /** Which of a table's four slot masks someone in this zone is matched on. */
 export const offsetIndexOf = (timeZone: string, now: Date) =>
   Math.max(
     0,
-    (UTC_OFFSETS as readonly number[]).indexOf(tzOffset(timeZone, now)),
+    (UTC_OFFSETS as readonly number[]).indexOf(utcOffsetAt(timeZone, now)),
   );
 
 type Zoned = {timeZone: string};
@@ -29,6 +44,6 @@ export const shownOffsets = (
   viewer: Zoned,
   at: Date,
 ) => ({
-  utcOffsetMin: tzOffset(shownZone(table, viewer), at),
-  tableUtcOffsetMin: tzOffset(table.timeZone, at),
+  utcOffsetMin: utcOffsetAt(shownZone(table, viewer), at),
+  tableUtcOffsetMin: utcOffsetAt(table.timeZone, at),
 });

@@ -1,50 +1,68 @@
-import {subHours} from 'date-fns/subHours';
 import {sql, type Expression} from 'kysely';
 import type {DeckFilters} from '@vairolar/core/api/deck';
 import type {Point} from '@vairolar/core/rules/geo';
-import {estrangedFrom} from '../blocks';
-import type {Db} from '../connection';
 import {kmFrom} from './distance';
 
 // Each condition here is about a row `t` of game_tables or of listings.
-
-const SWIPE_HIDES_HOURS = 30 * 24;
 
 /** The filters, with the systems and the position that the profile fills in. */
 export type Criteria = Omit<DeckFilters, 'systemId'> &
   Point & {systemIds: string[]};
 
-/** With columns in place of values, one query tries a table against many players' criteria. */
-type Operands = {
-  [Key in keyof Criteria]:
-    Criteria[Key] | Expression<NonNullable<Criteria[Key]> | null>;
+export const CRITERIA_INPUTS = {
+  systemIds: 'text[]',
+  format: 'table_format',
+  minPriceCents: 'int',
+  maxPriceCents: 'int',
+  maxKm: 'float8',
+  beginnersWelcome: 'boolean',
+  publicVenue: 'boolean',
+  lat: 'float8',
+  lng: 'float8',
+} as const satisfies Record<keyof Criteria, string>;
+
+export const PLAYER_INPUTS = {userId: 'uuid', now: 'timestamptz'} as const;
+
+/** With columns in place of values, one query tries a table on many players. */
+type Operands<Values> = {
+  [Name in keyof Values]: Values[Name] | Expression<unknown>;
 };
 
-export const hasSystemAndPrice = (criteria: Operands) => {
-  const {systemIds, minPriceCents: min, maxPriceCents: max} = criteria;
-  return sql<boolean>`
-    t.system_id = any(${systemIds})
-    and (${min}::int is null or t.price_cents >= ${min})
-    and (${max}::int is null or t.price_cents <= ${max})`;
-};
+const hasPrice = ({minPriceCents, maxPriceCents}: Operands<Criteria>) => sql`
+  t.price_cents between coalesce(${minPriceCents}, 0) and coalesce(${maxPriceCents}, 2147483647)`;
 
-export const meetsCriteria = (criteria: Operands) => {
+const hasSystem = ({systemIds}: Operands<Criteria>) =>
+  sql`t.system_id = any(${systemIds})`;
+
+export const hasSystemAndPrice = (criteria: Operands<Criteria>) =>
+  sql<boolean>`${hasSystem(criteria)} and ${hasPrice(criteria)}`;
+
+export const meetsAllButSystem = (criteria: Operands<Criteria>) => {
   const {format, maxKm, beginnersWelcome, publicVenue} = criteria;
   return sql<boolean>`
-    ${hasSystemAndPrice(criteria)}
+    ${hasPrice(criteria)}
     and (${format}::table_format is null or t.format = ${format})
     and (${beginnersWelcome} is not true or t.beginners_welcome)
     and (${publicVenue} is not true or t.format = 'online' or t.venue = 'public')
     and (${maxKm}::float8 is null or t.format = 'online' or ${kmFrom(criteria)} <= ${maxKm})`;
 };
 
-/** Not the player's own, asked for, joined or lately swiped, and with no block either way. */
-export const isNewTo = (db: Db, userId: string, now: Date) => sql<boolean>`
+export const meetsCriteria = (criteria: Operands<Criteria>) =>
+  sql<boolean>`${hasSystem(criteria)} and ${meetsAllButSystem(criteria)}`;
+
+/** Not the player's own, asked for, joined or swiped in the last 30 days, and with no block either way. */
+export const isNewTo = ({
+  userId,
+  now,
+}: Operands<{userId: string; now: Date}>) => sql<boolean>`
   t.id not in (
-    select table_id from swipes
-    where user_id = ${userId} and created_at > ${subHours(now, SWIPE_HIDES_HOURS)}
+    select w.table_id from swipes w
+    where w.user_id = ${userId} and w.created_at > ${now}::timestamptz - 30 * interval '24 hours'
     union all
-    select table_id from memberships
-    where user_id = ${userId} and status in ('requested', 'accepted'))
+    select m.table_id from memberships m
+    where m.user_id = ${userId} and m.status in ('requested', 'accepted'))
   and t.gm_id <> ${userId}
-  and t.gm_id not in ${estrangedFrom(db, userId)}`;
+  and t.gm_id not in (
+    select b.blocked_id from blocks b where b.blocker_id = ${userId}
+    union all
+    select b.blocker_id from blocks b where b.blocked_id = ${userId})`;

@@ -6,7 +6,7 @@ import {
   type Point,
 } from '@vairolar/core/rules/geo';
 
-type Origin = Record<keyof Point, number | Expression<number | null>>;
+type Origin = Record<keyof Point, number | Expression<unknown>>;
 
 /** How far the public pin of the table `t` is. Online tables are infinitely far, so they sort last. */
 export const kmFrom = ({lat, lng}: Origin) => sql<number>`

@@ -1,6 +1,7 @@
 import {subDays} from 'date-fns/subDays';
 import {subHours} from 'date-fns/subHours';
 import type {Context} from '../../context';
+import {prepared} from '../../db/prepared';
 import {reason, Refusal} from '../../rules/refusal';
 import type {Viewer} from '../../rules/viewer';
 import {hashToken, TOKEN_IDLE_DAYS} from '../../steps/accounts/tokens';
@@ -12,20 +13,27 @@ const SIGNED_OUT = reason(
   'Sign in again to continue.',
 );
 
-export const authenticate = async (
-  {db, clock}: Context,
-  token: string,
-): Promise<Viewer> => {
-  const now = clock.now();
-  const tokenHash = hashToken(token);
-  const {lastUsedAt, ...user} = await db
+const findTokenOwner = prepared({hash: 'bytea'}, (input, db) =>
+  db
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.userId')
     .selectAll('users')
     .select('tokens.lastUsedAt')
-    .where('tokens.hash', '=', tokenHash)
-    .where('tokens.lastUsedAt', '>', subDays(now, TOKEN_IDLE_DAYS))
-    .executeTakeFirstOrThrow(() => new Refusal(SIGNED_OUT));
+    .where('tokens.hash', '=', input.hash),
+);
+
+export const authenticate = async (
+  ctx: Context,
+  token: string,
+): Promise<Viewer> => {
+  const {db} = ctx;
+  const now = ctx.clock.now();
+  const tokenHash = hashToken(token);
+  const [owner] = await findTokenOwner(ctx, {hash: tokenHash});
+  if (!owner || owner.lastUsedAt <= subDays(now, TOKEN_IDLE_DAYS)) {
+    throw new Refusal(SIGNED_OUT);
+  }
+  const {lastUsedAt, ...user} = owner;
   // Once an hour is exact enough, and keeps reads free of writes.
   if (lastUsedAt < subHours(now, 1)) {
     await db

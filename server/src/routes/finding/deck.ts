@@ -15,5 +15,5 @@ export const deckRoutes = async (app: FastifyInstance) => {
     next: null,
   }));
 
-  serve(app, api.getMapTables, ({ctx, query}) => readMap(ctx.db, query));
+  serve(app, api.getMapTables, ({ctx, query}) => readMap(ctx, query));
 };

@@ -1,7 +1,7 @@
 import {createHmac} from 'node:crypto';
 import type {Point} from '@vairolar/core/rules/geo';
 import {reason, refuseIf} from '../../rules/refusal';
-import type {Rank} from './rank';
+import type {Rank} from './search';
 
 const BAD_CURSOR = reason(
   400,

@@ -1,9 +1,10 @@
-import {tzOffset} from '@date-fns/tz';
 import {sql, type NotNull} from 'kysely';
 import type {Point} from '@vairolar/core/rules/geo';
 import {cityById} from '../../catalog/cities';
 import type {Db} from '../../db/connection';
 import {boxAround, kmFrom} from '../../db/finding/distance';
+import {prepared, type Database} from '../../db/prepared';
+import {utcOffsetAt} from '../../rules/zones';
 
 const MAX_PINS = 200;
 
@@ -14,78 +15,88 @@ const pinned = (db: Db) =>
     .selectFrom('gameTables as t')
     .where(sql<boolean>`t.listed and t.format = 'in_person'`);
 
+const AROUND = {lat: 'float8', lng: 'float8', count: 'int'} as const;
+
 /** A radius that holds the nearest `count`. The index measures in degrees, so its own nearest only give a bound. */
-const radiusHolding = async (db: Db, centre: Point, count: number) => {
-  const roughlyNearest = pinned(db)
-    .select(kmFrom(centre).as('km'))
-    .orderBy(sql`${pin()} <-> point(${centre.lng}, ${centre.lat})`)
-    .limit(count);
-  const {km} = await db
-    .selectFrom(roughlyNearest.as('near'))
-    .select(eb => eb.fn.max<number | null>('km').as('km'))
-    .executeTakeFirstOrThrow();
-  return km ?? 0;
-};
+const findRadius = prepared(AROUND, (input, db) =>
+  db
+    .selectFrom(
+      pinned(db)
+        .select(kmFrom(input).as('km'))
+        .orderBy(sql`${pin()} <-> point(${input.lng}, ${input.lat})`)
+        .limit(input.count)
+        .as('near'),
+    )
+    .select(eb => eb.fn.max<number | null>('km').as('km')),
+);
+
+const findInBox = prepared(
+  {...AROUND, south: 'float8', north: 'float8', west: 'float8', east: 'float8'},
+  ({south, north, west, east, count, ...centre}, db) =>
+    pinned(db)
+      .select(eb => [
+        't.id',
+        't.title',
+        't.systemId',
+        't.format',
+        't.district',
+        't.cityId',
+        't.seats',
+        't.seatsTaken',
+        't.priceCents',
+        't.status',
+        't.repeat',
+        't.nextSessionAt',
+        't.timeZone',
+        't.pinLat as lat',
+        't.pinLng as lng',
+        kmFrom(centre).as('distanceKm'),
+        eb
+          .selectFrom('gameSystems as s')
+          .select('s.name')
+          .whereRef('s.id', '=', 't.systemId')
+          .as('systemName'),
+      ])
+      .where(
+        sql<boolean>`${pin()} <@ box(point(${west}, ${south}), point(${east}, ${north}))`,
+      )
+      .orderBy('distanceKm')
+      .orderBy('t.id')
+      .limit(count)
+      .$narrowType<
+        Record<'lat' | 'lng' | 'nextSessionAt' | 'systemName', NotNull>
+      >(),
+);
 
 const nearestTables = async (
-  db: Db,
+  database: Database,
   centre: Point,
   count: number,
   maxKm = Infinity,
 ) => {
-  const radius = Math.min(maxKm, await radiusHolding(db, centre, count));
-  const {south, north, west, east} = boxAround(centre, radius);
-  const rows = await pinned(db)
-    .select(eb => [
-      't.id',
-      't.title',
-      't.systemId',
-      't.format',
-      't.district',
-      't.cityId',
-      't.seats',
-      't.seatsTaken',
-      't.priceCents',
-      't.status',
-      't.repeat',
-      't.nextSessionAt',
-      't.timeZone',
-      't.pinLat as lat',
-      't.pinLng as lng',
-      kmFrom(centre).as('distanceKm'),
-      eb
-        .selectFrom('gameSystems as s')
-        .select('s.name')
-        .whereRef('s.id', '=', 't.systemId')
-        .as('systemName'),
-    ])
-    .where(
-      sql<boolean>`${pin()} <@ box(point(${west}, ${south}), point(${east}, ${north}))`,
-    )
-    .orderBy('distanceKm')
-    .orderBy('t.id')
-    .limit(count)
-    .$narrowType<
-      Record<'lat' | 'lng' | 'nextSessionAt' | 'systemName', NotNull>
-    >()
-    .execute();
+  const [bound] = await findRadius(database, {...centre, count});
+  const box = boxAround(centre, Math.min(maxKm, bound?.km ?? 0));
+  const rows = await findInBox(database, {...centre, ...box, count});
   return rows
     .filter(row => row.distanceKm <= maxKm)
-    .map(row => ({
-      ...row,
-      system: {id: row.systemId, name: row.systemName},
-      city: cityById(row.cityId ?? '') ?? null,
-      openSeats: row.seats - row.seatsTaken,
-      utcOffsetMin: tzOffset(row.timeZone, row.nextSessionAt),
-    }));
+    .map(row =>
+      Object.assign(row, {
+        system: {id: row.systemId, name: row.systemName},
+        city: cityById(row.cityId ?? '') ?? null,
+        openSeats: row.seats - row.seatsTaken,
+        utcOffsetMin: utcOffsetAt(row.timeZone, row.nextSessionAt),
+      }),
+    );
 };
 
 export const readMap = async (
-  db: Db,
+  database: Database,
   {radius, ...centre}: Point & {radius: number},
 ) => {
-  const tables = await nearestTables(db, centre, MAX_PINS + 1, radius);
-  const [nearest] = tables.length ? [] : await nearestTables(db, centre, 1);
+  const tables = await nearestTables(database, centre, MAX_PINS + 1, radius);
+  const [nearest] = tables.length
+    ? []
+    : await nearestTables(database, centre, 1);
   return {
     items: tables.slice(0, MAX_PINS),
     next: null,

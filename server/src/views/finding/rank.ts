@@ -1,19 +1,47 @@
 import {sql} from 'kysely';
+import {CRITERIA_INPUTS, PLAYER_INPUTS} from '../../db/finding/conditions';
+import {kmFrom} from '../../db/finding/distance';
+import type {Inputs} from '../../db/prepared';
+import {offsetIndexOf} from '../../rules/zones';
+import {scoreFor, scoreSheetFor} from './scores';
+import type {Search} from './search';
 
-/** Where a table stands in a deck. `km` is infinite for an online table. */
-export type Rank = {score: number; km: number; createdAt: Date; id: string};
+export const SEARCH_INPUTS = {
+  ...CRITERIA_INPUTS,
+  ...PLAYER_INPUTS,
+  zone: 'int',
+  freeSlots: 'int',
+  scoreSheet: 'bytea',
+  afterScore: 'int',
+  afterKm: 'float8',
+  afterCreatedAt: 'timestamptz',
+  afterId: 'uuid',
+  limit: 'int',
+} as const;
 
-const compare = <Value>(a: Value, b: Value) => Number(a > b) - Number(a < b);
+export type SearchInputs = Inputs<typeof SEARCH_INPUTS>;
 
-export const inDeckOrder = (a: Rank, b: Rank) =>
-  compare(b.score, a.score) ||
-  compare(a.km, b.km) ||
-  compare(a.createdAt, b.createdAt) ||
-  compare(a.id, b.id);
+export const valuesOf = ({player, criteria, now, after, limit}: Search) => ({
+  userId: player.id,
+  now,
+  zone: offsetIndexOf(player.timeZone, now),
+  freeSlots: player.slotMask,
+  scoreSheet: scoreSheetFor(player.styleMask),
+  afterScore: after?.score,
+  afterKm: after?.km,
+  afterCreatedAt: after?.createdAt,
+  afterId: after?.id,
+  limit,
+  ...criteria,
+});
 
-export const deckOrder = () => sql`score desc, km, created_at, id`;
+/** The columns of a `Rank`, for the listing `t`. */
+export const rankColumns = (input: SearchInputs) =>
+  sql`${scoreFor(input)} as score, ${kmFrom(input)} as km, t.created_at, t.id`;
 
-export const follows = (rank: Rank | undefined) =>
-  rank
-    ? sql`(-score, km, created_at, id) > (${-rank.score}, ${rank.km}, ${rank.createdAt}, ${rank.id})`
-    : sql`true`;
+export const followsCursor = (input: SearchInputs) => sql`
+  (${input.afterId} is null or (-score, km, created_at, id) >
+    (-${input.afterScore}, ${input.afterKm}, ${input.afterCreatedAt}, ${input.afterId}))`;
+
+export const bestFirst = (input: SearchInputs) =>
+  sql`order by score desc, km, created_at, id limit ${input.limit}`;

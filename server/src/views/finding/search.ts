@@ -2,9 +2,9 @@ import type {DeckFilters} from '@vairolar/core/api/deck';
 import type {Point} from '@vairolar/core/rules/geo';
 import {cityById} from '../../catalog/cities';
 import type {Context} from '../../context';
-import type {Db, Row} from '../../db/connection';
+import type {Row} from '../../db/connection';
 import type {Criteria} from '../../db/finding/conditions';
-import type {Rank} from './rank';
+import type {Database} from '../../db/prepared';
 
 export type Player = Pick<
   Row<'users'>,
@@ -13,9 +13,12 @@ export type Player = Pick<
 
 export type DeckQuery = DeckFilters & Partial<Point>;
 
+/** Where a table stands in a deck. `km` is infinite for an online table. */
+export type Rank = {score: number; km: number; createdAt: Date; id: string};
+
 /** Asks for the first `limit` tables of a player's deck, or those that follow `after`. */
 export type Search = {
-  db: Db;
+  database: Database;
   now: Date;
   player: Player;
   criteria: Criteria;
@@ -40,7 +43,7 @@ export const searchFor = (
   query: DeckQuery,
   limit: number,
 ): Search => ({
-  db: ctx.db,
+  database: ctx,
   now: ctx.clock.now(),
   player,
   criteria: {

@@ -1,25 +1,47 @@
-import {hasFewTables, scoreEveryTable} from './few-tables';
-import {inDeckOrder, type Rank} from './rank';
-import {scoreSection} from './score-section';
-import type {Search} from './search';
-import {sectionsFor} from './sections';
-import {walkSection} from './walk-section';
+import {sql} from 'kysely';
+import {
+  CRITERIA_INPUTS,
+  hasSystemAndPrice,
+  isNewTo,
+  meetsCriteria,
+} from '../../db/finding/conditions';
+import {prepared} from '../../db/prepared';
+import {
+  bestFirst,
+  followsCursor,
+  rankColumns,
+  SEARCH_INPUTS,
+  valuesOf,
+} from './rank';
+import type {Rank, Search} from './search';
+import {walkShelves} from './walk';
 
-/** Reads sections from the best down, and stops when no further one could make the page. */
+/** Up to this many tables, scoring each is quicker than looking for the best. */
+export const FEW_TABLES = 1000;
+
+// The order keeps the planner on the index, even where it expects many matches.
+const findMoreThanFew = prepared(
+  CRITERIA_INPUTS,
+  input => sql`
+    select from listings t
+    where t.is_first and ${hasSystemAndPrice(input)}
+    order by t.system_id offset ${sql.lit(FEW_TABLES)} limit 1`,
+);
+
+const scoreEveryTable = prepared(
+  SEARCH_INPUTS,
+  input => sql<Rank>`
+    select * from (
+      select ${rankColumns(input)} from listings t
+      where t.is_first and ${meetsCriteria(input)} and ${isNewTo(input)}
+    ) scored
+    where ${followsCursor(input)} ${bestFirst(input)}`,
+);
+
 export const topTables = async (search: Search) => {
-  if (await hasFewTables(search)) {
-    return scoreEveryTable(search);
-  }
-  let top: Rank[] = [];
-  for (const section of sectionsFor(search.player)) {
-    if (section.ceiling < (top[search.limit - 1]?.score ?? 0)) {
-      break;
-    }
-    const read = section.overlap === 'all' ? walkSection : scoreSection;
-    const found = [...top, ...(await read(search, section))];
-    // A table that is edited between two reads can turn up in both.
-    const byId = new Map(found.map(rank => [rank.id, rank]));
-    top = [...byId.values()].sort(inDeckOrder).slice(0, search.limit);
-  }
-  return top;
+  const {database, criteria} = search;
+  const [many] = await findMoreThanFew(database, criteria);
+  return many
+    ? walkShelves(search)
+    : scoreEveryTable(database, valuesOf(search));
 };

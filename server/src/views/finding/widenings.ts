@@ -1,8 +1,8 @@
 import {sql} from 'kysely';
 import type {DeckFilters, Widening} from '@vairolar/core/api/deck';
 import type {Context} from '../../context';
-import {anyOf} from '../../db/any-of';
-import {isNewTo} from '../../db/finding/conditions';
+import {isNewTo, PLAYER_INPUTS} from '../../db/finding/conditions';
+import {prepared} from '../../db/prepared';
 import {searchFor, type DeckQuery, type Player} from './search';
 import {topTables} from './top-tables';
 
@@ -33,23 +33,28 @@ const looserThan = (filters: DeckFilters) => {
     : looser;
 };
 
+const findOtherSystems = prepared(
+  {...PLAYER_INPUTS, systemIds: 'text[]'},
+  input => sql<{id: string; name: string; count: number}>`
+    select s.id, s.name, tables.count
+    from game_systems s, lateral (
+      select count(*) from (
+        select from listings t
+        where t.is_first and t.system_id = s.id and ${isNewTo(input)}
+        order by t.price_cents limit ${sql.lit(COUNT_CAP)}
+      ) capped
+    ) tables
+    where s.id <> all(${input.systemIds}) and tables.count > 0
+    order by s.position limit ${sql.lit(MAX_OTHER_SYSTEMS)}`,
+);
+
 /** Systems outside the profile that have tables for this player, the best known first. */
-const otherSystems = async ({db, clock}: Context, player: Player) => {
-  const tables = sql<{count: number}>`(
-    select count(*) from (
-      select from game_tables t
-      where t.listed and t.system_id = s.id and ${isNewTo(db, player.id, clock.now())}
-      order by t.price_cents limit ${COUNT_CAP}
-    ) capped)`;
-  const systems = await db
-    .selectFrom('gameSystems as s')
-    .crossJoinLateral(tables.as('tables'))
-    .select(['s.id', 's.name', 'tables.count'])
-    .where(eb => eb.not(eb('s.id', '=', anyOf(player.systemIds))))
-    .where('tables.count', '>', 0)
-    .orderBy('s.position')
-    .limit(MAX_OTHER_SYSTEMS)
-    .execute();
+const otherSystems = async (ctx: Context, {id, systemIds}: Player) => {
+  const systems = await findOtherSystems(ctx, {
+    userId: id,
+    now: ctx.clock.now(),
+    systemIds,
+  });
   return systems.map(({count, ...system}): Widening => ({
     kind: 'system',
     system,

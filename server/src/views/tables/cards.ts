@@ -1,4 +1,3 @@
-import type {InferResult} from 'kysely';
 import {SAFETY_TOOLS} from '@vairolar/core/api/table-form';
 import {distanceKm, type Point} from '@vairolar/core/rules/geo';
 import {indexesOf} from '@vairolar/core/rules/masks';
@@ -6,8 +5,8 @@ import {matchScore} from '@vairolar/core/rules/score';
 import {stylesOf} from '@vairolar/core/rules/styles';
 import {cityById} from '../../catalog/cities';
 import type {Context} from '../../context';
-import {anyOf} from '../../db/any-of';
-import type {Db, Row} from '../../db/connection';
+import type {Row} from '../../db/connection';
+import {prepared} from '../../db/prepared';
 import {offsetIndexOf, shownOffsets} from '../../rules/zones';
 import {toPerson} from '../accounts/people';
 
@@ -31,7 +30,7 @@ export const matchOf = (
   };
 };
 
-const cardRows = (db: Db) =>
+const cardRows = prepared({tableIds: 'uuid[]'}, (input, db) =>
   db
     .selectFrom('gameTables as t')
     .innerJoin('users as gm', 'gm.id', 't.gmId')
@@ -42,9 +41,11 @@ const cardRows = (db: Db) =>
       'gm.displayName',
       'gm.avatarId',
       'gm.isFounder',
-    ]);
+    ])
+    .where(eb => eb('t.id', '=', eb.fn.any(input.tableIds))),
+);
 
-type CardRow = InferResult<ReturnType<typeof cardRows>>[number];
+type CardRow = Awaited<ReturnType<typeof cardRows>>[number];
 
 const toCard = (
   ctx: Context,
@@ -54,23 +55,26 @@ const toCard = (
 ) => {
   const now = ctx.clock.now();
   const {pinLat: lat, pinLng: lng} = row;
-  return {
-    ...row,
-    ...matchOf(row, viewer, now),
-    ...shownOffsets(row, viewer, row.nextSessionAt ?? now),
-    system: {id: row.systemId, name: row.systemName},
-    gm: toPerson(ctx, {...row, id: row.gmId}),
-    styles: stylesOf(row.styleMask),
-    safetyTools: SAFETY_TOOLS.filter(tool => row.safetyTools.includes(tool)),
-    city: cityById(row.cityId ?? '') ?? null,
-    lat,
-    lng,
-    distanceKm:
-      origin && lat !== null && lng !== null
-        ? distanceKm(origin, {lat, lng})
-        : null,
-    openSeats: row.seats - row.seatsTaken,
-  };
+  // Several times faster than spreading so wide a row.
+  return Object.assign(
+    row,
+    matchOf(row, viewer, now),
+    shownOffsets(row, viewer, row.nextSessionAt ?? now),
+    {
+      system: {id: row.systemId, name: row.systemName},
+      gm: toPerson(ctx, {...row, id: row.gmId}),
+      styles: stylesOf(row.styleMask),
+      safetyTools: SAFETY_TOOLS.filter(tool => row.safetyTools.includes(tool)),
+      city: cityById(row.cityId ?? '') ?? null,
+      lat,
+      lng,
+      distanceKm:
+        origin && lat !== null && lng !== null
+          ? distanceKm(origin, {lat, lng})
+          : null,
+      openSeats: row.seats - row.seatsTaken,
+    },
+  );
 };
 
 /** Cards in the order of their ids. Distances are from `origin`, or the centre of the viewer's town. */
@@ -80,9 +84,7 @@ export const readCards = async (
   tableIds: string[],
   origin: Point | undefined = cityById(viewer.cityId ?? ''),
 ) => {
-  const rows = await cardRows(ctx.db)
-    .where('t.id', '=', anyOf(tableIds))
-    .execute();
+  const rows = await cardRows(ctx, {tableIds});
   const cards = new Map(
     rows.map(row => [row.id, toCard(ctx, row, viewer, origin)]),
   );
