@@ -1,4 +1,9 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  fireEvent,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {renderApp} from '../../support/app/render-app';
 
 const wallet = {
@@ -42,7 +47,7 @@ const open = (name, routes = {}) =>
   });
 
 const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, {name}));
+  fireEventAsync.press(await screen.findByRole(role, {name}));
 
 test('Payouts shows when held money comes and why a payout failed, and withdraws everything', async () => {
   const {calls} = await open('Payouts', {'POST /payouts': {}});
