@@ -7,7 +7,7 @@ import {seat} from '../support/tables';
 import {test} from '../support/test';
 
 test('chat', async ({openApp, newUser, newTable, server}) => {
-  const gm = await newUser({name: 'Mestre Ivo'});
+  const gm = await newUser({name: 'Ivo Barreto'});
   const bia = await newUser({name: 'Maria Aparecida Wenceslau Melo'});
   const user = await newUser();
   const table = await newTable(gm, {

@@ -11,10 +11,15 @@ import MessageActions from '~/screens/Chat/MessageActions';
 import MessageList from '~/screens/Chat/MessageList';
 import NoMessages from '~/screens/Chat/NoMessages';
 import NoSeat from '~/screens/Chat/NoSeat';
+import TableButton from '~/screens/Chat/TableButton';
 import {useOutbox} from '~/screens/Chat/use-outbox';
 import type {Navigation} from '~/types/routes';
 
 type Props = {tableId: string};
+
+const tableButton = (tableId: string) => () => (
+  <TableButton tableId={tableId} />
+);
 
 const Conversation = ({tableId}: Props) => {
   const navigation = useNavigation<Navigation>();
@@ -28,9 +33,9 @@ const Conversation = ({tableId}: Props) => {
 
   useLayoutEffect(() => {
     if (title) {
-      navigation.setOptions({title});
+      navigation.setOptions({title, headerRight: tableButton(tableId)});
     }
-  }, [navigation, title]);
+  }, [navigation, title, tableId]);
 
   const rows = useMemo(
     () =>

@@ -1,6 +1,6 @@
 import ArrowDown from '@phosphor-icons/core/assets/regular/arrow-down.svg';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type NativeScrollEvent} from 'react-native';
 import {useReadMark, useUnreadMessages} from '~/api/chat-api';
@@ -44,16 +44,21 @@ const MessageList = ({tableId, thread, rows, older, ...handlers}: Props) => {
   const unread = useUnreadMessages(tableId);
   useReadMark(tableId, useIsInSight() && atEnd ? thread.upTo : 0);
 
+  const goToEnd = useCallback(
+    () => list.current?.scrollToEnd({animated: false}),
+    [],
+  );
   const last = rows[rows.length - 1]?.message;
   const justSentId = last?.status === 'sending' ? last.id : null;
   useEffect(() => {
     if (justSentId) {
-      list.current?.scrollToEnd({animated: false});
+      goToEnd();
     }
-  }, [justSentId]);
+  }, [justSentId, goToEnd]);
 
   return (
-    <View className="flex-1">
+    // The keyboard and a growing input shrink the list from below.
+    <View className="flex-1" onLayout={() => atEnd && goToEnd()}>
       <FlashList
         ref={list}
         data={rows}
@@ -84,7 +89,7 @@ const MessageList = ({tableId, thread, rows, older, ...handlers}: Props) => {
             icon={ArrowDown}
             label={t('toEnd', {count: unread})}
             badge={unread}
-            onPress={() => list.current?.scrollToEnd({animated: false})}
+            onPress={goToEnd}
           />
         </View>
       )}

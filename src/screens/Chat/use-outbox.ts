@@ -43,7 +43,11 @@ export const useOutbox = (tableId: string, onSent: (sent: Message) => void) => {
         onSent(await sendMessage(message));
         removeFromOutbox([message]);
       } catch (thrown) {
-        toast(toApiError(thrown).message, {tone: 'warn'});
+        const error = toApiError(thrown);
+        // The bubble says that it failed. Only a refusal has more to tell.
+        if (error.kind === 'refused') {
+          toast(error.message, {tone: 'warn'});
+        }
       }
     },
     [onSent],
