@@ -166,7 +166,7 @@ test('a GM runs a paid campaign from its first request to its close', async ({
   await tap('Confirmar que rolou');
   await sees(/R\$\s45,00 vão para o seu saldo/);
   await confirm('Sim, rolou');
-  await sees(/O dinheiro é liberado/);
+  await sees(/Liberação do dinheiro/);
   await server.advanceClock({hours: 48});
   expect(await gm.api.get('/wallet')).toMatchObject({availableCents: 4500});
 

@@ -87,9 +87,8 @@ test('a table cannot be closed until its refund has been read', async () => {
   await screen.findByText(/150,00 voltam para 2 jogadores/);
   await press('Encerrar mesa');
 
-  await waitFor(() =>
-    expect(bodiesOf(calls, 'POST /tables/t1/close')).toHaveLength(1),
-  );
+  await screen.findByText('Mesa encerrada');
+  expect(bodiesOf(calls, 'POST /tables/t1/close')).toHaveLength(1);
 });
 
 test('a session offers only what the server lists, and a second press takes a mark off', async () => {

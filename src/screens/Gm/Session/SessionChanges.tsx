@@ -16,10 +16,11 @@ const SessionChanges = ({table, session, following}: Props) => {
   const {id: sessionId, tableId, actions} = session;
   const canMove = actions.includes('move');
   const canCancel = actions.includes('cancel');
+  const hasEnded = session.status !== 'scheduled';
 
   return (
     (canMove || canCancel) && (
-      <Section title={t('session.change')}>
+      <Section title={t(hasEnded ? 'session.didNotHappen' : 'session.change')}>
         <RowGroup>
           {canMove && (
             <LinkRow
@@ -33,7 +34,7 @@ const SessionChanges = ({table, session, following}: Props) => {
           {canCancel && (
             <CancelRow table={table} sessionId={sessionId} following={0} />
           )}
-          {canCancel && following > 0 && (
+          {canCancel && !hasEnded && following > 0 && (
             <CancelRow
               table={table}
               sessionId={sessionId}
