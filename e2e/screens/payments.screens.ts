@@ -45,6 +45,21 @@ test('checkout', async ({signIn, newUser, newTable, server}) => {
   await page.reload();
   await openScreen(page, 'Checkout', {tableId: table.id});
   await shot(page, 'lapsed-and-refunded');
+
+  await seat(gm, player, table);
+  await server.setProvider('approve');
+  await openScreen(page, 'Checkout', {tableId: table.id});
+  // The celebration ends after about two seconds, so that timer is held up.
+  await page.evaluate(() => {
+    const wait = window.setTimeout;
+    Object.assign(window, {
+      setTimeout: (run: () => void, ms = 0, ...args: []) =>
+        wait(run, ms > 2000 && ms < 2500 ? 600_000 : ms, ...args),
+    });
+  });
+  await press('com PIX');
+  await expect(page.getByText('Vaga garantida')).toBeVisible();
+  await shot(page, 'approved');
 });
 
 test('card page', async ({openApp, newUser, newTable, server}) => {

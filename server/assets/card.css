@@ -18,7 +18,7 @@ h1 {
   gap: 0.75rem;
 }
 ::placeholder {
-  color: var(--edge);
+  color: var(--muted);
 }
 .problem:empty,
 button:enabled .spinner {

@@ -117,6 +117,17 @@ test('an issued charge keeps its price, and a stale price is refused with the ne
   expect(await read(issued)).toMatchObject({status: 'held', amountCents: 5000});
 });
 
+test('a charge that never reached the payer does not keep an old price', async () => {
+  const {gm, table, charge} = await seatAtPaidTable(world);
+  loseNextAnswer(world, 'createCharge');
+  await expect(charge()).rejects.toMatchObject({code: 'provider_silent'});
+  await gm.put(`/tables/${table.id}`, tableForm({priceCents: 3000}));
+
+  expect(await charge('pix', {amountCents: 3000})).toMatchObject({
+    amountCents: 3000,
+  });
+});
+
 test('the fee rounds down, and is fixed when the payment is held', async () => {
   const {gm, player, table, charge, read, heldCents} = await seatAtPaidTable(
     world,

@@ -59,10 +59,15 @@ const commitIntent = (ctx: Context, userId: string, order: PaymentOrder) =>
     const pending = session.payments.find(
       other => other.userId === userId && other.status === 'pending',
     );
-    if (pending?.method === method && pending.expiresAt > now) {
+    const {priceCents, gmId} = state.table;
+    // Only a charge that the payer has been shown keeps an old price.
+    if (
+      pending?.method === method &&
+      pending.expiresAt > now &&
+      (pending.issued || pending.amountCents === priceCents)
+    ) {
       return pending;
     }
-    const {priceCents, gmId} = state.table;
     if ((order.amountCents ?? priceCents) !== priceCents) {
       throw priceChanged(priceCents);
     }

@@ -27,7 +27,7 @@ const RefundProgress = ({refund, utcOffsetMin}: Props) => {
           when: formatInstant(doneAt ?? createdAt, utcOffsetMin, 'date'),
         })}
       />
-      <Text variant="small" tone="muted">
+      <Text variant="small" tone="muted" className="pl-[22px]">
         {t(`refundReasons.${reason}`)}
       </Text>
     </View>

@@ -22,7 +22,9 @@ export const usePaying = ({tableId, sessionId}: Routes['Checkout']) => {
   const start = useAction(async (order: PaymentOrder) => {
     const last = unanswered.current;
     const isRepeat =
-      last?.method === order.method && last.sessionId === order.sessionId;
+      last?.method === order.method &&
+      last.sessionId === order.sessionId &&
+      last.amountCents === order.amountCents;
     unanswered.current = {
       ...order,
       id: isRepeat ? last.id : runtime().device.randomId(),

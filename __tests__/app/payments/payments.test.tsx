@@ -1,0 +1,137 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {renderApp} from '../../support/app/render-app';
+
+const inHours = hours => new Date(Date.now() + hours * 3_600_000).toISOString();
+
+const table = {title: 'A Mina Perdida', systemId: 'dnd5e'};
+const session = {id: 's1', startsAt: inHours(72), utcOffsetMin: -180};
+const bill = {
+  session,
+  priceCents: 5000,
+  dueAt: inHours(20),
+  refundableUntil: inHours(48),
+};
+const pix = {
+  ...{id: 'p1', tableId: 't1', sessionId: 's1', amountCents: 5000},
+  ...{method: 'pix', status: 'pending', failure: null, pixCode: '000201'},
+  ...{createdAt: inHours(0), expiresAt: inHours(0.5)},
+};
+const CHECKOUT = 'GET /tables/t1/checkout';
+const AFTER_A_POLL = {timeout: 20_000};
+
+const openCheckout = (checkout, routes = {}) =>
+  renderApp({
+    screen: 'Checkout',
+    params: {tableId: 't1'},
+    routes: {[CHECKOUT]: {table, ...checkout}, ...routes},
+  });
+
+const press = async name =>
+  fireEvent.press(await screen.findByRole('button', {name, disabled: false}));
+
+const refusal = (status, code) =>
+  Response.json({code, message: code}, {status});
+
+test('a pending PIX is resumed, and polling alone finds its approval', async () => {
+  const {routes} = await openCheckout(
+    {bill, payment: pix},
+    {'GET /payments/p1': pix},
+  );
+  await press('Copiar código PIX');
+  expect(Clipboard.setString).toHaveBeenCalledWith('000201');
+
+  routes['GET /payments/p1'] = {...pix, status: 'held'};
+  expect(
+    await screen.findByText(/Vaga garantida/, {}, AFTER_A_POLL),
+  ).toBeTruthy();
+});
+
+test('an unanswered order is repeated under its id, and a new price is shown first', async () => {
+  const {routes, calls} = await openCheckout(
+    {bill},
+    {'POST /payments': refusal(503, 'provider_silent')},
+  );
+  await press(/50,00 com PIX/);
+  await screen.findByText('provider_silent');
+
+  routes['POST /payments'] = refusal(409, 'price_changed');
+  routes[CHECKOUT] = {table, bill: {...bill, priceCents: 6000}};
+  await press(/50,00 com PIX/);
+  await screen.findByText('O preço mudou');
+
+  routes['POST /payments'] = {...pix, amountCents: 6000};
+  await press(/60,00 com PIX/);
+  await screen.findByText('Aguardando seu PIX');
+  const [first, repeat, last] = calls
+    .filter(({route}) => route === 'POST /payments')
+    .map(({body}) => body);
+  expect(first).toMatchObject({id: expect.any(String), amountCents: 5000});
+  expect(repeat).toEqual(first);
+  expect(last.amountCents).toBe(6000);
+  expect(last.id).not.toBe(first.id);
+});
+
+test('a card page that fails to load can be opened again', async () => {
+  const card = {
+    ...pix,
+    method: 'card',
+    pixCode: undefined,
+    cardUrl: 'https://example.com/card/x',
+  };
+  await openCheckout({bill, payment: card}, {'GET /payments/p1': card});
+  fireEvent(await screen.findByTestId('card-page'), 'failure');
+  expect(screen.queryByTestId('card-page')).toBeNull();
+
+  await press('Tentar de novo');
+  expect(screen.getByTestId('card-page')).toBeTruthy();
+});
+
+test('with payments unavailable, it says so and offers no way to pay', async () => {
+  await openCheckout({
+    obstacle: {
+      code: 'payments_unavailable',
+      message: 'Pagamentos indisponíveis.',
+    },
+  });
+
+  expect(await screen.findByText('Pagamentos indisponíveis.')).toBeTruthy();
+  expect(screen.queryByRole('button', {name: /Pagar/})).toBeNull();
+});
+
+test("the history shows a refund's progress, a dispute, and where a problem can be reported", async () => {
+  const listed = {
+    ...pix,
+    table,
+    session,
+    status: 'held',
+    refunds: [],
+    actions: [],
+    disputeStatus: null,
+  };
+  const refund = {
+    id: 'r1',
+    amountCents: 5000,
+    reason: 'cancelled',
+    status: 'under_way',
+    createdAt: inHours(0),
+  };
+  const items = [
+    {...listed, id: 'p1', status: 'refunded', refunds: [refund]},
+    {...listed, id: 'p2', disputeStatus: 'open'},
+    {...listed, id: 'p3', actions: ['dispute']},
+  ];
+  await renderApp({
+    screen: 'PaymentHistory',
+    language: 'en',
+    routes: {'GET /payments': {items, next: null}},
+  });
+
+  expect(await screen.findByText(/Refund of R\$50.00 under way/)).toBeTruthy();
+  expect(
+    await screen.findByRole('button', {name: 'Follow the dispute'}),
+  ).toBeTruthy();
+  expect(
+    await screen.findByRole('button', {name: 'Report a problem'}),
+  ).toBeTruthy();
+});
