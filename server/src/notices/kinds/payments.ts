@@ -18,11 +18,11 @@ export const PAYMENT_NOTICES = {
     screen: 'my_tables',
     pt: f => [
       'Pagamento confirmado',
-      `Recebemos ${f.amount} pela sessão de “${f.table}” de ${f.when}. O valor fica guardado até ela acontecer.`,
+      `Recebemos ${f.amount} pela sessão de “${f.table}” de ${f.when}. O valor fica retido até ela ser confirmada.`,
     ],
     en: f => [
       'Payment confirmed',
-      `We received ${f.amount} for “${f.table}” on ${f.when}. It is held until the session has taken place.`,
+      `We received ${f.amount} for “${f.table}” on ${f.when}. It is held until the session is confirmed.`,
     ],
   },
   player_paid: {
