@@ -6,7 +6,7 @@ import {priceCents} from '../fields/money';
 export const PAYMENT_METHODS = ['pix', 'card'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
-export const payment = v.object({
+const payment = v.object({
   id: v.string(),
   tableId: v.string(),
   sessionId: v.string(),

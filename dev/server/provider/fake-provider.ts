@@ -138,5 +138,3 @@ export const createFakeProvider = (
 
   return {payments, payouts, bank, behaviour};
 };
-
-export type FakeProvider = ReturnType<typeof createFakeProvider>;

@@ -1,7 +1,7 @@
 import type {PaymentMethod} from '@vairolar/core/api/payments';
 import type {Finding, Outcome} from './outcome';
 
-export type ChargeOrder = {
+type ChargeOrder = {
   /** 32 letters and digits, valid as a Pix txid. */
   chargeId: string;
   method: PaymentMethod;
