@@ -138,3 +138,19 @@ export const savePreferences = endpoint({
   body: v.partial(v.object({language: v.picklist(LANGUAGES), mutedTopics})),
   reply: me,
 });
+
+export const saveAvatar = endpoint({
+  method: 'PUT',
+  path: '/me/avatar',
+  summary: 'Set the avatar: one JPEG, PNG, WebP or GIF file, as multipart',
+  access: 'account',
+  reply: me,
+});
+
+export const removeAvatar = endpoint({
+  method: 'DELETE',
+  path: '/me/avatar',
+  summary: 'Remove the avatar',
+  access: 'account',
+  reply: me,
+});

@@ -1,3 +1,4 @@
+import {finishErasure} from '../flows/accounts/finish-erasure';
 import {compareBooks} from '../flows/ledger/compare-books';
 import {fetchMovements, planFirstDay} from '../flows/ledger/fetch-movements';
 import {mailNotice} from '../flows/notices/mail-notice';
@@ -28,4 +29,5 @@ export const SWEEPS: Record<string, Sweep> = {
   payouts: withProvider(eachDue('payouts', 'checkAt', sendPayout)),
   books: eachDue('statementDays', 'compareAt', compareBooks, 'day'),
   mail: eachDue('notices', 'mailAt', mailNotice),
+  erasures: eachDue('users', 'eraseAt', finishErasure),
 };

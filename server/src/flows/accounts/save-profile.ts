@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import type {Updateable} from 'kysely';
 import type {NoticeTopic, ProfileForm} from '@vairolar/core/api/accounts';
 import type {Language} from '@vairolar/core/language';
@@ -6,10 +7,12 @@ import {styleMaskOf} from '@vairolar/core/rules/styles';
 import type {Context} from '../../context';
 import {notFound} from '../../db/find';
 import type {Users} from '../../db/schema';
+import {transact} from '../../db/transaction';
+import {avatarFrom} from '../../steps/accounts/avatar-picture';
 import {knownCity, requireKnownSystems} from '../../steps/known-choices';
 
 const updateUser = (
-  {db, clock}: Context,
+  {db, clock}: Pick<Context, 'db' | 'clock'>,
   userId: string,
   change: Updateable<Users>,
 ) =>
@@ -44,3 +47,26 @@ export const savePreferences = (
   userId: string,
   preferences: {language?: Language; mutedTopics?: NoticeTopic[]},
 ) => updateUser(ctx, userId, preferences);
+
+/** Null removes the avatar. */
+export const saveAvatar = async (
+  ctx: Context,
+  userId: string,
+  file: Buffer | null,
+) => {
+  const avatar = file && {
+    id: randomUUID(),
+    userId,
+    jpeg: await avatarFrom(file),
+  };
+  return transact(ctx, async ({db}) => {
+    const user = await updateUser({db, clock: ctx.clock}, userId, {
+      avatarId: avatar?.id ?? null,
+    });
+    await db.deleteFrom('avatars').where('userId', '=', userId).execute();
+    if (avatar) {
+      await db.insertInto('avatars').values(avatar).execute();
+    }
+    return user;
+  });
+};

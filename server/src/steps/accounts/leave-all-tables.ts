@@ -1,0 +1,53 @@
+import {latestMembership, stopWaiting} from '../../db/seats';
+import type {Work} from '../../db/transaction';
+import {isLive} from '../../rules/seats';
+import {endMembership} from '../seats/end-membership';
+import {withTable} from '../tables/change-table';
+import {shutTable} from '../tables/shut-table';
+
+/** Locks every table that a user runs, sits at, has asked to join or waits for. */
+export const lockTablesOf = ({db}: Work, userId: string) =>
+  db
+    .selectFrom('gameTables')
+    .select('id')
+    .where(
+      'id',
+      'in',
+      db
+        .selectFrom('gameTables')
+        .select('id as tableId')
+        .where('gmId', '=', userId)
+        .where('closedAt', 'is', null)
+        .union(
+          db
+            .selectFrom('memberships')
+            .select('tableId')
+            .where('userId', '=', userId)
+            .where('status', 'in', ['requested', 'accepted']),
+        )
+        .union(
+          db
+            .selectFrom('waitlist')
+            .select('tableId')
+            .where('userId', '=', userId),
+        ),
+    )
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+
+export const leaveAllTables = async (work: Work, userId: string) => {
+  for (const {id} of await lockTablesOf(work, userId)) {
+    await stopWaiting(work.db, id, userId);
+    await withTable(work, id, async (_, state) => {
+      if (state.table.gmId === userId) {
+        return shutTable(work, state);
+      }
+      const membership = await latestMembership(work.db, id, userId);
+      if (membership && isLive(membership)) {
+        const why = membership.status === 'accepted' ? 'left' : 'withdrawn';
+        await endMembership(work, state, membership, why);
+      }
+    });
+  }
+};
