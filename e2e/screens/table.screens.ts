@@ -67,15 +67,15 @@ test('a table, to someone without a seat', async ({
   await shot(page, 'gone');
 });
 
-test('a table, to its group', async ({signIn, newUser, newTable, server}) => {
+test('a table, to its group', async ({openApp, newUser, newTable, server}) => {
   const gm = await newUser({name: 'Mestre Ivo'});
-  const player = await signIn();
-  const {page} = player;
+  const player = await newUser();
+  const table = await newTable(gm, {format: 'in_person', priceCents: 3000});
+  await seat(gm, player, table);
+  const page = await openApp({user: player});
   const open = ({id}) => openScreen(page, 'TableDetail', {tableId: id});
   const press = name => page.getByRole('button', {name}).first().click();
 
-  const table = await newTable(gm, {format: 'in_person', priceCents: 3000});
-  await seat(gm, player, table);
   await open(table);
   await shot(page, 'to-pay');
 

@@ -90,3 +90,19 @@ test('a session cancelled after it began shows its refund', async () => {
     },
   ]);
 });
+
+test('a disputed session leads to its case, and asks for no confirmation', async () => {
+  const {player, sessions} = await campaign(world, {
+    priceCents: 3000,
+    paid: true,
+  });
+  const paymentId = player.payment.id;
+  await world.goTo(sessions[0].startsAt, 4 * HOUR);
+
+  await player.post('/disputes', {paymentId, reason: 'O mestre não apareceu.'});
+
+  expect(await toConfirmOf(player)).toEqual([]);
+  expect(await pastOf(player)).toMatchObject([
+    {status: 'disputed', mine: {paymentId, disputed: true}},
+  ]);
+});
