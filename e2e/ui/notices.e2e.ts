@@ -1,0 +1,98 @@
+import {expect, type Page} from '@playwright/test';
+import {openScreen} from '../support/phone';
+import {dateIn, seat} from '../support/tables';
+import {test} from '../support/test';
+
+const watchNotifier = (page: Page) => {
+  const scheduled = new Map<string, string>();
+  const told: string[] = [];
+  page.on('console', line => {
+    if (line.text().startsWith('notifier ')) {
+      const {call, id, when, text} = JSON.parse(
+        line.text().slice('notifier '.length),
+      );
+      if (call === 'schedule') {
+        scheduled.set(id, when);
+      } else if (call === 'cancel') {
+        scheduled.delete(id);
+      } else {
+        told.push(text);
+      }
+    }
+  });
+  return {told, times: () => [...scheduled.values()].sort()};
+};
+
+test('notices arrive live, open their screens and drive the Notifier', async ({
+  signIn,
+  newUser,
+  newTable,
+  server,
+}) => {
+  const gm = await newUser();
+  const table = await newTable(gm, {schedule: {count: 2}});
+  const [first, second] = table.sessions;
+  const player = await signIn();
+  const {page} = player;
+  const notifier = watchNotifier(page);
+  const button = (name: string | RegExp) =>
+    page.getByRole('button', {name, exact: true});
+
+  await test.step('a toast, a badge and the inbox', async () => {
+    await expect(button('Avisos')).toBeVisible();
+    await page.waitForLoadState('networkidle');
+    await seat(gm, player, table);
+    await page.getByText('Pedido aceito!').click();
+    await button('Voltar').click();
+
+    await button('Avisos, 1 não lido').click();
+    await expect(button(/Pedido aceito!/)).toContainText('Novo');
+    await button('Voltar').click();
+    await button('Avisos').click();
+    await expect(button(/Pedido aceito!/)).not.toContainText('Novo');
+    expect(notifier.told).toEqual([expect.stringContaining(table.title)]);
+  });
+
+  await test.step('reminders follow a skip and a move', async () => {
+    await expect.poll(notifier.times).toHaveLength(4);
+    await player.api.post(`/sessions/${first.id}/skip`);
+    const date = await dateIn(server, 12);
+    await gm.api.post(`/sessions/${second.id}/move`, {date, time: '15:00'});
+    await expect
+      .poll(notifier.times)
+      .toEqual([
+        `${await dateIn(server, 11)}T18:00:00.000Z`,
+        `${date}T17:00:00.000Z`,
+      ]);
+    await expect(button(/Sessão remarcada.*Novo/)).toBeVisible();
+  });
+
+  await test.step('signing out cancels what was scheduled', async () => {
+    await player.api.post('/auth/sign-out', {everywhere: true});
+    await expect.poll(notifier.times).toEqual([]);
+  });
+});
+
+test('the calendar link is copied, works, and stops working when reset', async ({
+  signIn,
+  newTable,
+}) => {
+  const gm = await signIn();
+  const {page} = gm;
+  const table = await newTable(gm);
+  const copyLink = async () => {
+    await page.getByRole('button', {name: 'Copiar link'}).click();
+    return page.evaluate(() => navigator.clipboard.readText());
+  };
+  await openScreen(page, 'CalendarFeed');
+
+  const link = await copyLink();
+  expect(await (await fetch(link)).text()).toContain(table.sessions[0].id);
+
+  await page.getByRole('button', {name: 'Gerar novo link'}).click();
+  await page.getByRole('button', {name: 'Trocar o link'}).click();
+  await expect(page.getByText('Link novo pronto')).toBeVisible();
+
+  expect((await fetch(link)).status).toBe(404);
+  expect((await fetch(await copyLink())).status).toBe(200);
+});
