@@ -1,3 +1,4 @@
+import {tableRoom} from '../../../server/src/notices/rooms';
 import {connect, urlOf} from '../../support/server/socket';
 import {DAY, worldPerTest} from '../../support/server/world';
 import {bodiesOf, gather} from './group';
@@ -21,6 +22,18 @@ test('a socket needs a live token', async () => {
       data: {code: 'signed_out'},
     });
   }
+});
+
+test("a socket starts in its own tables' rooms and no other", async () => {
+  const {gm, ana, table} = await gather(world);
+  const phones = [await phoneOf(gm), await phoneOf(ana)];
+  await phoneOf(await world.signUp());
+
+  const inRoom = await world.ctx.io.local
+    .in(tableRoom(table.id))
+    .fetchSockets();
+
+  expect(inRoom.map(({id}) => id)).toEqual(phones.map(({socket}) => socket.id));
 });
 
 test('someone who only asked for a seat neither hears, sends nor reads', async () => {

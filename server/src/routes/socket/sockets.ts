@@ -4,8 +4,9 @@ import type pg from 'pg';
 import type {Logger} from 'pino';
 import {Server, type Socket} from 'socket.io';
 import type {Context, Sockets} from '../../context';
+import {tablesOf} from '../../db/tables-of';
 import {authenticate} from '../../flows/accounts/authenticate';
-import {tokenRoom, userRoom} from '../../notices/rooms';
+import {tableRoom, tokenRoom, userRoom} from '../../notices/rooms';
 import {deliverHere} from '../../notices/table-room';
 import {describeError} from '../http/errors';
 import {languageIn} from '../http/language';
@@ -45,7 +46,12 @@ export const acceptSockets = (ctx: Context) => {
   io.use(async (socket, next) => {
     try {
       const viewer = await viewerOf(ctx, socket);
-      await socket.join([userRoom(viewer.id), tokenRoom(viewer.tokenHash)]);
+      const tables = await tablesOf(ctx.db, viewer.id).execute();
+      await socket.join([
+        userRoom(viewer.id),
+        tokenRoom(viewer.tokenHash),
+        ...tables.map(({tableId}) => tableRoom(tableId)),
+      ]);
       next();
     } catch (error) {
       const {body} = describeError(error, languageOf(socket), log);
