@@ -1,0 +1,85 @@
+import type {Page} from '@playwright/test';
+import {LAPTOP, signOperatorIn, test} from '../support/operator';
+import {shot} from '../support/shot';
+import {pay, seat} from '../support/tables';
+
+const shotAtDesk = async (desk: Page, name: string) => {
+  if (process.env.SCREENS) {
+    await desk.setViewportSize(LAPTOP);
+    await desk.screenshot({
+      path: `screens/operator/${name}.pt.laptop.light.png`,
+      fullPage: true,
+    });
+  }
+  await shot(desk, name);
+};
+
+test("the operator's pages", async ({desk, server, newUser, newTable}) => {
+  test.slow();
+  const [gm, ...players] = await Promise.all(
+    [
+      'Maximiliano Albuquerque Júnior',
+      'Maria Aparecida do Nascimento',
+      'Bia',
+    ].map(name => newUser({name})),
+  );
+  const [maria, bia] = players;
+  const [table, forgotten] = await Promise.all(
+    [
+      'As Incríveis Desventuras da Companhia do Dragão Adormecido 3',
+      'A Cripta Esquecida',
+    ].map(title => newTable(gm, {title, priceCents: 200_000})),
+  );
+  const [session] = table.sessions;
+  const [payment] = await Promise.all(
+    [table, forgotten].flatMap(one =>
+      players.map(player =>
+        seat(gm, player, one).then(() => pay(player, one.sessions[0])),
+      ),
+    ),
+  );
+  await server.advanceTo(session.startsAt, {hours: 4});
+  await gm.api.put(`/sessions/${session.id}/attendance/${bia.id}`, {
+    status: 'present',
+  });
+  await bia.api.post(`/sessions/${session.id}/confirm`);
+  await maria.api.post('/disputes', {
+    paymentId: payment.id,
+    kind: 'cut_short',
+    reason:
+      'Eram três horas de sessão, mas a chamada caiu com vinte minutos e ninguém voltou.',
+  });
+  await gm.api.post(`/payments/${payment.id}/dispute/answer`, {
+    answer: 'Mandei um link novo no chat e seguimos até as dez.',
+  });
+  const report = await bia.api.post('/reports', {
+    subject: 'table',
+    subjectId: forgotten.id,
+    kind: 'scam',
+    reason: 'Pediu um PIX por fora para guardar a vaga.',
+  });
+  await server.advanceClock({days: 8});
+
+  await shotAtDesk(desk, 'sign-in');
+  await signOperatorIn(desk, server);
+  await desk.goto(`/operator/users/${gm.id}`);
+  await desk.locator('summary', {hasText: 'fundador'}).click();
+  await desk.getByRole('textbox').fill('Mestra desde o primeiro mês.');
+  await desk.getByRole('button', {name: 'Marcar como'}).click();
+  await desk.getByRole('status').waitFor();
+  await shotAtDesk(desk, 'user');
+
+  for (const [name, path] of Object.entries({
+    disputes: '',
+    session: `/sessions/${session.id}`,
+    reports: '/reports',
+    report: `/reports/${report.id}`,
+    unconfirmed: '/unconfirmed',
+    'empty-queue': '/differences',
+    users: '/users?q=ma',
+    log: '/log',
+  })) {
+    await desk.goto(`/operator${path}`);
+    await shotAtDesk(desk, name);
+  }
+});
