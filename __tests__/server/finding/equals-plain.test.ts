@@ -1,0 +1,261 @@
+import fc from 'fast-check';
+import {STYLES} from '@vairolar/core/rules/styles';
+import {idOf, range} from '../../../bench/data/loader';
+import {below, oneOf, randomFor} from '../../../bench/data/random';
+import {searchFor} from '../../../server/src/views/finding/search';
+import {
+  FEW_TABLES,
+  topTables,
+} from '../../../server/src/views/finding/top-tables';
+import {walkShelves} from '../../../server/src/views/finding/walk';
+import {
+  CITIES,
+  freeAt,
+  HOME,
+  profileForm,
+  tableForm,
+} from '../../support/server/forms';
+import {openWorld} from '../../support/server/world';
+import {
+  giveHistory,
+  loadCrowd,
+  ranksIn,
+  readPages,
+  userOf,
+  withQuery,
+} from './crowd';
+import {plainFinding} from './plain-finding';
+
+jest.setTimeout(180_000);
+
+const SWIPED_SHARES = [0, 0.5, 1];
+const SYSTEMS = ['dnd5e', 'tormenta20', 'vampire'];
+
+let world;
+beforeAll(async () => {
+  world = await openWorld();
+  await loadCrowd(world);
+  for (const [number, share] of SWIPED_SHARES.entries()) {
+    await giveHistory(
+      world,
+      userOf(world, number),
+      share,
+      randomFor(number, 'history'),
+    );
+  }
+});
+afterAll(() => world.close());
+
+const degrees = (min, max) =>
+  fc.noBias(fc.integer({min: min * 1e4, max: max * 1e4})).map(n => n / 1e4);
+const anyPosition = fc.oneof(
+  {
+    weight: 3,
+    arbitrary: fc.record({lat: degrees(-24, -23), lng: degrees(-47, -46)}),
+  },
+  fc.record({lat: degrees(-33, 5), lng: degrees(-74, -34)}),
+  fc.constantFrom(
+    {lat: -23.55, lng: -46.64},
+    {lat: 23.55, lng: 133.36},
+    {lat: -90, lng: 0},
+    {lat: 0, lng: -180},
+  ),
+);
+const sometimes = arbitrary =>
+  fc.oneof({weight: 2, arbitrary: fc.constant(undefined)}, arbitrary);
+const anyQuery = fc
+  .tuple(
+    fc.option(anyPosition),
+    fc.record({
+      systemId: sometimes(fc.constantFrom(...SYSTEMS)),
+      format: sometimes(fc.constantFrom('online', 'in_person')),
+      minPriceCents: sometimes(fc.constantFrom(0, 1, 2000)),
+      maxPriceCents: sometimes(fc.constantFrom(0, 2000, 5000)),
+      maxKm: sometimes(fc.constantFrom(1, 12, 30, 500, 3000, 20_000)),
+      beginnersWelcome: sometimes(fc.boolean()),
+      publicVenue: sometimes(fc.boolean()),
+    }),
+  )
+  .map(([position, filters]) => ({...position, ...filters}));
+const anyProfile = fc.record({
+  cityId: fc.constantFrom(...Object.values(CITIES)),
+  systems: fc.subarray(SYSTEMS.slice(1)).map(others => ['dnd5e', ...others]),
+  styles: fc.subarray([...STYLES], {minLength: 1}),
+  availability: fc
+    .subarray(range(21), {minLength: 1})
+    .map(slots => freeAt(...slots)),
+});
+
+/** Tries `check` on players with any history, profile and filters, beside the deck they should get. */
+const forAnyDeck = (seed, numRuns, check) =>
+  plainFinding(world).then(plain =>
+    fc.assert(
+      fc.asyncProperty(
+        fc.nat(SWIPED_SHARES.length - 1),
+        anyProfile,
+        anyQuery,
+        async (number, profile, query) => {
+          const user = userOf(world, number);
+          await user.put('/me', profileForm(profile));
+          const player = await world.db
+            .selectFrom('users')
+            .selectAll()
+            .where('id', '=', user.id)
+            .executeTakeFirst();
+          const expected = ranksIn(plain.deck(player, query));
+          await check({user, player, query, expected});
+        },
+      ),
+      {seed, numRuns, endOnFailure: true},
+    ),
+  );
+
+const readToTheEnd = async (find, search) => {
+  const ranks = [];
+  for (let page; !page || page.length === search.limit; ranks.push(...page)) {
+    page = await find({...search, after: ranks.at(-1)});
+  }
+  return ranksIn(ranks);
+};
+
+const expectWholeDeck = async ({player, query, expected}) => {
+  const search = searchFor(
+    world.ctx,
+    player,
+    query,
+    1 + (expected.length >> 2),
+  );
+  expect(await readToTheEnd(topTables, search)).toEqual(expected);
+  expect(
+    await readToTheEnd(walkShelves, {...search, limit: search.limit + 7}),
+  ).toEqual(expected);
+};
+
+test('the whole deck equals the plain rule, whether few tables are scored or many are walked', async () => {
+  const kinds = new Set();
+  await forAnyDeck(1, 50, deck => {
+    kinds.add(deck.expected.length > FEW_TABLES ? 'many' : deck.query.systemId);
+    return expectWholeDeck(deck);
+  });
+  expect([...kinds]).toEqual(expect.arrayContaining(['many', 'vampire']));
+});
+
+test('pages read over HTTP equal the plain rule', () =>
+  forAnyDeck(2, 20, async ({user, query, expected}) => {
+    expect(ranksIn(await readPages(user, query, 4))).toEqual(
+      expected.slice(0, 80),
+    );
+  }));
+
+const expectPlainMaps = async (seed, numRuns) => {
+  const plain = await plainFinding(world);
+  const kinds = new Set();
+  await fc.assert(
+    fc.asyncProperty(
+      anyPosition,
+      fc.integer({min: 1, max: 50}),
+      async (centre, radius) => {
+        const reply = await userOf(world, 0).get(
+          withQuery('/tables/map', {...centre, radius}),
+        );
+        const within = plain.map({...centre, radius}).map(table => table.id);
+        const [nearest] = plain.map({...centre, radius: 30_000});
+        expect(reply.items.map(table => table.id)).toEqual(
+          within.slice(0, 200),
+        );
+        expect(reply.more).toBe(within.length > 200);
+        expect(reply.nearest?.distanceKm).toEqual(
+          within.length ? undefined : expect.closeTo(nearest.km, 6),
+        );
+        kinds.add(`${reply.more} ${within.length > 0}`);
+      },
+    ),
+    {
+      seed,
+      numRuns,
+      endOnFailure: true,
+      examples: [[{lat: -23.55, lng: -46.64}, 50]],
+    },
+  );
+  return kinds;
+};
+
+test('the map equals the plain rule where it is empty, sparse and crowded', async () => {
+  expect((await expectPlainMaps(3, 50)).size).toBe(3);
+});
+
+test('deck and map still equal the plain rule after many changes made at once', async () => {
+  const random = randomFor(1, 'changes');
+  const anySchedule = () => ({
+    ...tableForm().schedule,
+    firstDate: `2027-01-${18 + below(random, 7)}`,
+    time: oneOf(random, ['00:30', '05:30', '11:00', '17:30', '22:00']),
+    durationMin: oneOf(random, [60, 240, 480]),
+  });
+  const anyForm = () =>
+    tableForm({
+      systemId: oneOf(random, SYSTEMS),
+      styles: STYLES.slice(below(random, 3)),
+      priceCents: oneOf(random, [0, 2000]),
+      unlisted: random() < 0.2,
+      beginnersWelcome: random() < 0.5,
+      schedule: anySchedule(),
+      ...(random() < 0.5 && {place: {...HOME, lat: HOME.lat + random()}}),
+    });
+  const fill = async (gm, id, player) => {
+    await gm.put(`/tables/${id}`, {...anyForm(), seats: 1});
+    return world.seat(gm, {id}, player);
+  };
+  const changes = [
+    gm => gm.post('/tables', anyForm()),
+    (gm, id) => gm.post(`/tables/${id}/close`),
+    (gm, id) =>
+      Promise.all([
+        gm.put(`/tables/${id}`, anyForm()),
+        ...range(4).map(() =>
+          gm.post(`/tables/${id}/sessions`, {schedule: anySchedule()}),
+        ),
+      ]),
+    async (gm, id) => {
+      const {sessions} = await gm.get(`/tables/${id}`);
+      await gm.post(`/sessions/${sessions[0].id}/cancel`);
+    },
+    (_, tableId, player) => player.post('/memberships', {tableId}),
+    fill,
+    async (gm, id, player) => {
+      const membership = await fill(gm, id, player);
+      await player.post(`/memberships/${membership.id}/leave`);
+    },
+  ];
+
+  await Promise.all(
+    range(changes.length * 4, 10).map(gm =>
+      changes[gm % changes.length](
+        userOf(world, gm),
+        idOf('table', 2 * gm),
+        userOf(world, gm % SWIPED_SHARES.length),
+      ),
+    ),
+  );
+
+  const {rows: strays} = await world.store.query(`
+    (table listings except table derived_listings)
+    union all (table derived_listings except table listings)`);
+  expect(strays).toEqual([]);
+  await forAnyDeck(4, 15, expectWholeDeck);
+  await expectPlainMaps(5, 10);
+});
+
+test('widenings stop counting at a hundred', async () => {
+  const user = userOf(world, 0);
+  await user.put('/me', profileForm({systems: ['fate']}));
+  const capped = {count: 100, capped: true};
+  expect((await user.get('/deck/widenings')).items[0]).toMatchObject({
+    system: {id: 'dnd5e'},
+    ...capped,
+  });
+  expect(
+    (await user.get('/deck/widenings?systemId=dnd5e&minPriceCents=99999'))
+      .items,
+  ).toMatchObject([{kind: 'price', ...capped}]);
+});
