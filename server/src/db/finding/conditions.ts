@@ -57,7 +57,8 @@ export const isNewTo = ({
 }: Operands<{userId: string; now: Date}>) => sql<boolean>`
   t.id not in (
     select w.table_id from swipes w
-    where w.user_id = ${userId} and w.created_at > ${now}::timestamptz - 30 * interval '24 hours'
+    where w.user_id = ${userId}
+      and w.created_at > (select ${now}::timestamptz - 30 * interval '24 hours')
     union all
     select m.table_id from memberships m
     where m.user_id = ${userId} and m.status in ('requested', 'accepted'))

@@ -36,8 +36,8 @@ export const valuesOf = ({player, criteria, now, after, limit}: Search) => ({
 });
 
 /** The columns of a `Rank`, for the listing `t`. */
-export const rankColumns = (input: SearchInputs) =>
-  sql`${scoreFor(input)} as score, ${kmFrom(input)} as km, t.created_at, t.id`;
+export const rankColumns = (input: SearchInputs, score = scoreFor(input)) =>
+  sql`${score} as score, ${kmFrom(input)} as km, t.created_at, t.id`;
 
 export const followsCursor = (input: SearchInputs) => sql`
   (${input.afterId} is null or (-score, km, created_at, id) >

@@ -4,7 +4,17 @@ import {bandsFor, type Band} from './bands';
 import type {Search} from './search';
 
 const ANY_DISTANCE_KM = 30_000;
-const RING_EDGES_KM = [3, 12, 50, 200, 800, ANY_DISTANCE_KM];
+const MOST_OF_BRAZIL_KM = 1500;
+const RING_EDGES_KM = [15, 70, 200, 450, 900];
+
+/** The first ring clears what the player has swiped, since each further ring reads all that again. */
+const edgesPast = (swipedKm: number) => {
+  const first = 3 + 1.15 * swipedKm;
+  const further = RING_EDGES_KM.filter(edge => edge > 1.3 * first);
+  return first > MOST_OF_BRAZIL_KM
+    ? [ANY_DISTANCE_KM]
+    : [first, ...further, ANY_DISTANCE_KM];
+};
 
 const ringsWith = (edges: number[], criteria: Criteria) =>
   (criteria.format === 'online' ? [] : edges)
@@ -22,8 +32,11 @@ const ringsWith = (edges: number[], criteria: Criteria) =>
  * Cuts the deck into bands and steps, so that all the tables of one step come before all those of
  * the next. A step takes the in-person tables in its ring, and the online ones made `since` then.
  */
-export const planWalk = ({player, criteria, after}: Search) => {
-  const rings = ringsWith(RING_EDGES_KM, criteria);
+export const planWalk = (
+  {player, criteria, after}: Search,
+  swipedKm: number,
+) => {
+  const rings = ringsWith(edgesPast(swipedKm), criteria);
   const [everywhere] = ringsWith([ANY_DISTANCE_KM], criteria);
   const online = (since: Date | '-infinity' = '-infinity') => ({
     since: criteria.format === 'in_person' ? null : since,
@@ -43,5 +56,9 @@ export const planWalk = ({player, criteria, after}: Search) => {
 
   return bandsFor(player)
     .filter(band => !after || band.low <= after.score)
-    .map(band => ({steps: stepsThrough(band), ...band}));
+    .map(band => ({
+      steps: stepsThrough(band),
+      scores: `[${band.low},${band.high}]`,
+      ...band,
+    }));
 };

@@ -13,14 +13,22 @@ import {scoreFor, slotsSeenBy} from './scores';
 import type {Rank, Search} from './search';
 import {planWalk} from './walk-plan';
 
+/** Most listings are ruled out by their slots, so `case` tries those first. Perfect ones need no score looked up. */
 const inBand = (input: SearchInputs) => {
   const slots = slotsSeenBy(input);
+  const score = scoreFor(input);
   const sharedOrOwn = sql`coalesce(nullif(${slots} & ${input.freeSlots}, 0), ${slots})`;
+  const upToThisSlot = sql`(2 * t.slot_bit - 1)`;
+  const countsHere = sql`t.slot_bit = case when band.low = 100
+    then ${slots} & (${upToThisSlot} | ~${input.freeSlots})
+    else ${sharedOrOwn} & ${upToThisSlot} end`;
   return sql`
-    select ${rankColumns(input)} from listings t
-    where ${sharedOrOwn} & (2 * t.slot_bit - 1) = t.slot_bit
-      and ${scoreFor(input)} between band.low and band.high
-      and ${meetsAllButSystem(input)} and ${isNewTo(input)}`;
+    select ${rankColumns(input, sql`case when band.low = 100 then 100 else ${score} end`)}
+    from listings t
+    where case when ${countsHere} then
+      ${isNewTo(input)} and ${meetsAllButSystem(input)}
+      and (band.low = 100 or ${score} <@ band.scores)
+    end`;
 };
 
 // `offset 0` has each distance worked out once, and not at every mention of it.
@@ -54,7 +62,8 @@ const walkBands = prepared(
   input => sql<Rank>`
     select best.*
     from rows from (
-      json_to_recordset(${input.bands}) as (low int, high int, shelves smallint[], steps json)
+      json_to_recordset(${input.bands})
+        as (low int, high int, scores int4range, shelves smallint[], steps json)
     ) with ordinality band,
     json_to_recordset(band.steps) step (
       since timestamptz, beyond float8, reach float8,
@@ -65,8 +74,8 @@ const walkBands = prepared(
 );
 
 /** Finds the first tables of a deck without reading the rest. */
-export const walkShelves = (search: Search) =>
+export const walkShelves = (search: Search, swipedKm: number) =>
   walkBands(search.database, {
-    bands: JSON.stringify(planWalk(search)),
+    bands: JSON.stringify(planWalk(search, swipedKm)),
     ...valuesOf(search),
   });

@@ -4,7 +4,7 @@ import type {Context} from '../../context';
 import {isNewTo, PLAYER_INPUTS} from '../../db/finding/conditions';
 import {prepared} from '../../db/prepared';
 import {searchFor, type DeckQuery, type Player} from './search';
-import {topTables} from './top-tables';
+import {countTables} from './top-tables';
 
 const COUNT_CAP = 100;
 const MAX_OTHER_SYSTEMS = 5;
@@ -71,11 +71,11 @@ export const readWidenings = async (
 ) => {
   const widenings: Widening[] = [];
   for (const {kind, filters} of looserThan(inForce)) {
-    const {length} = await topTables(
+    const count = await countTables(
       searchFor(ctx, player, {...filters, lat, lng}, COUNT_CAP),
     );
-    if (length) {
-      widenings.push({kind, filters, system: null, ...counted(length)});
+    if (count) {
+      widenings.push({kind, filters, system: null, ...counted(count)});
     }
   }
   return widenings.length ? widenings : otherSystems(ctx, player);
