@@ -188,7 +188,6 @@ export const getAttendance = endpoint({
     attendees: v.array(attendee),
   }),
 });
-export type Attendance = v.InferOutput<typeof getAttendance.reply>;
 
 export const findOverlaps = endpoint({
   method: 'GET',
