@@ -13,7 +13,7 @@ export const diceFrom = seed => {
     chance,
     pick,
     /** Mostly one that fits, so that the story moves on; sometimes any, so that refusals are tried. */
-    favour: (list, fits) => pick(chance(0.95) ? list.filter(fits) : list),
+    favour: (list, fits) => pick(chance(0.98) ? list.filter(fits) : list),
     uuid: () =>
       createHash('md5')
         .update(`${seed} ${rolls++}`)

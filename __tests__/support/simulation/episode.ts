@@ -14,7 +14,7 @@ import {TABLE_MOVES} from './table-moves';
 export const STEPS_PER_EPISODE = 250;
 
 const MOVES = Object.entries({...TABLE_MOVES, ...MONEY_MOVES}).flatMap(
-  ([name, [weight, ...move]]) => Array(weight * 10).fill([name, ...move]),
+  ([name, [weight, ...move]]) => Array(weight).fill([name, ...move]),
 );
 
 const DESTINATIONS = [

@@ -74,7 +74,7 @@ const SWEPT_CALLS = [
 /** As TABLE_MOVES, with the provider calls that a fault may strike. */
 export const MONEY_MOVES = {
   checkout: [
-    25,
+    400,
     unpaidSeat,
     ({ctx, dice}, {userId, sessionId}) =>
       startPayment(ctx, userId, {
@@ -85,14 +85,14 @@ export const MONEY_MOVES = {
     ['createCharge'],
   ],
   repeatCheckout: [
-    1,
+    20,
     one('payments', is('pending')),
     ({ctx}, {id, user_id, session_id, method}) =>
       startPayment(ctx, user_id, {id, sessionId: session_id, method}),
     ['createCharge'],
   ],
   sendCard: [
-    2,
+    40,
     charge(
       payment => payment.method === 'card' && payment.status === 'pending',
     ),
@@ -102,21 +102,26 @@ export const MONEY_MOVES = {
       }),
     ['payByCard'],
   ],
-  moneyArrives: [25, charge(is('pending')), arrive, ['getCharge']],
+  moneyArrives: [
+    400,
+    charge(payment => payment.at_provider === 'open'),
+    arrive,
+    ['getCharge'],
+  ],
   moneyArrivesLateOrTwice: [
-    0.8,
+    6,
     charge(is('failed', 'held')),
     arrive,
     ['getCharge'],
   ],
   lateWebhook: [
-    1,
+    6,
     charge(always),
     (play, payment) => announce(play, payment.provider_ref),
     ['getCharge'],
   ],
   chargeBack: [
-    0.8,
+    3,
     one('arrivals', always),
     async (play, arrival) => {
       await play.world.provider.bank.chargeBack(arrival.id);
@@ -125,12 +130,12 @@ export const MONEY_MOVES = {
     ['getCharge'],
   ],
   favour: [
-    0.5,
+    2,
     one('payments', is('held')),
     ({ctx}, payment) => refundAsFavour(ctx, payment.gm_id, payment.id),
   ],
   dispute: [
-    3,
+    40,
     play =>
       play.dice.favour(
         play.payments,
@@ -146,12 +151,12 @@ export const MONEY_MOVES = {
       }),
   ],
   decide: [
-    1,
+    20,
     one('payments', payment => payment.dispute === 'open'),
     ({ctx, dice}, {id}) => decideDispute(ctx, WARRANT, id, verdict(dice)),
   ],
   rule: [
-    1,
+    15,
     one(
       'sessions',
       session =>
@@ -161,13 +166,13 @@ export const MONEY_MOVES = {
     ({ctx, dice}, {id}) => ruleOnSession(ctx, WARRANT, id, verdict(dice)),
   ],
   retryRefund: [
-    2,
+    20,
     one('refunds', is('stuck')),
     ({ctx}, {id}) => retryRefund(ctx, WARRANT, id),
     ['getRefund'],
   ],
   withdraw: [
-    3,
+    20,
     one('wallets', wallet => wallet.available_cents >= 2000),
     ({ctx, dice}, wallet) =>
       withdraw(ctx, wallet.gm_id, {
@@ -176,12 +181,12 @@ export const MONEY_MOVES = {
       }),
   ],
   autoWithdraw: [
-    0.5,
+    3,
     anyGm,
     ({ctx, dice}, gm) => saveWallet(ctx, gm, {autoWithdraw: dice.chance(0.6)}),
   ],
   providerChangesMood: [
-    1,
+    8,
     always,
     ({dice, world: {provider}}) => {
       const mood = () => dice.pick(['done', 'done', 'pending', 'rejected']);
@@ -190,7 +195,7 @@ export const MONEY_MOVES = {
     },
   ],
   timePasses: [
-    6,
+    80,
     always,
     play =>
       play.pass(
@@ -207,7 +212,7 @@ export const MONEY_MOVES = {
     SWEPT_CALLS,
   ],
   timePassesUnswept: [
-    0.7,
+    8,
     always,
     ({dice, world: {clock}}) =>
       clock.set(clock.now().getTime() + dice.upTo(30) * HOUR),

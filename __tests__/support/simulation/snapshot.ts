@@ -8,7 +8,7 @@ const SNAPSHOT = `select
   ${list(`select s.id, table_id, gm_id, s.status, started, overdue_at, settled_at, price_cents from sessions s
           join game_tables t on t.id = table_id order by starts_at, s.id`)} as sessions,
   ${list(`select p.id, session_id, user_id, gm_id, p.status, method, provider_ref, amount_cents, d.status as dispute,
-            exists (select from dev.charges where id = provider_ref) as at_provider
+            (select status from dev.charges where id = provider_ref) as at_provider
           from payments p left join disputes d on d.payment_id = p.id order by p.id`)} as payments,
   ${list(`select id, charge_id from dev.movements where kind = 'arrival' order by number`)} as arrivals,
   ${list(`select gm_id, available_cents from wallets order by gm_id`)} as wallets,

@@ -74,68 +74,73 @@ const ended = is('awaiting_confirmation', 'disputed');
 /** Each move is [weight, what it acts on, what it does]. With nothing to act on it is not made. */
 export const TABLE_MOVES = {
   create: [
-    3,
+    60,
     play =>
       play.tables.filter(is('open', 'full')).length < 2 &&
       play.dice.pick(play.gms),
     (play, gm) => createTable(play.ctx, gm, rollForm(play)),
   ],
   edit: [
-    0.6,
+    4,
     liveTable,
     (play, table) =>
       editTable(play.ctx, gmOf(play, table), table.id, rollForm(play)),
   ],
   close: [
-    0.2,
+    1,
     liveTable,
     ({ctx}, table) => closeTable(ctx, table.gm_id, table.id),
   ],
   addSessions: [
-    1,
+    14,
     liveTable,
     (play, table) =>
       addSessions(play.ctx, table.gm_id, table.id, rollForm(play).schedule),
   ],
   request: [
-    6,
+    60,
     one('tables', table => table.listed),
     ({ctx, dice, players}, table) =>
       requestSeat(ctx, dice.pick(players).id, table.id),
   ],
   wait: [
-    2,
+    20,
     one('tables', is('full')),
     ({ctx, dice, players}, table) =>
       joinWaitlist(ctx, dice.pick(players).id, table.id),
   ],
   accept: [
-    20,
-    one('memberships', is('requested')),
+    200,
+    play =>
+      play.dice.favour(play.memberships.filter(is('requested')), row =>
+        play.tables.some(
+          ({id, status}) => id === row.table_id && status === 'open',
+        ),
+      ),
     ({ctx}, row) => acceptRequest(ctx, row.gm_id, row.id),
   ],
   decline: [
-    1,
+    10,
     one('memberships', is('requested')),
     ({ctx}, row) => declineRequest(ctx, row.gm_id, row.id),
   ],
   leave: [
-    1,
+    3,
     one('memberships', is('accepted', 'requested')),
     ({ctx}, row) => leaveTable(ctx, row.user_id, row.id),
   ],
   remove: [
-    0.5,
+    2,
     one('memberships', is('accepted')),
     ({ctx}, row) => removePlayer(ctx, row.gm_id, row.id),
   ],
   skip: [
-    1.5,
+    7,
     seatedAt(is('scheduled')),
     ({ctx}, {userId, sessionId}) => skipSession(ctx, userId, sessionId),
   ],
   move: [
-    0.6,
+    4,
     one('sessions', is('scheduled')),
     (play, session) => {
       const {firstDate: date, time} = rollForm(play).schedule;
@@ -147,7 +152,7 @@ export const TABLE_MOVES = {
     },
   ],
   cancel: [
-    0.6,
+    3,
     one('sessions', session => !session.settled_at),
     ({ctx, dice}, session) =>
       cancelSession(
@@ -158,17 +163,17 @@ export const TABLE_MOVES = {
       ),
   ],
   runAnyway: [
-    0.4,
+    4,
     one('sessions', is('scheduled')),
     ({ctx}, session) => runAnyway(ctx, session.gm_id, session.id),
   ],
   gmConfirms: [
-    3,
+    20,
     one('sessions', ended),
     ({ctx}, session) => confirmSession(ctx, session.gm_id, session.id),
   ],
   playerConfirms: [
-    3,
+    50,
     seatedAt(ended),
     ({ctx}, {userId, sessionId}) => confirmSession(ctx, userId, sessionId),
   ],
