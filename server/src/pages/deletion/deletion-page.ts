@@ -1,3 +1,119 @@
-import type {FastifyInstance} from 'fastify';
+import type {FastifyInstance, FastifyReply} from 'fastify';
+import * as v from 'valibot';
+import {requestCode, verifyCode} from '@vairolar/core/api/accounts';
+import {walletChange} from '@vairolar/core/api/wallet';
+import {formatCents} from '@vairolar/core/rules/money';
+import {deleteAccount} from '../../flows/accounts/delete-account';
+import {
+  holderOfPass,
+  issueDeletionPass,
+  requestDeletionCode,
+} from '../../flows/accounts/deletion-pass';
+import {saveWallet} from '../../flows/payouts/save-wallet';
+import {deletionBlocked} from '../../notices/deletion-blocked';
+import {formatInstant} from '../../notices/format-instant';
+import {cleanInput} from '../../routes/http/serve';
+import {readDeletionPreview} from '../../views/accounts/deletion-preview';
+import {refusedForm} from '../operator/render';
+import {showPage} from '../shared/show-page';
+import {DELETION_TEXTS} from './deletion-texts';
 
-export const deletionPage = async (_app: FastifyInstance) => {};
+const PUBLIC = {config: {access: 'public'}} as const;
+
+const confirmation = v.object({
+  pass: v.string(),
+  kind: v.optional(v.string()),
+  destination: v.optional(v.string()),
+});
+
+const show = (reply: FastifyReply, template: string, data: object = {}) => {
+  const texts = DELETION_TEXTS[reply.request.language];
+  return showPage(reply, `deletion/${template}`, {
+    title: texts.title,
+    stylesheet: 'reading.css',
+    texts,
+    ...data,
+  });
+};
+
+const showReview = async (
+  reply: FastifyReply,
+  pass: string,
+  refused?: object,
+) => {
+  const {ctx} = reply.server;
+  const {language} = reply.request;
+  const {id, email, timeZone} = await holderOfPass(ctx, pass);
+  const preview = await readDeletionPreview(ctx, id);
+  const [slowest] = preview.obstacles;
+  return show(reply, slowest ? 'blocked' : 'confirm', {
+    ...preview,
+    ...refused,
+    pass,
+    email,
+    why: slowest && deletionBlocked(slowest.clearsAt, timeZone)[language],
+    money: (cents: number) => formatCents(cents, language),
+    when: (instant: Date) => formatInstant(instant, timeZone, language),
+  });
+};
+
+/** Sets no cookie, so another site has nothing to forge a request with. */
+export const deletionPage = async (app: FastifyInstance) => {
+  const {ctx} = app;
+  app.setErrorHandler((error, _, reply) =>
+    show(reply, 'identify', refusedForm(reply, error)),
+  );
+
+  app.get('/delete-account', PUBLIC, (_, reply) => show(reply, 'identify'));
+
+  app.post('/delete-account', PUBLIC, async ({body, language}, reply) => {
+    const typed = cleanInput(requestCode.body, body, language);
+    await requestDeletionCode(ctx, typed.email, language);
+    return show(reply, 'identify', {typed, asksCode: true});
+  });
+
+  app.post('/delete-account/code', PUBLIC, async ({body, language}, reply) => {
+    try {
+      const {email, code} = cleanInput(verifyCode.body, body, language);
+      const pass = await issueDeletionPass(ctx, email, code);
+      return pass
+        ? showReview(reply, pass)
+        : show(reply, 'outcome', {outcome: 'noAccount'});
+    } catch (error) {
+      return show(reply, 'identify', {
+        ...refusedForm(reply, error),
+        asksCode: true,
+      });
+    }
+  });
+
+  app.post(
+    '/delete-account/confirm',
+    PUBLIC,
+    async ({body, language}, reply) => {
+      const {pass, kind, destination} = cleanInput(
+        confirmation,
+        body,
+        language,
+      );
+      const user = await holderOfPass(ctx, pass);
+      try {
+        if (kind && !user.deletedAt) {
+          const change =
+            kind === 'usdt'
+              ? {usdtAddress: destination}
+              : {pixKeyKind: kind, pixKey: destination};
+          await saveWallet(
+            ctx,
+            user,
+            cleanInput(walletChange, change, language),
+          );
+        }
+        await deleteAccount(ctx, user.id);
+        return show(reply, 'outcome', {outcome: 'deleted'});
+      } catch (error) {
+        return showReview(reply, pass, refusedForm(reply, error));
+      }
+    },
+  );
+};

@@ -1,3 +1,22 @@
 import type {FastifyInstance} from 'fastify';
+import {showPage} from '../shared/show-page';
+import {privacyOf} from './privacy';
+import {termsOf} from './terms';
 
-export const legalPages = async (_app: FastifyInstance) => {};
+const LINKS = {
+  '/terms': {pt: 'Termos de uso', en: 'Terms of use'},
+  '/privacy': {pt: 'Privacidade', en: 'Privacy'},
+  '/delete-account': {pt: 'Excluir conta', en: 'Delete account'},
+};
+
+const PAGES = {'/terms': termsOf, '/privacy': privacyOf};
+
+export const legalPages = async (app: FastifyInstance) => {
+  const {COMPANY_NAME, COMPANY_CONTACT} = app.ctx.settings;
+  for (const [path, textOf] of Object.entries(PAGES)) {
+    const text = textOf(COMPANY_NAME, COMPANY_CONTACT);
+    app.get(path, {config: {access: 'public'}}, ({language}, reply) =>
+      showPage(reply, 'legal/legal', {...text[language], links: LINKS}),
+    );
+  }
+};

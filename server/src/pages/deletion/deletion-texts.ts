@@ -1,0 +1,95 @@
+import type {Bilingual} from '@vairolar/core/language';
+
+const pt = {
+  title: 'Excluir conta',
+  intro:
+    'Digite o e-mail da sua conta do Vai Rolar. A gente envia um código e mostra o que vai acontecer antes de você confirmar.',
+  sent: (email: string) => `Enviamos um código de seis dígitos para ${email}.`,
+  email: 'E-mail',
+  code: 'Código',
+  send: 'Enviar código',
+  goOn: 'Continuar',
+  again: 'Pedir outro código',
+  privacy: 'O que é apagado e o que fica',
+  blocked: 'Ainda não dá para excluir',
+  held_payment: 'Pagamento retido',
+  open_dispute: 'Contestação aberta',
+  sure: (email: string) => `Excluir a conta de ${email}?`,
+  effects: [
+    'Seu perfil, sua foto, seus endereços e seus avisos são apagados.',
+    'Suas mensagens ficam nos chats, como “Usuário excluído”.',
+    'Os registros de pagamentos ficam, sem seu nome nem seu e-mail.',
+  ],
+  openTables: (count: number) => `Mesas suas que serão encerradas: ${count}.`,
+  seats: (count: number) => `Mesas em que você perde a vaga: ${count}.`,
+  payout: (amount: string, to: string) =>
+    `Seu saldo de ${amount} vai para ${to}.`,
+  askDestination: (amount: string) =>
+    `Você tem ${amount} de saldo. Diga para onde a gente envia.`,
+  kind: 'Onde receber',
+  choose: 'Escolha',
+  kinds: {
+    cpf: 'PIX: CPF',
+    cnpj: 'PIX: CNPJ',
+    phone: 'PIX: celular',
+    email: 'PIX: e-mail',
+    random: 'PIX: chave aleatória',
+    usdt: 'USDT (TRC-20 ou ERC-20)',
+  },
+  destination: 'Chave PIX ou endereço da carteira',
+  final: 'Não dá para desfazer.',
+  confirm: 'Excluir para sempre',
+  deleted: [
+    'Conta excluída',
+    'Valeu por jogar com a gente. Se houver um saque ou reembolso a caminho, seu e-mail é apagado assim que ele terminar.',
+  ],
+  noAccount: ['Nada para excluir', 'Não existe conta com esse e-mail.'],
+};
+
+export const DELETION_TEXTS: Bilingual<typeof pt> = {
+  pt,
+  en: {
+    title: 'Delete account',
+    intro:
+      "Type your Vai Rolar account's e-mail. We send a code, and show what will happen before you confirm.",
+    sent: email => `We sent a six-digit code to ${email}.`,
+    email: 'E-mail',
+    code: 'Code',
+    send: 'Send code',
+    goOn: 'Continue',
+    again: 'Ask for another code',
+    privacy: 'What is erased and what stays',
+    blocked: 'It cannot be deleted yet',
+    held_payment: 'Held payment',
+    open_dispute: 'Open dispute',
+    sure: email => `Delete the account of ${email}?`,
+    effects: [
+      'Your profile, photo, addresses and notices are erased.',
+      'Your messages stay in chats, as “Deleted user”.',
+      'Payment records stay, without your name or e-mail.',
+    ],
+    openTables: count => `Tables of yours that will close: ${count}.`,
+    seats: count => `Tables where you lose your seat: ${count}.`,
+    payout: (amount, to) => `Your balance of ${amount} goes to ${to}.`,
+    askDestination: amount =>
+      `You have a balance of ${amount}. Tell us where to send it.`,
+    kind: 'Where to get paid',
+    choose: 'Choose',
+    kinds: {
+      cpf: 'PIX: CPF',
+      cnpj: 'PIX: CNPJ',
+      phone: 'PIX: mobile number',
+      email: 'PIX: e-mail',
+      random: 'PIX: random key',
+      usdt: 'USDT (TRC-20 or ERC-20)',
+    },
+    destination: 'PIX key or wallet address',
+    final: 'This cannot be undone.',
+    confirm: 'Delete for good',
+    deleted: [
+      'Account deleted',
+      'Thanks for playing with us. If a payout or refund is on its way, your e-mail is erased as soon as it is done.',
+    ],
+    noAccount: ['Nothing to delete', 'There is no account with that e-mail.'],
+  },
+};
