@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import ChoiceList from '~/component/Inputs/ChoiceList';
 import TextField from '~/component/Inputs/TextField';
 import {LEVEL_ICONS} from '~/data/play-icons';
+import AvatarField from '~/screens/Onboarding/AvatarField';
 import type {ProfileFieldsProps} from '~/screens/Onboarding/use-profile-form';
 import CityPicker from '~/screens/Pickers/CityPicker';
 
@@ -10,6 +11,7 @@ const AboutFields = ({form}: ProfileFieldsProps) => {
   const {t} = useTranslation('onboarding');
   return (
     <>
+      <AvatarField displayName={form.values.displayName} />
       <TextField
         {...form.field('displayName')}
         label={t('name')}

@@ -15,6 +15,11 @@ const valuesOf = (me: Me | null) => ({
 
 export type ProfileFieldsProps = {form: Form<ReturnType<typeof valuesOf>>};
 
+export const differsFromProfile = (
+  {values}: ProfileFieldsProps['form'],
+  me: Me | null,
+) => JSON.stringify(values) !== JSON.stringify(valuesOf(me));
+
 type Options = {draft?: string; onSaved?: () => void};
 
 export const useProfileForm = ({draft, onSaved}: Options) =>

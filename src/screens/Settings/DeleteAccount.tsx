@@ -1,3 +1,27 @@
-const DeleteAccount = () => null;
+import {useDeletionPreview} from '~/api/accounts-api';
+import Page from '~/component/Layout/Page';
+import QueryView from '~/component/States/QueryView';
+import Consequences from '~/screens/Settings/Deletion/Consequences';
+import DeleteAction from '~/screens/Settings/Deletion/DeleteAction';
+import Obstacles from '~/screens/Settings/Deletion/Obstacles';
+
+const DeleteAccount = () => {
+  const query = useDeletionPreview();
+  return (
+    <Page
+      onRefresh={query.refresh}
+      action={query.data && <DeleteAction preview={query.data} />}>
+      <QueryView query={query}>
+        {preview =>
+          preview.obstacles.length > 0 ? (
+            <Obstacles obstacles={preview.obstacles} />
+          ) : (
+            <Consequences preview={preview} />
+          )
+        }
+      </QueryView>
+    </Page>
+  );
+};
 
 export default DeleteAccount;
