@@ -5,14 +5,9 @@ import {below, oneOf, randomFor} from '../../../bench/data/random';
 import {searchFor} from '../../../server/src/views/finding/search';
 import {topTables} from '../../../server/src/views/finding/top-tables';
 import {walkShelves} from '../../../server/src/views/finding/walk';
-import {
-  CITIES,
-  freeAt,
-  HOME,
-  profileForm,
-  tableForm,
-} from '../../support/server/forms';
+import {HOME, profileForm, tableForm} from '../../support/server/forms';
 import {openWorld} from '../../support/server/world';
+import {anyPosition, anyProfile, anyQuery, SYSTEMS} from './arbitraries';
 import {
   giveHistory,
   loadCrowd,
@@ -26,7 +21,6 @@ import {plainFinding} from './plain-finding';
 jest.setTimeout(180_000);
 
 const SWIPED_SHARES = [0, 0.5, 1];
-const SYSTEMS = ['dnd5e', 'tormenta20', 'vampire'];
 
 let world;
 beforeAll(async () => {
@@ -42,46 +36,6 @@ beforeAll(async () => {
   }
 });
 afterAll(() => world.close());
-
-const degrees = (min, max) =>
-  fc.noBias(fc.integer({min: min * 1e4, max: max * 1e4})).map(n => n / 1e4);
-const anyPosition = fc.oneof(
-  {
-    weight: 3,
-    arbitrary: fc.record({lat: degrees(-24, -23), lng: degrees(-47, -46)}),
-  },
-  fc.record({lat: degrees(-33, 5), lng: degrees(-74, -34)}),
-  fc.constantFrom(
-    {lat: -23.55, lng: -46.64},
-    {lat: 23.55, lng: 133.36},
-    {lat: -90, lng: 0},
-    {lat: 0, lng: -180},
-  ),
-);
-const sometimes = arbitrary =>
-  fc.oneof({weight: 2, arbitrary: fc.constant(undefined)}, arbitrary);
-const anyQuery = fc
-  .tuple(
-    fc.option(anyPosition),
-    fc.record({
-      systemId: sometimes(fc.constantFrom(...SYSTEMS)),
-      format: sometimes(fc.constantFrom('online', 'in_person')),
-      minPriceCents: sometimes(fc.constantFrom(0, 1, 2000)),
-      maxPriceCents: sometimes(fc.constantFrom(0, 2000, 5000)),
-      maxKm: sometimes(fc.constantFrom(1, 12, 30, 500, 3000, 20_000)),
-      beginnersWelcome: sometimes(fc.boolean()),
-      publicVenue: sometimes(fc.boolean()),
-    }),
-  )
-  .map(([position, filters]) => ({...position, ...filters}));
-const anyProfile = fc.record({
-  cityId: fc.constantFrom(...Object.values(CITIES)),
-  systems: fc.subarray(SYSTEMS.slice(1)).map(others => ['dnd5e', ...others]),
-  styles: fc.subarray([...STYLES], {minLength: 1}),
-  availability: fc
-    .subarray(range(21), {minLength: 1})
-    .map(slots => freeAt(...slots)),
-});
 
 /** Tries `check` on players with any history, profile and filters, beside the deck they should get. */
 const forAnyDeck = (seed, numRuns, check) =>
