@@ -1,5 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {renderApp} from '../../support/app/render-app';
+import {press, type} from '../shell/steps';
 
 const person = (id, displayName) => ({
   id,
@@ -30,10 +31,6 @@ const DISPUTE = {
 
 const SUBJECT_ID = '3f0e4a52-6a55-4b0c-9f0a-1d2e3f4a5b6c';
 
-const press = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, {name}));
-const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 const bodiesOf = (calls, route) =>
   calls.filter(call => call.route === route).map(call => call.body);
 
@@ -45,9 +42,9 @@ test('a problem with a held payment opens a dispute and shows its case', async (
   });
   await screen.findByText('Seu pagamento fica congelado');
 
-  await press('radio', 'Acabou muito antes');
+  await press('Acabou muito antes', 'radio');
   await type('Conte o que aconteceu', ' Durou meia hora ');
-  await press('button', 'Contestar pagamento');
+  await press('Contestar pagamento');
 
   await screen.findByText('Ainda não respondeu');
   expect(bodiesOf(calls, 'POST /disputes')).toEqual([
@@ -62,9 +59,9 @@ test('a problem without a payment reports the session', async () => {
     routes: {'POST /reports': {id: 'r1'}},
   });
 
-  await press('radio', 'Má conduta na mesa');
+  await press('Má conduta na mesa', 'radio');
   await type('Conte o que aconteceu', 'Gritaria');
-  await press('button', 'Enviar relato');
+  await press('Enviar relato');
 
   await screen.findByText('Relato enviado à equipe');
   expect(bodiesOf(calls, 'POST /reports')).toEqual([
@@ -95,7 +92,7 @@ test("a GM's refused answer stays in its field", async () => {
   });
 
   await type('Sua versão', 'Jogamos três horas');
-  await press('button', 'Enviar resposta');
+  await press('Enviar resposta');
 
   await screen.findByText('Espere um pouco.');
   expect(screen.getByDisplayValue('Jogamos três horas')).toBeTruthy();
@@ -108,11 +105,11 @@ test('a report needs a kind, but no text', async () => {
     language: 'en',
     routes: {'POST /reports': {id: 'r1'}},
   });
-  await press('button', 'Send report');
+  await press('Send report');
   await screen.findByText('Choose an option.');
 
-  await press('radio', 'Spam');
-  await press('button', 'Send report');
+  await press('Spam', 'radio');
+  await press('Send report');
 
   await screen.findByText('Report sent');
   expect(bodiesOf(calls, 'POST /reports')).toEqual([

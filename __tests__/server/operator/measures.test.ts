@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {HOME} from '../../support/server/forms';
 import {report, signInOperator, STAFFED} from '../../support/server/operator';
@@ -45,9 +46,22 @@ test.each([
 
 test('a user loses name and avatar, and keeps a working profile', async () => {
   const {gm, player} = await campaign(world);
+  const avatarId = randomUUID();
+  await world.db
+    .insertInto('avatars')
+    .values({id: avatarId, userId: gm.id, jpeg: Buffer.from('picture')})
+    .execute();
+  await world.db
+    .updateTable('users')
+    .set({avatarId})
+    .where('id', '=', gm.id)
+    .execute();
+  const picture = () => world.guest.request('GET', `/avatars/${avatarId}`);
+  expect((await picture()).statusCode).toBe(200);
 
   await uphold(await report(player, 'user', gm), ['remove_content']);
 
+  expect((await picture()).statusCode).toBe(404);
   expect(await gm.get('/me')).toMatchObject({
     displayName: expect.stringMatching(/^Aventureiro /),
     avatarUrl: null,

@@ -11,7 +11,6 @@ export const DISPUTE_KINDS = [
   'misconduct',
   'other',
 ] as const;
-export type DisputeKind = (typeof DISPUTE_KINDS)[number];
 
 export const MAX_REASON_LENGTH = 2000;
 

@@ -21,6 +21,7 @@ const clearProfile = async (work: Work, {accusedId}: Report) => {
     .where('id', '=', accusedId)
     .where('deletedAt', 'is', null)
     .execute();
+  await work.db.deleteFrom('avatars').where('userId', '=', accusedId).execute();
   await tell(work, [accusedId], 'profile_cleared');
 };
 
