@@ -21,3 +21,7 @@ export const areEstranged = async (db: Db, userId: string, otherId: string) =>
       .where('id', '=', otherId)
       .executeTakeFirst(),
   );
+
+/** Everyone this user has blocked. Works as a subquery too. */
+export const blockedBy = (db: Db, userId: string) =>
+  db.selectFrom('blocks').select('blockedId').where('blockerId', '=', userId);
