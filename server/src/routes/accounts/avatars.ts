@@ -25,6 +25,8 @@ const uploadedFile = async (request: FastifyRequest) => {
     );
     return (await part?.toBuffer()) ?? Buffer.alloc(0);
   } catch (error) {
+    // The rest is thrown away as it comes, or the connection would hang.
+    request.raw.unpipe().resume();
     const isTooLarge =
       error instanceof Refusal ||
       error instanceof request.server.multipartErrors.RequestFileTooLargeError;

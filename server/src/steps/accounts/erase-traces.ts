@@ -1,7 +1,14 @@
 import type {Db} from '../../db/connection';
 import type {Work} from '../../db/transaction';
 
-const OWN_ROWS = ['avatars', 'swipes', 'readMarks', 'calendarResets'] as const;
+const OWN_ROWS = [
+  'avatars',
+  'swipes',
+  'readMarks',
+  'calendarResets',
+  'alerts',
+  'alertPauses',
+] as const;
 
 const tablesRunBy = (db: Db, gmId: string) =>
   db.selectFrom('gameTables').select('id').where('gmId', '=', gmId);

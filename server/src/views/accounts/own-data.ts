@@ -12,6 +12,8 @@ const WHOLE_ROWS = [
   'messages',
   'readMarks',
   'calendarResets',
+  'alerts',
+  'alertPauses',
   'reviews',
   'questions',
 ] as const;
