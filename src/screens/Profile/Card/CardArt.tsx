@@ -6,6 +6,7 @@ import Logo from '~/assets/brand/logo.svg';
 import Icon from '~/component/Icons/Icon';
 import Backdrop from '~/screens/Profile/Card/Backdrop';
 import {INKS, px, SIZES, type Shape} from '~/screens/Profile/Card/canvas';
+import {layoutFor} from '~/screens/Profile/Card/card-layout';
 import Identity from '~/screens/Profile/Card/Identity';
 import Lettering from '~/screens/Profile/Card/Lettering';
 import Portrait from '~/screens/Profile/Card/Portrait';
@@ -20,16 +21,13 @@ type Props = {
   onAvatarSettled: (url: string | null) => void;
 };
 
-// Story viewers draw their own controls over the top and the bottom.
-const LAYOUTS = {
-  feed: {margin: 50, portrait: 400, identity: 520, sun: {x: 260, y: 360}},
-  story: {margin: 150, portrait: 500, identity: 940, sun: {x: 540, y: 520}},
-};
-
 const CardArt = ({ref, profile, shape, onAvatarSettled}: Props) => {
   const {t} = useTranslation('profile');
   const {width, height} = SIZES[shape];
-  const {margin, portrait, identity, sun} = LAYOUTS[shape];
+  const {margin, portrait, identity, sun} = layoutFor(
+    shape,
+    profile.gameSystems.length,
+  );
   const isStory = shape === 'story';
   return (
     <View
@@ -58,11 +56,7 @@ const CardArt = ({ref, profile, shape, onAvatarSettled}: Props) => {
           style={{gap: px(isStory ? 12 : 36)}}>
           <Portrait
             person={profile}
-            size={
-              isStory && profile.gameSystems.length > 6
-                ? portrait - 60
-                : portrait
-            }
+            size={portrait}
             onAvatarSettled={onAvatarSettled}
           />
           <Identity profile={profile} width={identity} centered={isStory} />

@@ -18,28 +18,29 @@ const StyleBoxes = ({styles}: Props) => {
     <View className="flex-row" style={{gap: px(14)}}>
       {STYLES.map(style => {
         const isTicked = styles.includes(style);
-        const ink = isTicked ? 'gold' : 'bronze';
         return (
           <View
             key={style}
-            className={`flex-1 items-center justify-center ${isTicked ? 'opacity-100' : 'opacity-50'}`}
+            className="flex-1 items-center justify-center"
             style={{
               height: px(148),
               gap: px(6),
               borderRadius: px(22),
               borderWidth: px(3),
-              borderColor: isTicked ? INKS.night : INKS.bronze,
+              borderColor: isTicked ? INKS.night : INKS.gold,
               backgroundColor: isTicked ? INKS.night : INKS.parchment,
             }}>
             <View className="absolute" style={{top: px(12), left: px(12)}}>
               <Icon
                 as={isTicked ? CheckCircle : Circle}
                 size={px(36)}
-                color={isTicked ? INKS.glow : INKS.bronze}
+                color={isTicked ? INKS.glow : INKS.gold}
               />
             </View>
-            <Icon as={STYLE_ICONS[style]} size={px(72)} color={INKS[ink]} />
-            <Lettering size={30} ink={isTicked ? 'white' : ink}>
+            <Icon as={STYLE_ICONS[style]} size={px(72)} color={INKS.gold} />
+            <Lettering
+              size={isTicked ? 30 : 24}
+              ink={isTicked ? 'white' : 'bronze'}>
               {t(`styles.${style}`)}
             </Lettering>
           </View>
