@@ -9,6 +9,6 @@ test('no cent is lost or paid twice in a thousand steps of things going wrong', 
     refunds: {bought_nothing: expect.any(Number)},
     payouts: {sent: expect.any(Number)},
     seats: {lapsed: expect.any(Number)},
-    timePasses: {crashed: expect.any(Number)},
+    webhook: {crashed: expect.any(Number)},
   });
 }, 240_000);

@@ -2,16 +2,15 @@ import assert from 'node:assert/strict';
 import {ruleOnSession} from '../../../server/src/flows/disputes/rule-on-session';
 import {retryRefund} from '../../../server/src/flows/operator/retry-refund';
 import {Refusal} from '../../../server/src/rules/refusal';
-import {SWEEPS} from '../../../server/src/scheduler/sweeps';
 import {booksDifferences, brokenInvariants} from '../server/invariants';
 import {DAY, HOUR} from '../server/world';
 import {diceFrom} from './dice';
 import {Crash, rollFault} from './faults';
-import {MONEY_MOVES, WARRANT} from './money-moves';
+import {MONEY_MOVES, MONEY_SWEEPS, WARRANT} from './money-moves';
 import {makeRepeatable, snapshotOf} from './snapshot';
 import {TABLE_MOVES} from './table-moves';
 
-export const STEPS_PER_EPISODE = 250;
+export const STEPS_PER_EPISODE = 500;
 
 const MOVES = Object.entries({...TABLE_MOVES, ...MONEY_MOVES}).flatMap(
   ([name, [weight, ...move]]) => Array(weight).fill([name, ...move]),
@@ -35,27 +34,34 @@ const castOf = async world => {
   return cast;
 };
 
-const outcomeOf = error => {
-  if (error instanceof Refusal || error instanceof Crash) {
-    return error instanceof Crash ? 'crashed' : 'refused';
+const attempt = async act => {
+  try {
+    return (await act()) === 'idle' ? 'idle' : 'done';
+  } catch (error) {
+    if (error instanceof Refusal || error instanceof Crash) {
+      return error instanceof Crash ? 'crashed' : 'refused';
+    }
+    throw error;
   }
-  throw error;
 };
 
 /** The provider recovers and operators clear their queues. Then no money may be left in flight. */
-const quieten = async ({world, ctx, pass}) => {
+const quieten = async ({world, ctx}) => {
   Object.assign(world.provider.behaviour, {refunds: 'done', payouts: 'done'});
   await world.provider.bank.settleOrders('done');
   for (const wait of [HOUR, 20 * DAY, 2 * DAY]) {
-    await pass(wait);
+    world.clock.set(world.clock.now().getTime() + wait);
+    for (const name of MONEY_SWEEPS) {
+      await world.scheduler.sweep(name);
+    }
     const {payments, refunds} = await snapshotOf(world.store);
     for (const payment of payments.filter(({status}) => status === 'held')) {
-      await ruleOnSession(ctx, WARRANT, payment.session_id, 'release').catch(
-        outcomeOf,
+      await attempt(() =>
+        ruleOnSession(ctx, WARRANT, payment.session_id, 'release'),
       );
     }
     for (const refund of refunds.filter(({status}) => status === 'stuck')) {
-      await retryRefund(ctx, WARRANT, refund.id).catch(outcomeOf);
+      await attempt(() => retryRefund(ctx, WARRANT, refund.id));
     }
   }
   const {rows: inFlight} = await world.store.query(`
@@ -71,13 +77,14 @@ export const playEpisode = async ({world, setFault, errors, tally}, seed) => {
   await world.reset();
   await makeRepeatable(world.store);
   const dice = diceFrom(seed);
-  const pass = async ms => {
-    world.clock.set(world.clock.now().getTime() + ms);
-    for (const name of Object.keys(SWEEPS).filter(sweep => sweep !== 'mail')) {
-      await world.scheduler.sweep(name);
-    }
+  const stage = {
+    world,
+    ctx: world.ctx,
+    dice,
+    webhooks: [],
+    unswept: new Set(),
+    ...(await castOf(world)),
   };
-  const stage = {world, ctx: world.ctx, dice, pass, ...(await castOf(world))};
   const check = async () =>
     assert.deepEqual([...errors, ...(await brokenInvariants(world.store))], []);
 
@@ -85,17 +92,17 @@ export const playEpisode = async ({world, setFault, errors, tally}, seed) => {
   try {
     for (let step = 1; step <= STEPS_PER_EPISODE; step++) {
       const play = {...stage, ...(await snapshotOf(world.store))};
-      let name, choose, act, calls, subject;
-      while (!subject) {
-        [name, choose, act, calls = []] = dice.pick(MOVES);
-        subject = choose(play);
+      // A move with nothing to act on, or a sweep with nothing due, is no step.
+      for (let outcome = 'idle'; outcome === 'idle';) {
+        const [name, choose, act, calls = []] = dice.pick(MOVES);
+        const subject = choose(play);
+        if (subject) {
+          at = `step ${step} (${name}, ${JSON.stringify(setFault(rollFault(dice, calls)))})`;
+          outcome = await attempt(() => act(play, subject));
+          setFault();
+          tally(name, outcome);
+        }
       }
-      at = `step ${step} (${name}, ${JSON.stringify(setFault(rollFault(dice, calls)))})`;
-      tally(
-        name,
-        await (async () => act(play, subject))().then(() => 'done', outcomeOf),
-      );
-      setFault();
       await check();
     }
     at = 'the quiet end';

@@ -40,39 +40,54 @@ const unpaidSeat = play => {
   return (!isPaid || play.dice.chance(0.03)) && seat;
 };
 
-// A webhook comes at once, twice, with others, or not yet.
-const announce = async ({dice, world, payments}, chargeId) => {
-  for (let times = dice.pick([0, 1, 1, 1, 2]); times > 0; times--) {
-    await world.sendWebhook(
-      chargeId,
-      ...(dice.chance(0.2) ? [dice.pick(payments).provider_ref] : []),
-    );
-  }
-};
+// Its webhook comes once, twice or never, at some later step and in any order.
+const announce = ({dice, webhooks}, chargeId) =>
+  webhooks.push(...Array(dice.pick([0, 1, 1, 1, 2])).fill(chargeId));
 
 const arrive = async (play, {provider_ref: chargeId, amount_cents: cents}) => {
   await play.world.provider.bank.pay(
     chargeId,
     play.dice.chance(0.05) ? cents + 1 : cents,
   );
-  await announce(play, chargeId);
+  announce(play, chargeId);
 };
 
-const SWEPT_CALLS = [
-  'getCharge',
-  'cancelCharge',
-  'refund',
-  'refund',
-  'getRefund',
-  'quote',
-  'send',
-  'send',
-  'get',
-  'listMovements',
-];
+const takeFrom = (queue, most) => play => {
+  const taken = play[queue].splice(
+    play.dice.upTo(play[queue].length),
+    1 + play.dice.upTo(most),
+  );
+  return taken.length > 0 && taken;
+};
+
+const SWEPT_CALLS = {
+  movements: ['listMovements'],
+  charges: ['getCharge', 'cancelCharge'],
+  tables: [],
+  refunds: ['refund', 'refund', 'getRefund'],
+  withdrawals: [],
+  payouts: ['quote', 'send', 'send', 'get'],
+  books: [],
+};
+
+export const MONEY_SWEEPS = Object.keys(SWEPT_CALLS);
+
+// After time passes the sweeps run in any order, with people acting between them.
+const SWEEP_MOVES = Object.fromEntries(
+  MONEY_SWEEPS.map(name => [
+    `sweep ${name}`,
+    [
+      300,
+      play => play.unswept.delete(name),
+      async ({world}) => (await world.scheduler.sweep(name)) || 'idle',
+      SWEPT_CALLS[name],
+    ],
+  ]),
+);
 
 /** As TABLE_MOVES, with the provider calls that a fault may strike. */
 export const MONEY_MOVES = {
+  ...SWEEP_MOVES,
   checkout: [
     400,
     unpaidSeat,
@@ -106,18 +121,12 @@ export const MONEY_MOVES = {
     400,
     charge(payment => payment.at_provider === 'open'),
     arrive,
-    ['getCharge'],
   ],
-  moneyArrivesLateOrTwice: [
-    6,
-    charge(is('failed', 'held')),
-    arrive,
-    ['getCharge'],
-  ],
-  lateWebhook: [
-    6,
-    charge(always),
-    (play, payment) => announce(play, payment.provider_ref),
+  moneyArrivesLateOrTwice: [6, charge(is('failed', 'held')), arrive],
+  webhook: [
+    300,
+    takeFrom('webhooks', 2),
+    ({world}, chargeIds) => world.sendWebhook(...chargeIds),
     ['getCharge'],
   ],
   chargeBack: [
@@ -125,9 +134,8 @@ export const MONEY_MOVES = {
     one('arrivals', always),
     async (play, arrival) => {
       await play.world.provider.bank.chargeBack(arrival.id);
-      await announce(play, arrival.charge_id);
+      announce(play, arrival.charge_id);
     },
-    ['getCharge'],
   ],
   favour: [
     2,
@@ -197,24 +205,19 @@ export const MONEY_MOVES = {
   timePasses: [
     80,
     always,
-    play =>
-      play.pass(
-        play.dice.pick([
-          MINUTE,
-          5 * MINUTE,
-          40 * MINUTE,
-          6 * HOUR,
-          13 * HOUR,
-          13 * HOUR,
-          25 * HOUR,
-        ]),
-      ),
-    SWEPT_CALLS,
-  ],
-  timePassesUnswept: [
-    8,
-    always,
-    ({dice, world: {clock}}) =>
-      clock.set(clock.now().getTime() + dice.upTo(30) * HOUR),
+    ({dice, unswept, world: {clock}}) => {
+      clock.set(
+        clock.now().getTime() +
+          dice.pick([
+            MINUTE,
+            5 * MINUTE,
+            40 * MINUTE,
+            6 * HOUR,
+            13 * HOUR,
+            25 * HOUR,
+          ]),
+      );
+      MONEY_SWEEPS.forEach(name => unswept.add(name));
+    },
   ],
 };

@@ -1,6 +1,13 @@
 import type {Context} from '../../context';
-import {changeTable} from '../../steps/tables/change-table';
+import {transact} from '../../db/transaction';
+import {lockTable} from '../../steps/tables/change-table';
+import {saveDerived} from '../../steps/tables/save-derived';
+import {settleTable} from '../../steps/tables/settle-table';
 
-/** An empty change: entering a table is what runs its reminders, lapses and releases. */
+/** Runs the reminders, lapses and releases that have fallen due at a table. */
 export const wakeTable = (ctx: Context, tableId: string) =>
-  changeTable(ctx, tableId, async () => {});
+  transact(ctx, async work => {
+    await lockTable(work, tableId);
+    const {state, wakeAt} = await settleTable(work, tableId, []);
+    await saveDerived(work, state, wakeAt);
+  });

@@ -7,6 +7,15 @@ import {settleTable} from './settle-table';
 
 type Change<Result> = (work: Work, state: TableState) => Promise<Result>;
 
+// A plain FOR UPDATE would also block inserts that refer to the table, such as chat.
+export const lockTable = ({db}: Work, tableId: string) =>
+  db
+    .selectFrom('gameTables')
+    .select('id')
+    .where('id', '=', tableId)
+    .forNoKeyUpdate()
+    .execute();
+
 /**
  * Every change to a table, its seats, sessions or payments comes through here.
  * It locks the table, catches up on deadlines, makes the change, and then does
@@ -18,13 +27,7 @@ export const withTable = async <Result>(
   change: Change<Result>,
   sessionIds: string[] = [],
 ) => {
-  // A plain FOR UPDATE would also block inserts that refer to the table, such as chat.
-  await work.db
-    .selectFrom('gameTables')
-    .select('id')
-    .where('id', '=', tableId)
-    .forNoKeyUpdate()
-    .execute();
+  await lockTable(work, tableId);
   const before = await settleTable(work, tableId, sessionIds);
   const result = await change(work, before.state);
   const after = await settleTable(work, tableId, sessionIds);
