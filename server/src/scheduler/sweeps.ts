@@ -1,4 +1,10 @@
 import {finishErasure} from '../flows/accounts/finish-erasure';
+import {
+  announceTable,
+  startAnnouncements,
+} from '../flows/alerts/announce-table';
+import {dropEndedPauses} from '../flows/alerts/drop-ended-pauses';
+import {dropOldTallies} from '../flows/demand/drop-old-tallies';
 import {compareBooks} from '../flows/ledger/compare-books';
 import {fetchMovements, planFirstDay} from '../flows/ledger/fetch-movements';
 import {mailNotice} from '../flows/notices/mail-notice';
@@ -19,6 +25,10 @@ const fetchDueMovements: Sweep = async ctx => {
   return eachDue('statementDays', 'fetchAt', fetchMovements, 'day')(ctx);
 };
 
+const announceTables: Sweep = async ctx =>
+  (await startAnnouncements(ctx)) +
+  (await eachDue('announcements', 'resumeAt', announceTable, 'tableId')(ctx));
+
 /** Everything that happens because time passed. Each runs every minute. */
 export const SWEEPS: Record<string, Sweep> = {
   movements: withProvider(fetchDueMovements),
@@ -28,6 +38,9 @@ export const SWEEPS: Record<string, Sweep> = {
   withdrawals: withProvider(withdrawAutomatically),
   payouts: withProvider(eachDue('payouts', 'checkAt', sendPayout)),
   books: eachDue('statementDays', 'compareAt', compareBooks, 'day'),
+  alerts: announceTables,
+  pauses: dropEndedPauses,
+  tallies: dropOldTallies,
   mail: eachDue('notices', 'mailAt', mailNotice),
   erasures: eachDue('users', 'eraseAt', finishErasure),
 };
