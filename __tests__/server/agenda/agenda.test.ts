@@ -190,7 +190,7 @@ test('more tables and sessions cost no more queries', async () => {
     for (const part of ['', '/requests', '/past', '/ended-seats']) {
       await player.get(`/agenda${part}`);
     }
-    return query.mock.calls.filter(([text]) => /^select .* from /.test(text));
+    return query.mock.calls.filter(([{text}]) => /^select .* from /.test(text));
   };
 
   const {length} = await queriesOf(casual);

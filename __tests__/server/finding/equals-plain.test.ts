@@ -86,9 +86,11 @@ const expectWholeDeck = async ({player, query, expected}) => {
 };
 
 test('the whole deck equals the plain rule, whether few tables are scored or many are walked', async () => {
-  const queries = jest.spyOn(world.ctx.pool, 'query');
+  const queries = jest.spyOn(world.db, 'executeQuery');
   await forAnyDeck(1, 50, expectWholeDeck);
-  const texts = [...new Set(queries.mock.calls.map(([{text}]) => text))].join();
+  const texts = [
+    ...new Set(queries.mock.calls.map(([query]) => query.sql)),
+  ].join();
   queries.mockRestore();
   expect(texts).toContain(') scored');
   expect(texts).toContain('band.shelves');

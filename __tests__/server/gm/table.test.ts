@@ -65,7 +65,7 @@ test('more tables, members, requests and sessions cost no more queries', async (
     ]) {
       query.mockClear();
       await gm.get(path);
-      counts[path] = query.mock.calls.filter(([text]) =>
+      counts[path] = query.mock.calls.filter(([{text}]) =>
         /^select .* from "/.test(text),
       ).length;
     }

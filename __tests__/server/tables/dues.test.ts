@@ -1,3 +1,5 @@
+import {transact} from '../../../server/src/db/transaction';
+import {setSuspended} from '../../../server/src/steps/operator/suspension';
 import {after, campaign, statusOf} from '../../support/server/scenes';
 import {DAY, HOUR, MINUTE, worldPerTest} from '../../support/server/world';
 
@@ -167,4 +169,23 @@ test('sessions are paid up to 60 days ahead, and a far first one at once', async
   await expect(charge(sessions[0])).rejects.toMatchObject({
     code: 'already_paid',
   });
+});
+
+test('while its GM is suspended a table takes no money and lapses nobody', async () => {
+  const {gm, sessions, charge, dueAt, seatStatus} = await paidCampaign();
+  const warrant = {operator: 'operador@example.com', reason: 'Under review'};
+  const suspend = suspends =>
+    transact(world.ctx, work => setSuspended(work, warrant, gm.id, suspends));
+
+  await suspend(true);
+  await expect(charge(sessions[1])).rejects.toMatchObject({
+    code: 'payments_paused',
+  });
+  await world.goTo(sessions[1].startsAt, -5 * HOUR);
+  await suspend(false);
+
+  expect([await seatStatus(), await dueAt()]).toEqual([
+    'accepted',
+    sessions[1].startsAt,
+  ]);
 });

@@ -6,6 +6,7 @@ import {
 } from 'kysely';
 import pg from 'pg';
 import type {Logger} from 'pino';
+import {withNamedStatements} from './named-statements';
 import type {DB} from './schema';
 
 export type Db = Kysely<DB>;
@@ -36,6 +37,6 @@ export const openPool = (url: string, size: number, log: Logger) => {
 
 export const queryBuilderOn = (pool: pg.Pool): Db =>
   new Kysely<DB>({
-    dialect: new PostgresDialect({pool}),
+    dialect: new PostgresDialect({pool: withNamedStatements(pool)}),
     plugins: [new CamelCasePlugin()],
   });

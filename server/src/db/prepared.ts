@@ -1,14 +1,7 @@
-import {randomUUID} from 'node:crypto';
-import {
-  CamelCasePlugin,
-  sql,
-  type CompiledQuery,
-  type RawBuilder,
-} from 'kysely';
-import type pg from 'pg';
+import {sql, type CompiledQuery, type RawBuilder} from 'kysely';
 import type {Db} from './connection';
 
-export type Database = {db: Db; pool: pg.Pool};
+export type Database = {db: Db};
 
 type ValueByType = Record<'int' | 'float8', number> &
   Record<'uuid' | 'json' | 'table_format', string> &
@@ -43,23 +36,21 @@ const inputsOf = <Types extends InputTypes>(types: Types) =>
   ) as Inputs<Types>;
 
 /** Kysely numbers every mention of an input. This sends each only once. */
-const withoutRepeats = ({sql: text, parameters, queryId}: CompiledQuery) => {
-  const distinct = [...new Set(parameters)];
+const withoutRepeats = <Result>(query: CompiledQuery<Result>) => {
+  const distinct = [...new Set(query.parameters)];
   return {
-    queryId,
+    ...query,
     parameters: distinct,
-    text: text.replace(
+    sql: query.sql.replace(
       /\$(\d+)/g,
-      (_, number) => `$${distinct.indexOf(parameters[number - 1]) + 1}`,
+      (_, number) => `$${distinct.indexOf(query.parameters[number - 1]) + 1}`,
     ),
   };
 };
 
-const COLUMNS_HAVE_CHANGED = '0A000';
-
 /**
- * For the few reads that take longer to build and plan than to run: built once, and
- * planned once for each connection. It runs outside any transaction. A value left out is null.
+ * For the few reads that take longer to build and plan than to run: built once,
+ * and planned once for each connection. A value left out is null.
  */
 export const prepared = <const Types extends InputTypes, Result>(
   types: Types,
@@ -68,29 +59,13 @@ export const prepared = <const Types extends InputTypes, Result>(
     db: Db,
   ) => {compile: (db: Db) => CompiledQuery<Result>},
 ) => {
-  const camelCase = new CamelCasePlugin();
-  let query: ReturnType<typeof withoutRepeats> | undefined;
-  let name: string | undefined;
+  let query: CompiledQuery<Result> | undefined;
 
-  return async ({db, pool}: Database, given: Values<Types>) => {
+  return async ({db}: Database, given: Values<Types>) => {
     query ??= withoutRepeats(build(inputsOf(types), db).compile(db));
-    const {text, parameters, queryId} = query;
-    const values = parameters.map(value =>
+    const parameters = query.parameters.map(value =>
       value instanceof Blank ? given[value.name] : value,
     );
-    const run = () => pool.query({name: (name ??= randomUUID()), text, values});
-    const {rows} = await run().catch(error => {
-      if (error.code !== COLUMNS_HAVE_CHANGED) {
-        throw error;
-      }
-      // A newer process has migrated the database.
-      name = undefined;
-      return run();
-    });
-    const camelCased = await camelCase.transformResult({
-      queryId,
-      result: {rows},
-    });
-    return camelCased.rows as Result[];
+    return (await db.executeQuery<Result>({...query, parameters})).rows;
   };
 };

@@ -1,109 +1,130 @@
+import type {Expression} from 'kysely';
+import {jsonArrayFrom} from 'kysely/helpers/postgres';
 import type {TableState} from '../rules/table-state';
-import {anyOf} from './any-of';
 import type {Db} from './connection';
 import {notFound} from './find';
+import {prepared} from './prepared';
 
-const loadTables = (db: Db, tableIds: string[]) =>
+type Id = Expression<string>;
+
+const requestsAt = (db: Db, tableId: Id) =>
   db
-    .selectFrom('gameTables as t')
-    .innerJoin('users as gm', 'gm.id', 't.gmId')
-    .selectAll('t')
-    .select(eb => {
-      const requests = eb
-        .selectFrom('memberships as m')
-        .whereRef('m.tableId', '=', 't.id')
-        .where('m.status', '=', 'requested');
-      return [
-        'gm.isFounder as gmIsFounder',
-        'gm.suspendedAt as gmSuspendedAt',
-        requests
-          .select('m.createdAt')
-          .orderBy('m.createdAt')
-          .limit(1)
-          .as('oldestRequestAt'),
-        requests
-          .where('m.fromWaitlist', '=', true)
-          .select(eb.fn.countAll<number>().as('count'))
-          .as('offersOut'),
-        eb
-          .selectFrom('waitlist as w')
-          .select('w.userId')
-          .whereRef('w.tableId', '=', 't.id')
-          .orderBy('w.number')
-          .limit(1)
-          .as('firstWaitingId'),
-      ];
-    })
-    .where('t.id', '=', anyOf(tableIds))
-    .execute();
+    .selectFrom('memberships')
+    .where('tableId', '=', tableId)
+    .where('status', '=', 'requested');
 
-const loadMembers = (db: Db, tableIds: string[]) =>
+const membersAt = (db: Db, tableId: Id) =>
   db
     .selectFrom('memberships as m')
     .selectAll('m')
     .select(eb =>
       eb
         .selectFrom('payments as p')
-        .select(eb.fn.countAll<number>().as('count'))
+        .select(eb.fn.countAll().as('count'))
         .whereRef('p.membershipId', '=', 'm.id')
         .where('p.status', 'in', ['held', 'released'])
-        .$asScalar()
-        .$notNull()
         .as('keptPayments'),
     )
-    .where('m.tableId', '=', anyOf(tableIds))
+    .where('m.tableId', '=', tableId)
     .where('m.status', '=', 'accepted')
-    .orderBy('m.number')
-    .execute();
+    .orderBy('m.number');
 
-const loadSessions = async (db: Db, tableIds: string[], alsoIds: string[]) => {
-  const sessions = await db
-    .selectFrom('sessions')
-    .selectAll()
-    .where('tableId', '=', anyOf(tableIds))
-    .where(eb => eb('settledAt', 'is', null).or('id', '=', anyOf(alsoIds)))
-    .orderBy('startsAt')
-    .orderBy('id')
-    .execute();
-  const sessionIds = anyOf(sessions.map(session => session.id));
-  const attendance = await db
-    .selectFrom('attendance')
-    .selectAll()
-    .where('sessionId', '=', sessionIds)
-    .execute();
-  const payments = await db
+const paymentsFor = (db: Db, sessionId: Id) =>
+  db
     .selectFrom('payments as p')
     .leftJoin('disputes as d', 'd.paymentId', 'p.id')
     .selectAll('p')
     .select('d.status as disputeStatus')
-    .where('p.sessionId', '=', sessionIds)
+    .where('p.sessionId', '=', sessionId)
     .where(eb => eb('p.status', '=', 'pending').or('p.heldAt', 'is not', null))
-    .orderBy('p.number')
-    .execute();
-  return sessions.map(session => ({
-    ...session,
-    attendance: attendance.filter(row => row.sessionId === session.id),
-    payments: payments.filter(row => row.sessionId === session.id),
-  }));
+    .orderBy('p.number');
+
+const sessionsAt = (db: Db, tableId: Id, alsoIds: Expression<string[]>) =>
+  db
+    .selectFrom('sessions as s')
+    .selectAll('s')
+    .select(eb => [
+      jsonArrayFrom(
+        eb
+          .selectFrom('attendance')
+          .selectAll()
+          .whereRef('sessionId', '=', 's.id'),
+      ).as('attendance'),
+      jsonArrayFrom(paymentsFor(db, eb.ref('s.id'))).as('payments'),
+    ])
+    .where('s.tableId', '=', tableId)
+    .where(eb =>
+      eb('s.settledAt', 'is', null).or('s.id', '=', eb.fn.any(alsoIds)),
+    )
+    .orderBy('s.startsAt')
+    .orderBy('s.id');
+
+const stateRows = prepared(
+  {tableIds: 'uuid[]', sessionIds: 'uuid[]'},
+  (input, db) =>
+    db
+      .selectFrom('gameTables as t')
+      .innerJoin('users as gm', 'gm.id', 't.gmId')
+      .selectAll('t')
+      .select(({fn, ref, selectFrom}) => [
+        'gm.isFounder as gmIsFounder',
+        'gm.suspendedAt as gmSuspendedAt',
+        requestsAt(db, ref('t.id'))
+          .select('createdAt')
+          .orderBy('createdAt')
+          .limit(1)
+          .as('oldestRequestAt'),
+        requestsAt(db, ref('t.id'))
+          .where('fromWaitlist', '=', true)
+          .select(fn.countAll<number>().as('count'))
+          .as('offersOut'),
+        selectFrom('waitlist as w')
+          .select('w.userId')
+          .whereRef('w.tableId', '=', 't.id')
+          .orderBy('w.number')
+          .limit(1)
+          .as('firstWaitingId'),
+        jsonArrayFrom(membersAt(db, ref('t.id'))).as('members'),
+        jsonArrayFrom(sessionsAt(db, ref('t.id'), input.sessionIds)).as(
+          'sessions',
+        ),
+      ])
+      .where(eb => eb('t.id', '=', eb.fn.any(input.tableIds))),
+);
+
+/** Nested rows come as JSON, where an instant is text. Their columns all end in "at" or "until". */
+const withDates = <Row>(rows: Record<string, unknown>[]) => {
+  for (const row of rows) {
+    for (const [column, value] of Object.entries(row)) {
+      if (typeof value === 'string' && /(At|Until)$/.test(column)) {
+        row[column] = new Date(value);
+      }
+    }
+  }
+  return rows as Row[];
 };
 
-/** Five queries, however many tables. Settled sessions come only when named. */
+/** One query, and so one consistent moment, however many tables. Settled sessions come only when named. */
 export const loadTableStates = async (
   db: Db,
   now: Date,
   tableIds: string[],
-  alsoSessionIds: string[] = [],
-): Promise<TableState[]> => {
-  const tables = await loadTables(db, tableIds);
-  const members = await loadMembers(db, tableIds);
-  const sessions = await loadSessions(db, tableIds, alsoSessionIds);
-  return tables.map(table => ({
-    now,
-    table,
-    members: members.filter(member => member.tableId === table.id),
-    sessions: sessions.filter(session => session.tableId === table.id),
-  }));
-};
+  sessionIds: string[] = [],
+): Promise<TableState[]> =>
+  (await stateRows({db}, {tableIds, sessionIds})).map(
+    ({members, sessions, ...table}) => ({
+      now,
+      table,
+      members: withDates(members),
+      sessions: withDates(
+        sessions.map(session => ({
+          ...session,
+          attendance: withDates(session.attendance),
+          payments: withDates(session.payments),
+        })),
+      ),
+    }),
+  );
 
 export const loadTableState = async (
   db: Db,

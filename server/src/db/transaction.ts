@@ -22,15 +22,13 @@ export const transact = async <Result>(
   const effects: Effect[] = [];
   let result: Result;
   try {
-    result = await ctx.db
-      .transaction()
-      .execute(db =>
-        change({
-          db,
-          now: ctx.clock.now(),
-          afterCommit: effect => effects.push(effect),
-        }),
-      );
+    result = await ctx.db.transaction().execute(db =>
+      change({
+        db,
+        now: ctx.clock.now(),
+        afterCommit: effect => effects.push(effect),
+      }),
+    );
   } catch (error) {
     if (
       retries &&

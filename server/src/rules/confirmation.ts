@@ -1,7 +1,7 @@
 import {addHours} from 'date-fns/addHours';
 import {attendanceOf, heldPayments, type Session} from './table-state';
 
-export const DISPUTE_WINDOW_HOURS = 48;
+const DISPUTE_WINDOW_HOURS = 48;
 
 export const releaseAtOf = (session: Pick<Session, 'gmConfirmedAt'>) =>
   session.gmConfirmedAt &&

@@ -58,7 +58,8 @@ export type Due = {at: Date; session: Session | undefined};
 
 /** What a member must pay and by when, earliest first. Missing any of them loses the seat. */
 export const duesOf = (state: TableState, member: Member): Due[] => {
-  if (state.table.priceCents === 0 || openSessions(state).length === 0) {
+  const {priceCents, gmSuspendedAt} = state.table;
+  if (priceCents === 0 || gmSuspendedAt || openSessions(state).length === 0) {
     return [];
   }
   const unpaid = unpaidSessions(state, member.userId);

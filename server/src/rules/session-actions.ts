@@ -56,6 +56,7 @@ const RULES: Record<SessionAction, Rule[]> = {
     notCancelled,
     notEnded,
     owesIt,
+    ({table}) => table.gmSuspendedAt && no.PAYMENTS_PAUSED,
   ],
   skip: [
     isMember,

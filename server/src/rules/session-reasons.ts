@@ -132,3 +132,10 @@ export const TOO_MANY_SESSIONS = reason(
   `A table can have up to ${MAX_SESSIONS_AHEAD} sessions to come.`,
   'schedule.count',
 );
+
+export const PAYMENTS_PAUSED = reason(
+  409,
+  'payments_paused',
+  'Os pagamentos desta mesa estão pausados. Sua vaga continua guardada.',
+  'Payments at this table are paused. Your seat is kept.',
+);

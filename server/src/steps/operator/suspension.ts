@@ -1,14 +1,34 @@
 import {latestMembership, stopWaiting} from '../../db/seats';
 import type {Work} from '../../db/transaction';
 import {tell} from '../../notices/tell';
+import {graceFrom} from '../../rules/dues';
 import {Refusal} from '../../rules/refusal';
 import {playerIds, sessionsToCome} from '../../rules/table-state';
 import {endAllTokens} from '../accounts/tokens';
 import {endMembership} from '../seats/end-membership';
-import {withTable} from '../tables/change-table';
+import {lockTable, withTable} from '../tables/change-table';
 import {refuseIfParty} from './impartiality';
 import {logAction, type Warrant} from './log-action';
 import {CASE_CHANGED} from './stale-reasons';
+
+// Nobody could pay while the GM was suspended, so each player gets a day before any lapse.
+const renewGrace = async (work: Work, tableId: string) => {
+  await lockTable(work, tableId);
+  await work.db
+    .updateTable('memberships')
+    .set(eb => ({
+      graceUntil: graceFrom(work.now),
+      securedAt: eb
+        .case()
+        .when('securedAt', 'is', null)
+        .then(eb.ref('securedAt'))
+        .else(work.now)
+        .end(),
+    }))
+    .where('tableId', '=', tableId)
+    .where('status', '=', 'accepted')
+    .execute();
+};
 
 // Entering a table is what lists or unlists it.
 const visitOwnTables = async (
@@ -24,6 +44,9 @@ const visitOwnTables = async (
     .orderBy('id')
     .execute();
   for (const {tableId} of tables) {
+    if (news === 'gm_reinstated') {
+      await renewGrace(work, tableId);
+    }
     await withTable(work, tableId, async (_, state) => {
       if (sessionsToCome(state).length > 0) {
         await tell(work, playerIds(state), news, {tableId});
