@@ -20,8 +20,12 @@ const pt = {
     'Suas mensagens ficam nos chats, como “Usuário excluído”.',
     'Os registros de pagamentos ficam, sem seu nome nem seu e-mail.',
   ],
-  openTables: (count: number) => `Mesas suas que serão encerradas: ${count}.`,
-  seats: (count: number) => `Mesas em que você perde a vaga: ${count}.`,
+  openTables: (count: number) =>
+    count === 1
+      ? 'Sua mesa é encerrada.'
+      : `Suas ${count} mesas são encerradas.`,
+  seats: (count: number) =>
+    count === 1 ? 'Sua vaga é liberada.' : `Suas ${count} vagas são liberadas.`,
   payout: (amount: string, to: string) =>
     `Seu saldo de ${amount} vai para ${to}.`,
   askDestination: (amount: string) =>
@@ -68,8 +72,10 @@ export const DELETION_TEXTS: Bilingual<typeof pt> = {
       'Your messages stay in chats, as “Deleted user”.',
       'Payment records stay, without your name or e-mail.',
     ],
-    openTables: count => `Tables of yours that will close: ${count}.`,
-    seats: count => `Tables where you lose your seat: ${count}.`,
+    openTables: count =>
+      count === 1 ? 'Your table closes.' : `Your ${count} tables close.`,
+    seats: count =>
+      count === 1 ? 'Your seat is freed.' : `Your ${count} seats are freed.`,
     payout: (amount, to) => `Your balance of ${amount} goes to ${to}.`,
     askDestination: amount =>
       `You have a balance of ${amount}. Tell us where to send it.`,

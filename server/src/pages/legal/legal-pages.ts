@@ -16,7 +16,11 @@ export const legalPages = async (app: FastifyInstance) => {
   for (const [path, textOf] of Object.entries(PAGES)) {
     const text = textOf(COMPANY_NAME, COMPANY_CONTACT);
     app.get(path, {config: {access: 'public'}}, ({language}, reply) =>
-      showPage(reply, 'legal/legal', {...text[language], links: LINKS}),
+      showPage(reply, 'legal/legal', {
+        ...text[language],
+        links: LINKS,
+        stylesheet: 'reading.css',
+      }),
     );
   }
 };
