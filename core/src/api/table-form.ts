@@ -38,6 +38,7 @@ const facts = {
   safetyTools: v.optional(
     v.pipe(
       v.array(v.picklist(SAFETY_TOOLS)),
+      v.maxLength(SAFETY_TOOLS.length),
       v.transform(chosen => SAFETY_TOOLS.filter(tool => chosen.includes(tool))),
     ),
     [],

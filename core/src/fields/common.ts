@@ -45,5 +45,14 @@ export const inQuery = (schema: v.GenericSchema<number>) =>
     schema,
   );
 
-export const latitude = v.pipe(v.number(), v.minValue(-90), v.maxValue(90));
-export const longitude = v.pipe(v.number(), v.minValue(-180), v.maxValue(180));
+const degrees = (max: number) =>
+  v.pipe(
+    v.number(),
+    v.minValue(-max),
+    v.maxValue(max),
+    // PostgreSQL fails with an underflow on numbers such as 5e-324.
+    v.transform(angle => (Math.abs(angle) < 1e-12 ? 0 : angle)),
+  );
+
+export const latitude = degrees(90);
+export const longitude = degrees(180);

@@ -13,6 +13,8 @@ import {showPage} from './shared/show-page';
 const PROBLEM_TITLE: Bilingual = {pt: 'Não rolou', en: 'That did not work'};
 
 export const pages = async (app: FastifyInstance) => {
+  // A refused form is shown again, so its values must be text, as JSON's need not be.
+  app.removeAllContentTypeParsers();
   await app.register(formbody);
   app.setErrorHandler((error, {language, log}, reply) => {
     const {status, body} = describeError(error, language, log);
