@@ -1,6 +1,30 @@
 import type {FastifyRequest} from 'fastify';
 import {pino} from 'pino';
 
+const MAX_MESSAGE_LENGTH = 300;
+
+// Databases and parsers quote the value they choke on, and mail servers name the recipient.
+const MAY_BE_PERSONAL = /".*|\S*(?:@|\d{4}|[\w-]{32})\S*/gs;
+
+type Failure = Partial<NodeJS.ErrnoException> & {constraint?: string};
+
+const withoutValues = ({
+  name,
+  message = '',
+  code,
+  constraint,
+  stack,
+}: Failure) => ({
+  name,
+  message: message.slice(0, MAX_MESSAGE_LENGTH).replace(MAY_BE_PERSONAL, '…'),
+  code,
+  constraint,
+  stack: stack
+    ?.replace(message, '')
+    .match(/^ +at .*/gm)
+    ?.join('\n'),
+});
+
 /** Paths, queries and database details can hold secrets or addresses, so none is logged. */
 export const createLog = (level: string) =>
   pino({
@@ -10,11 +34,6 @@ export const createLog = (level: string) =>
         method: request.method,
         route: request.routeOptions.url,
       }),
-      err: ({name, message, code, stack}: NodeJS.ErrnoException) => ({
-        name,
-        message,
-        code,
-        stack,
-      }),
+      err: withoutValues,
     },
   });

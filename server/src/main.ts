@@ -31,7 +31,7 @@ const start = async () => {
   await migrate(settings.DATABASE_URL).catch(blame('DATABASE_URL'));
 
   const clock = {now: () => new Date()};
-  const {app, scheduler} = buildServer({
+  const {app, scheduler, metrics} = buildServer({
     settings,
     clock,
     mail: smtpMail(settings),
@@ -40,6 +40,9 @@ const start = async () => {
   await app
     .listen({host: settings.HOST, port: settings.PORT})
     .catch(blame('PORT'));
+  await metrics
+    ?.listen({host: settings.METRICS_HOST, port: settings.METRICS_PORT})
+    .catch(blame('METRICS_PORT'));
   await scheduler.start();
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => app.close().then(() => process.exit()));

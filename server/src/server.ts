@@ -4,9 +4,10 @@ import Fastify, {type FastifyBaseLogger} from 'fastify';
 import type {Context, Handed} from './context';
 import {openPool, queryBuilderOn} from './db/connection';
 import {createLog} from './log';
+import {buildMetricsServer} from './metrics/metrics';
 import {pages} from './pages/pages';
 import {guardRequests} from './routes/http/guard';
-import {answerErrors} from './routes/http/errors';
+import {answerBadPath, answerErrors} from './routes/http/errors';
 import {routes} from './routes/routes';
 import {acceptSockets, createSockets} from './routes/socket/sockets';
 import {createScheduler} from './scheduler/scheduler';
@@ -27,6 +28,7 @@ export const buildServer = (handed: Handed) => {
     genReqId: () => randomUUID(),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 60_000,
+    frameworkErrors: answerBadPath,
     trustProxy: (_, hop) => hop < settings.TRUSTED_PROXIES,
   });
   const ctx: Context = {
@@ -46,6 +48,7 @@ export const buildServer = (handed: Handed) => {
   });
   guardRequests(app);
   answerErrors(app);
+  const metrics = settings.METRICS_PORT ? buildMetricsServer(app) : undefined;
   app.register(routes);
   app.register(pages);
   acceptSockets(ctx);
@@ -55,9 +58,10 @@ export const buildServer = (handed: Handed) => {
     ctx.io.engine.close();
   });
   app.addHook('onClose', async () => {
+    await metrics?.close();
     await scheduler.stop();
     await ctx.io.close();
     await pool.end();
   });
-  return {app, ctx, scheduler};
+  return {app, ctx, scheduler, metrics};
 };

@@ -48,6 +48,9 @@ const SETTINGS = v.object(
     TRUSTED_PROXIES: whole(0, 10, 0),
     ADDRESS_RATE_LIMIT: whole(1, 1e9, 600),
     ACCOUNT_RATE_LIMIT: whole(1, 1e9, 600),
+    METRICS_HOST: v.optional(v.string(), '127.0.0.1'),
+    /** 0 turns metrics off. */
+    METRICS_PORT: whole(0, 65_535, 0),
     LOG_LEVEL: v.optional(
       v.picklist(
         ['silent', 'error', 'warn', 'info', 'debug'],

@@ -1,9 +1,12 @@
 import {Logger, parseCronItems, run, type Runner} from 'graphile-worker';
 import type {Context} from '../context';
+import {prune} from './prune';
+import type {Sweep} from './sweep';
 import {SWEEPS} from './sweeps';
 
 export const createScheduler = (ctx: Context) => {
-  const names = Object.keys(SWEEPS);
+  const sweeps: Record<string, Sweep> = {...SWEEPS, prune};
+  const names = Object.keys(sweeps);
   const running = new Map<string, Promise<number>>();
   const wanted = new Set<string>();
   let runner: Runner | undefined;
@@ -13,7 +16,7 @@ export const createScheduler = (ctx: Context) => {
     let total = 0;
     try {
       while (wanted.delete(name) && !stopping) {
-        const count = (await SWEEPS[name]?.(ctx)) ?? 0;
+        const count = (await sweeps[name]?.(ctx)) ?? 0;
         if (count) {
           total += count;
           wanted.add(name);

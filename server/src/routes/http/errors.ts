@@ -1,7 +1,13 @@
-import type {FastifyBaseLogger, FastifyInstance} from 'fastify';
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+} from 'fastify';
 import type {RefusalBody} from '@vairolar/core/api/refusal';
 import type {Language} from '@vairolar/core/language';
 import {NOT_FOUND, reason, Refusal} from '../../rules/refusal';
+import {languageIn} from './language';
 
 const TOO_LARGE = reason(
   413,
@@ -32,6 +38,7 @@ const FAILED = reason(
 );
 
 const LOCK_TIMED_OUT = '55P03';
+const USUAL_WAIT_SECONDS = 60;
 
 const asRefusal = (error: unknown, log: FastifyBaseLogger) => {
   if (error instanceof Refusal) {
@@ -63,7 +70,34 @@ export const describeError = (
   return {status: why.status, body};
 };
 
+/** The router turns a malformed or overlong path away before any hook runs. */
+export const answerBadPath = (
+  error: Error,
+  {id, headers, log}: FastifyRequest,
+  reply: FastifyReply,
+) => {
+  const language = languageIn(headers['accept-language']);
+  const {status, body} = describeError(error, language, log);
+  reply.code(status).header('x-request-id', id).send(body);
+};
+
+// Hooks, because pages have error handlers of their own.
+const sayWhenToRetry = (app: FastifyInstance) => {
+  app.addHook('onError', async (_, reply, error) => {
+    if (error instanceof Refusal && 'retryAfterSeconds' in error.extra) {
+      reply.header('retry-after', error.extra.retryAfterSeconds);
+    }
+  });
+  app.addHook('onSend', (_, reply, payload, done) => {
+    if (reply.statusCode === 429 && !reply.hasHeader('retry-after')) {
+      reply.header('retry-after', USUAL_WAIT_SECONDS);
+    }
+    done(null, payload);
+  });
+};
+
 export const answerErrors = (app: FastifyInstance) => {
+  sayWhenToRetry(app);
   app.setErrorHandler((error, request, reply) => {
     const {status, body} = describeError(error, request.language, request.log);
     return reply.code(status).send(body);

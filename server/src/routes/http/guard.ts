@@ -1,4 +1,4 @@
-import type {FastifyInstance, FastifyRequest} from 'fastify';
+import type {FastifyInstance} from 'fastify';
 import type {Endpoint} from '@vairolar/core/endpoint';
 import type {Language} from '@vairolar/core/language';
 import type {Context} from '../../context';
@@ -6,7 +6,8 @@ import {authenticate} from '../../flows/accounts/authenticate';
 import {reason, refuseIf} from '../../rules/refusal';
 import type {Viewer} from '../../rules/viewer';
 import {languageIn} from './language';
-import {spendRate, type RateLimit} from './rate-limit';
+import {limitRequest} from './limit-request';
+import type {RateLimit} from './rate-limit';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -32,21 +33,6 @@ const PROFILE_NEEDED = reason(
   'Finish your profile first.',
 );
 
-// Many phones share one address, so the account is limited whenever there is one.
-const limitRate = async (ctx: Context, request: FastifyRequest) => {
-  const {config, url} = request.routeOptions;
-  const isPublic = config.access === 'public';
-  const who = isPublic ? request.ip : request.viewer.id;
-  if (request.method !== 'GET' && request.method !== 'HEAD') {
-    const times =
-      ctx.settings[isPublic ? 'ADDRESS_RATE_LIMIT' : 'ACCOUNT_RATE_LIMIT'];
-    await spendRate(ctx, `writes ${who}`, {times, perSeconds: 60});
-  }
-  if (config.rateLimit) {
-    await spendRate(ctx, `${request.method} ${url} ${who}`, config.rateLimit);
-  }
-};
-
 /** Every route needs a token and a finished profile unless its config says otherwise. */
 export const guardRequests = (app: FastifyInstance) => {
   const {ctx} = app;
@@ -55,6 +41,7 @@ export const guardRequests = (app: FastifyInstance) => {
   app.addHook('onRequest', async (request, reply) => {
     const {headers} = request;
     request.language = languageIn(headers['accept-language']);
+    reply.header('x-request-id', request.id);
     // Phones count down by this clock rather than their own.
     reply.header('date', ctx.clock.now().toUTCString());
     reply.header('cache-control', 'no-store');
@@ -73,6 +60,6 @@ export const guardRequests = (app: FastifyInstance) => {
         access === 'player' && !request.viewer.displayName && PROFILE_NEEDED,
       );
     }
-    await limitRate(ctx, request);
+    await limitRequest(ctx, request);
   });
 };

@@ -8,7 +8,7 @@ import type {CodePurpose} from '../../db/schema';
 import {transact, type Work} from '../../db/transaction';
 import {codeLetter} from '../../notices/code-letter';
 import * as no from '../../rules/code-reasons';
-import {refuseIf} from '../../rules/refusal';
+import {Refusal, refuseIf} from '../../rules/refusal';
 
 const LIFE_MIN = 10;
 const MAX_WRONG_TRIES = 5;
@@ -23,6 +23,17 @@ type Addressee = {email: string; purpose: CodePurpose};
 // Keyed, since a million codes are quickly tried against a plain hash.
 const hashOf = ({settings}: Context, text: string) =>
   createHmac('sha256', settings.SECRET_KEY).update(text).digest();
+
+const secondsToWait = (sent: {createdAt: Date}[], now: Date) => {
+  const ages = sent
+    .map(row => (now.getTime() - row.createdAt.getTime()) / 1000)
+    .sort((one, other) => one - other);
+  return Math.max(
+    ...SEND_LIMITS.map(({times, minutes}) =>
+      Math.ceil(minutes * 60 - (ages[times - 1] ?? Infinity)),
+    ),
+  );
+};
 
 const lockCodes = async (
   ctx: Context,
@@ -51,12 +62,10 @@ export const sendCode = async (
   const {id} = await transact(ctx, async work => {
     const {db, now} = work;
     const {emailHash, sent, wrongTries} = await lockCodes(ctx, work, to);
-    const sentWithin = (minutes: number) =>
-      sent.filter(row => addMinutes(row.createdAt, minutes) > now).length;
-    refuseIf(
-      SEND_LIMITS.some(({times, minutes}) => sentWithin(minutes) >= times) &&
-        no.TOO_MANY_CODES,
-    );
+    const retryAfterSeconds = secondsToWait(sent, now);
+    if (retryAfterSeconds > 0) {
+      throw new Refusal(no.TOO_MANY_CODES, {retryAfterSeconds});
+    }
     return db
       .insertInto('emailedCodes')
       .values({
