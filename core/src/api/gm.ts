@@ -9,6 +9,7 @@ import {
 import {byId, inQuery, instant, listOf, uuid} from '../fields/common';
 import {cityId, style} from '../fields/play';
 import {person, publicProfile} from './accounts';
+import {record} from './people';
 import {previewSessionRefund, session} from './sessions';
 import {tableCard} from './tables';
 
@@ -50,8 +51,8 @@ const gmTask = v.variant('kind', [
   }),
   v.object({
     ...atTable,
-    kind: v.picklist(['answer_requests', 'add_sessions']),
-    /** Requests waiting, or sessions left. */
+    kind: v.picklist(['answer_requests', 'answer_questions', 'add_sessions']),
+    /** Requests or questions waiting, or sessions left. */
     count: v.number(),
   }),
 ]);
@@ -78,6 +79,8 @@ const managedTable = v.object({
   ...tableCard.entries,
   members: v.array(member),
   waiting: v.number(),
+  /** Questions that wait for an answer. */
+  unanswered: v.number(),
   /** Every session still to settle, in order of start. */
   sessions: v.array(gmSession),
 });
@@ -86,6 +89,7 @@ export type ManagedTable = v.InferOutput<typeof managedTable>;
 const seatRequest = v.object({
   id: v.string(),
   player: publicProfile,
+  record,
   message: v.nullable(v.string()),
   fromWaitlist: v.boolean(),
   createdAt: instant,

@@ -1,12 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {useAgenda, useOwnRequests, usePastSessions} from '~/api/agenda-api';
+import {useGmsToRate} from '~/api/reviews-api';
 import ListPage from '~/component/Layout/ListPage';
 import Section from '~/component/Layout/Section';
+import RowGroup from '~/component/Rows/RowGroup';
 import {agendaRows, type AgendaRow} from '~/screens/Agenda/agenda-rows';
 import NoSeats from '~/screens/Agenda/NoSeats';
 import PastCard from '~/screens/Agenda/PastCard';
 import SeatCard from '~/screens/Agenda/SeatCard';
 import WaitsCard from '~/screens/Agenda/WaitsCard';
+import RateRow from '~/screens/Trust/Reviews/RateRow';
 import {useNow} from '~/store/clock';
 
 const MyTables = () => {
@@ -15,6 +18,7 @@ const MyTables = () => {
   const agenda = useAgenda();
   const requests = useOwnRequests();
   const past = usePastSessions();
+  const toRate = useGmsToRate();
 
   // With no seat, only the requests can tell whether the screen is really empty.
   const data =
@@ -27,13 +31,16 @@ const MyTables = () => {
     data,
     error: agenda.error ?? requests.error ?? past.error,
     refresh: async () => {
-      await Promise.all([agenda, requests, past].map(part => part.refresh()));
+      await Promise.all(
+        [agenda, requests, past, toRate].map(part => part.refresh()),
+      );
     },
   };
   const rows =
     data &&
     agendaRows(data, {
       hasRequests: Boolean(requests.data?.items.length),
+      hasGmsToRate: Boolean(toRate.data?.items.length),
       past: past.data?.items ?? [],
       now,
     });
@@ -53,6 +60,14 @@ const MyTables = () => {
             requests={requests}
             now={now}
           />
+        );
+      case 'toRate':
+        return (
+          <RowGroup>
+            {toRate.data?.items.map(item => (
+              <RateRow key={item.tableId} {...item} />
+            ))}
+          </RowGroup>
         );
       case 'noSeats':
         return <NoSeats />;

@@ -3,11 +3,13 @@ import {pressingPayment} from '~/screens/Table/Seat/main-action';
 
 type Heading = 'needsYou' | 'upcoming' | 'waiting' | 'past';
 
+type Single = 'waits' | 'noSeats' | 'toRate';
+
 export type AgendaRow =
   | {kind: 'heading'; id: Heading}
   | {kind: 'table'; id: string; table: SeatedTable}
   | {kind: 'session'; id: string; session: PastSession}
-  | {kind: 'waits' | 'noSeats'; id: string};
+  | {kind: Single; id: string};
 
 const under = (id: Heading, rows: AgendaRow[]): AgendaRow[] =>
   rows.length > 0 ? [{kind: 'heading', id}, ...rows] : [];
@@ -24,7 +26,7 @@ const sessionRow = (session: PastSession): AgendaRow => ({
   session,
 });
 
-const onlyIf = (shown: boolean, kind: 'waits' | 'noSeats'): AgendaRow[] =>
+const onlyIf = (shown: boolean, kind: Single): AgendaRow[] =>
   shown ? [{kind, id: kind}] : [];
 
 /** What needs the player comes first, and nothing is listed twice. */
@@ -32,9 +34,15 @@ export const agendaRows = (
   {tables, waitlists, toConfirm}: Agenda,
   {
     hasRequests,
+    hasGmsToRate,
     past,
     now,
-  }: {hasRequests: boolean; past: PastSession[]; now: Date},
+  }: {
+    hasRequests: boolean;
+    hasGmsToRate: boolean;
+    past: PastSession[];
+    now: Date;
+  },
 ) => {
   const toPay = tables.filter(table => pressingPayment(table, now));
   const waits = hasRequests || waitlists.length > 0;
@@ -49,11 +57,11 @@ export const agendaRows = (
       tables.filter(table => !toPay.includes(table)).map(tableRow),
     ),
     ...under('waiting', onlyIf(waits, 'waits')),
-    ...under(
-      'past',
-      past
+    ...under('past', [
+      ...onlyIf(hasGmsToRate, 'toRate'),
+      ...past
         .filter(({id}) => !toConfirm.some(session => session.id === id))
         .map(sessionRow),
-    ),
+    ]),
   ];
 };

@@ -13,6 +13,7 @@ import Sheet from '~/component/Sheets/Sheet';
 import Text from '~/component/Text';
 import type {ChatRow} from '~/screens/Chat/chat-rows';
 import {linksIn} from '~/screens/Chat/links';
+import SafetyRows from '~/screens/Trust/Safety/SafetyRows';
 import {removeFromOutbox, type Unsent} from '~/store/outbox';
 import {copyText} from '~/utils/copy-text';
 import {personName} from '~/utils/labels';
@@ -84,6 +85,14 @@ const MessageActions = ({row, onClose, onResend}: Props) => {
             />
           )}
         </RowGroup>
+      )}
+      {message && other && (
+        <SafetyRows
+          person={other}
+          subject="message"
+          subjectId={message.id}
+          onBlocked={onClose}
+        />
       )}
     </Sheet>
   );

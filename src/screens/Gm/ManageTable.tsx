@@ -7,6 +7,7 @@ import SettledSessions from '~/screens/Gm/Table/SettledSessions';
 import TableHeading from '~/screens/Gm/Table/TableHeading';
 import TableOptions from '~/screens/Gm/Table/TableOptions';
 import UnsettledSessions from '~/screens/Gm/Table/UnsettledSessions';
+import UnansweredBanner from '~/screens/Trust/Asking/UnansweredBanner';
 import type {ScreenProps} from '~/types/routes';
 
 const ManageTable = ({route}: ScreenProps<'ManageTable'>) => {
@@ -24,6 +25,7 @@ const ManageTable = ({route}: ScreenProps<'ManageTable'>) => {
         {table => (
           <>
             <TableHeading table={table} />
+            <UnansweredBanner tableId={tableId} count={table.unanswered} />
             <Requests table={table} query={requests} />
             <UnsettledSessions table={table} />
             {table.status !== 'closed' && <Members table={table} />}

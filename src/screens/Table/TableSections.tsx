@@ -12,6 +12,9 @@ import LabelsSection from '~/screens/Table/Sections/LabelsSection';
 import LeaveSection from '~/screens/Table/Sections/LeaveSection';
 import MatchSection from '~/screens/Table/Sections/MatchSection';
 import SessionsSection from '~/screens/Table/Sections/SessionsSection';
+import QuestionsSection from '~/screens/Trust/Asking/QuestionsSection';
+import RateInvitation from '~/screens/Trust/Reviews/RateInvitation';
+import SafetyRows from '~/screens/Trust/Safety/SafetyRows';
 
 type Props = {table: KnownTable; loading: boolean};
 
@@ -39,7 +42,14 @@ const TableSections = ({table, loading}: Props) => {
       )}
       {card && <LabelsSection table={card} />}
       {card && <GmSection gm={card.gm} utcOffsetMin={card.utcOffsetMin} />}
+      {detail?.sessions.some(
+        ({mine, status}) => mine && status === 'confirmed',
+      ) && <RateInvitation tableId={table.id} />}
+      {detail && <QuestionsSection tableId={table.id} />}
       {detail && <LeaveSection table={detail} />}
+      {card && (
+        <SafetyRows person={card.gm} subject="table" subjectId={card.id} />
+      )}
     </>
   );
 };

@@ -12,6 +12,7 @@ import {
   type TableState,
 } from '../../rules/table-state';
 import type {Viewer} from '../../rules/viewer';
+import {countUnanswered} from '../trust/questions';
 import {ownCard} from './own-card';
 import {readPlayers} from './players';
 import {toGmSession} from './sessions';
@@ -62,14 +63,16 @@ export const readManagedTable = async (
   const {db, clock} = ctx;
   const card = await ownCard(ctx, gm, tableId);
   const state = await loadTableState(db, clock.now(), tableId);
-  const [players, records, {waiting}] = await Promise.all([
+  const [players, records, {waiting}, unansweredAt] = await Promise.all([
     readPlayers(ctx, playerIds(state)),
     readRecords(db, state),
     countWaiting(db, tableId),
+    countUnanswered(db, gm.id, [tableId]),
   ]);
   return {
     ...card,
     waiting,
+    unanswered: unansweredAt(tableId),
     sessions: state.sessions.map(session => toGmSession(state, gm, session)),
     members: players.flatMap(player =>
       state.members

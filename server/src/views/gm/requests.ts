@@ -6,6 +6,7 @@ import type {Viewer} from '../../rules/viewer';
 import {profileMaker} from '../accounts/people';
 import {pageOf} from '../page';
 import {matchOf} from '../tables/cards';
+import {readRecords} from '../trust/records';
 import {ownCard} from './own-card';
 
 const REQUESTS_PAGE_SIZE = 5;
@@ -55,11 +56,14 @@ export const readRequests = async (
   const {items, next} = pageOf(rows, row => row.requestId, REQUESTS_PAGE_SIZE);
   const toProfile = await profileMaker(ctx, items);
   const requestsAt = await countRequests(db, [tableId]);
+  const playerIds = items.map(row => row.id);
+  const recordOf = await readRecords(db, 'player', playerIds);
   return {
     items: items.map(row => ({
       ...matchOf(table, row, clock.now()),
       id: row.requestId,
       player: toProfile(row),
+      record: recordOf(row.id),
       message: row.message,
       fromWaitlist: row.fromWaitlist,
       createdAt: row.requestedAt,

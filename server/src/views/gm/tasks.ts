@@ -12,6 +12,7 @@ import {
   type TableState,
 } from '../../rules/table-state';
 import type {Viewer} from '../../rules/viewer';
+import {countUnanswered} from '../trust/questions';
 import {countRequests} from './requests';
 import {toGmSession} from './sessions';
 
@@ -85,9 +86,10 @@ const about = ({table}: TableState) => ({
 
 export const readTasks = async ({db, clock}: Context, gm: Viewer) => {
   const tableIds = await activeTableIds(db, gm.id);
-  const [states, requestsAt, disputes] = await Promise.all([
+  const [states, requestsAt, unansweredAt, disputes] = await Promise.all([
     loadTableStates(db, clock.now(), tableIds),
     countRequests(db, tableIds),
+    countUnanswered(db, gm.id, tableIds),
     unansweredDisputes(db, gm.id),
   ]);
   states.sort((a, b) => a.table.title.localeCompare(b.table.title));
@@ -108,17 +110,20 @@ export const readTasks = async ({db, clock}: Context, gm: Viewer) => {
       )
       .sort((a, b) => compareAsc(a.session.startsAt, b.session.startsAt));
 
+  const answerTasks = <Kind extends string>(
+    kind: Kind,
+    countAt: typeof requestsAt,
+  ) =>
+    states
+      .filter(({table}) => !table.closedAt && countAt(table.id) > 0)
+      .map(state => ({...about(state), kind, count: countAt(state.table.id)}));
+
   return [
     ...disputes.map(dispute => ({...dispute, kind: 'answer_dispute' as const})),
     ...sessionTasks('short_of_quorum', isShortSoon),
     ...sessionTasks('confirm_session', needsConfirming),
-    ...states
-      .map(state => ({
-        ...about(state),
-        kind: 'answer_requests' as const,
-        count: requestsAt(state.table.id),
-      }))
-      .filter(task => task.count > 0),
+    ...answerTasks('answer_requests', requestsAt),
+    ...answerTasks('answer_questions', unansweredAt),
     ...states.filter(isRunningOut).map(state => ({
       ...about(state),
       kind: 'add_sessions' as const,

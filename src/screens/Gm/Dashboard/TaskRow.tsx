@@ -1,5 +1,6 @@
 import CalendarPlus from '@phosphor-icons/core/assets/regular/calendar-plus.svg';
 import HandWaving from '@phosphor-icons/core/assets/regular/hand-waving.svg';
+import Question from '@phosphor-icons/core/assets/regular/question.svg';
 import Scales from '@phosphor-icons/core/assets/regular/scales.svg';
 import SealCheck from '@phosphor-icons/core/assets/regular/seal-check.svg';
 import UsersThree from '@phosphor-icons/core/assets/regular/users-three.svg';
@@ -18,6 +19,7 @@ const LOOKS = {
   short_of_quorum: {icon: UsersThree, tone: 'warn'},
   confirm_session: {icon: SealCheck, tone: 'accent'},
   answer_requests: {icon: HandWaving, tone: 'accent'},
+  answer_questions: {icon: Question, tone: 'accent'},
   add_sessions: {icon: CalendarPlus, tone: 'muted'},
 } as const;
 
@@ -44,6 +46,8 @@ const TaskRow = ({task}: Props) => {
               amount: formatMoney(task.session.heldCents),
             })
           : t('tasks.confirm_session');
+      case 'answer_questions':
+        return t('questions.unanswered', {ns: 'trust', count: task.count});
       default:
         return t(`tasks.${task.kind}`, {count: task.count});
     }
@@ -54,6 +58,8 @@ const TaskRow = ({task}: Props) => {
       navigation.navigate('ManageSession', {tableId, sessionId: session.id});
     } else if (task.kind === 'answer_dispute') {
       navigation.navigate('DisputeCase', {paymentId: task.paymentId});
+    } else if (task.kind === 'answer_questions') {
+      navigation.navigate('Questions', {tableId});
     } else if (task.kind === 'add_sessions' && task.count > 0) {
       navigation.navigate('AddSessions', {tableId});
     } else {

@@ -10,7 +10,9 @@ import Chip from '~/component/Chip';
 import Fact from '~/component/Rows/Fact';
 import Text from '~/component/Text';
 import {LEVEL_ICONS} from '~/data/play-icons';
-import PlayerLink from '~/screens/Gm/Parts/PlayerLink';
+import PersonLink from '~/screens/Trust/Person/PersonLink';
+import RecordFact from '~/screens/Trust/Person/RecordFact';
+import SafetyMenu from '~/screens/Trust/Safety/SafetyMenu';
 import {useNow} from '~/store/clock';
 import {formatRelative} from '~/utils/dates';
 import {slotName} from '~/utils/week';
@@ -30,11 +32,16 @@ const RequestFacts = ({request}: Props) => {
 
   return (
     <>
-      <PlayerLink player={player}>
-        <Text variant="small" tone="muted">
-          {t('requests.asked', {when: formatRelative(request.createdAt, now)})}
-        </Text>
-      </PlayerLink>
+      <View className="flex-row items-start">
+        <PersonLink person={player}>
+          <Text variant="small" tone="muted">
+            {t('requests.asked', {
+              when: formatRelative(request.createdAt, now),
+            })}
+          </Text>
+        </PersonLink>
+        <SafetyMenu person={player} subject="user" subjectId={player.id} />
+      </View>
       <View className="flex-row flex-wrap gap-2">
         <Chip tone="accent" label={t('requests.match', {score})} />
         {player.level && (
@@ -48,6 +55,7 @@ const RequestFacts = ({request}: Props) => {
         )}
       </View>
       <View className="gap-1">
+        <RecordFact as="player" record={request.record} />
         {busySlots.length > 0 ? (
           <Fact
             icon={CalendarX}

@@ -6,9 +6,9 @@ import {View} from 'react-native';
 import Button from '~/component/Button/Button';
 import Chip from '~/component/Chip';
 import Text from '~/component/Text';
-import PlayerLink from '~/screens/Gm/Parts/PlayerLink';
 import AttendanceMarks from '~/screens/Gm/Session/AttendanceMarks';
 import PaymentLine from '~/screens/Gm/Session/PaymentLine';
+import PersonLink from '~/screens/Trust/Person/PersonLink';
 import {formatInstant} from '~/utils/dates';
 import {personName} from '~/utils/labels';
 import type {Tone} from '~/utils/palette';
@@ -39,7 +39,7 @@ const AttendeeRow = ({session, attendee}: Props) => {
 
   return (
     <View className="gap-2 px-4 py-3">
-      <PlayerLink player={player}>
+      <PersonLink person={player}>
         <View className="flex-row flex-wrap gap-1.5">
           {!(unpaidAtStart && status === 'unpaid') && (
             <Chip
@@ -57,7 +57,7 @@ const AttendeeRow = ({session, attendee}: Props) => {
             {notes.join('\n')}
           </Text>
         )}
-      </PlayerLink>
+      </PersonLink>
       {payment && (
         <PaymentLine
           name={personName(player)}

@@ -10,9 +10,9 @@ import IconButton from '~/component/Button/IconButton';
 import Chip from '~/component/Chip';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
 import Text from '~/component/Text';
-import PlayerLink from '~/screens/Gm/Parts/PlayerLink';
 import RefundNote from '~/screens/Gm/Parts/RefundNote';
 import {useConfirmation} from '~/screens/Gm/Parts/use-confirmation';
+import PersonLink from '~/screens/Trust/Person/PersonLink';
 import {formatInstant} from '~/utils/dates';
 import {personName} from '~/utils/labels';
 
@@ -39,7 +39,7 @@ const MemberRow = ({table, member}: Props) => {
 
   return (
     <View className="flex-row items-start py-3 pl-4 pr-1">
-      <PlayerLink player={player}>
+      <PersonLink person={player}>
         {(paidAhead > 0 || skipsNext) && (
           <View className="flex-row flex-wrap gap-1.5">
             {paidAhead > 0 && (
@@ -59,7 +59,7 @@ const MemberRow = ({table, member}: Props) => {
             {notes.join('\n')}
           </Text>
         )}
-      </PlayerLink>
+      </PersonLink>
       <IconButton
         icon={UserMinus}
         label={t('members.removeName', {name})}

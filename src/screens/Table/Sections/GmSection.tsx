@@ -11,6 +11,7 @@ import Card from '~/component/Layout/Card';
 import Section from '~/component/Layout/Section';
 import Text from '~/component/Text';
 import {LEVEL_ICONS} from '~/data/play-icons';
+import GmStanding from '~/screens/Trust/Person/GmStanding';
 import {formatInstant} from '~/utils/dates';
 import {personName} from '~/utils/labels';
 
@@ -39,6 +40,7 @@ const GmSection = ({gm, utcOffsetMin}: Props) => {
           </View>
           <Icon as={CaretRight} size={16} tone="muted" />
         </View>
+        <GmStanding gmId={gm.id} />
         {gm.isFounder || level ? (
           <View className="flex-row flex-wrap gap-1.5">
             {gm.isFounder && (
