@@ -1,3 +1,59 @@
-const SavedAlerts = () => null;
+import BellRinging from '@phosphor-icons/core/assets/regular/bell-ringing.svg';
+import {LEAST_ALERT_SCORE, MAX_ALERTS} from '@vairolar/core/api/alerts';
+import {useTranslation} from 'react-i18next';
+import {removeAlert, useAlerts} from '~/api/alerts-api';
+import {useAction} from '~/api/use-action';
+import Button from '~/component/Button/Button';
+import ListPage from '~/component/Layout/ListPage';
+import EmptyState from '~/component/States/EmptyState';
+import Text from '~/component/Text';
+import AlertCard from '~/screens/Alerts/AlertCard';
+import type {ScreenProps} from '~/types/routes';
+import {toast} from '~/utils/toast';
+
+const SavedAlerts = ({navigation}: ScreenProps<'SavedAlerts'>) => {
+  const {t} = useTranslation('alerts');
+  const alerts = useAlerts();
+  const items = alerts.data?.items;
+  const remove = useAction(async (id: string) => {
+    await removeAlert(id);
+    await alerts.refresh();
+    toast(t('removed'));
+  });
+
+  return (
+    <ListPage
+      query={alerts}
+      items={items}
+      keyOf={({id}) => id}
+      header={
+        items?.length ? (
+          <Text variant="small" tone="muted">
+            {t('about', {score: LEAST_ALERT_SCORE, max: MAX_ALERTS})}
+          </Text>
+        ) : null
+      }
+      renderItem={alert => (
+        <AlertCard
+          alert={alert}
+          busy={remove.busy}
+          onRemove={() => remove.run(alert.id)}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon={BellRinging}
+          title={t('empty.title')}
+          text={t('empty.text')}>
+          <Button
+            variant="tonal"
+            label={t('empty.discover')}
+            onPress={() => navigation.popTo('Home', {segment: 'Discover'})}
+          />
+        </EmptyState>
+      }
+    />
+  );
+};
 
 export default SavedAlerts;

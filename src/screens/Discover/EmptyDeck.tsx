@@ -1,15 +1,22 @@
+import {useStore} from '@nanostores/react';
 import {useTranslation} from 'react-i18next';
 import Button from '~/component/Button/Button';
 import EmptyState from '~/component/States/EmptyState';
+import AlertButton from '~/screens/Alerts/AlertButton';
 import Widenings from '~/screens/Discover/Filters/Widenings';
+import {$filters} from '~/store/filters';
+import {$position} from '~/store/position';
 
 type Props = {onFilter: () => void};
 
 const EmptyDeck = ({onFilter}: Props) => {
   const {t} = useTranslation('discover');
+  const filters = useStore($filters);
+  const position = useStore($position);
   return (
     <EmptyState title={t('empty.title')} text={t('empty.text')}>
       <Widenings />
+      <AlertButton search={{...filters, ...position}} />
       <Button variant="quiet" label={t('empty.filter')} onPress={onFilter} />
     </EmptyState>
   );

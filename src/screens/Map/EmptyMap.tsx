@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {MapSearch, MapTables} from '~/api/map-api';
 import Button from '~/component/Button/Button';
 import Text from '~/component/Text';
+import AlertButton from '~/screens/Alerts/AlertButton';
 import {cityName, formatDistance} from '~/utils/labels';
 
 type Props = {found: MapTables; onSteer: (search: Partial<MapSearch>) => void};
@@ -11,6 +12,7 @@ type Props = {found: MapTables; onSteer: (search: Partial<MapSearch>) => void};
 const EmptyMap = ({found: {items, nearest, search}, onSteer}: Props) => {
   const {t} = useTranslation('map');
   const outOfView = items.length > 0;
+  const {lat, lng} = search.center;
   return (
     <View className="gap-2 rounded-xl border border-dashed border-edge p-3">
       <Text variant="small" tone="muted" className="text-center">
@@ -21,6 +23,11 @@ const EmptyMap = ({found: {items, nearest, search}, onSteer}: Props) => {
             })
           : t(outOfView ? 'empty.outOfView' : 'empty.none')}
       </Text>
+      {!outOfView && (
+        <AlertButton
+          search={{format: 'in_person', maxKm: search.radiusKm, lat, lng}}
+        />
+      )}
       {nearest && (
         <Button
           variant="tonal"

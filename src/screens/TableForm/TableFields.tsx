@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import Section from '~/component/Layout/Section';
 import Banner from '~/component/States/Banner';
+import {newcomersTo} from '~/screens/TableForm/Demand/audience';
 import ExtraFields from '~/screens/TableForm/Fields/ExtraFields';
 import GameFields from '~/screens/TableForm/Fields/GameFields';
 import SeatFields from '~/screens/TableForm/Fields/SeatFields';
@@ -35,6 +36,7 @@ const TableFields = ({edited, copied}: TableSource) => {
             value={schedule}
             onChange={form.field('schedule').onChange}
             errors={form.errors}
+            audience={newcomersTo(form.values)}
             cityId={format === 'in_person' ? city?.id : undefined}
           />
         </>

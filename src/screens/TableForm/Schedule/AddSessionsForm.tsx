@@ -5,6 +5,7 @@ import {addSessions} from '~/api/gm-api';
 import {useForm} from '~/api/use-form';
 import Card from '~/component/Layout/Card';
 import TableName from '~/screens/Gm/Parts/TableName';
+import {audienceOf} from '~/screens/TableForm/Demand/audience';
 import FormPage from '~/screens/TableForm/Frame/FormPage';
 import {useFinish} from '~/screens/TableForm/Frame/use-finish';
 import {
@@ -53,6 +54,7 @@ const AddSessionsForm = ({table}: Props) => {
         value={form.values}
         onChange={form.change}
         errors={form.errors}
+        audience={audienceOf(table)}
         tableId={table.id}
       />
     </FormPage>

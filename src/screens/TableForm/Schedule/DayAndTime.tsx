@@ -1,36 +1,55 @@
 import {UTC_OFFSETS} from '@vairolar/core/rules/slots';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import type {Audience} from '~/api/demand-api';
 import DateTimeField from '~/component/Inputs/DateTimeField';
+import type {Start} from '~/screens/TableForm/Demand/cells';
+import DemandGrid from '~/screens/TableForm/Demand/DemandGrid';
 import ErrorAnchor from '~/screens/TableForm/Frame/ErrorAnchor';
 import {serverNow} from '~/store/clock';
 import {toCalendar} from '~/utils/dates';
 
 type Input = {value: string; onChange: (value: string) => void; error?: string};
 
-type Props = {dayLabel: string; day: Input; time: Input};
+type Props = {
+  dayLabel: string;
+  day: Input;
+  time: Input;
+  audience: Audience | null;
+  /** The grid sets both at once. */
+  onPick: (start: Start) => void;
+};
 
 /** The one place where a GM picks when to play: for a new table, more sessions or a move. */
-const DayAndTime = ({dayLabel, day, time}: Props) => {
+const DayAndTime = ({dayLabel, day, time, audience, onPick}: Props) => {
   const {t} = useTranslation('tableForm');
   // The server knows the table's zone; this only rules out days that are over in all of Brazil.
   const earliest = toCalendar(serverNow(), Math.min(...UTC_OFFSETS)).date;
   return (
-    <ErrorAnchor error={day.error ?? time.error}>
-      <View className="flex-row flex-wrap gap-2">
-        <View className="grow-[3] basis-48">
-          <DateTimeField
-            {...day}
-            mode="date"
-            label={dayLabel}
-            minimumDate={earliest}
-          />
+    <>
+      {audience && (
+        <DemandGrid
+          audience={audience}
+          value={{date: day.value, time: time.value}}
+          onChange={onPick}
+        />
+      )}
+      <ErrorAnchor error={day.error ?? time.error}>
+        <View className="flex-row flex-wrap gap-2">
+          <View className="grow-[3] basis-48">
+            <DateTimeField
+              {...day}
+              mode="date"
+              label={dayLabel}
+              minimumDate={earliest}
+            />
+          </View>
+          <View className="grow basis-32">
+            <DateTimeField {...time} mode="time" label={t('when.time')} />
+          </View>
         </View>
-        <View className="grow basis-32">
-          <DateTimeField {...time} mode="time" label={t('when.time')} />
-        </View>
-      </View>
-    </ErrorAnchor>
+      </ErrorAnchor>
+    </>
   );
 };
 

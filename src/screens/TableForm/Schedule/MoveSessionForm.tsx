@@ -7,6 +7,7 @@ import ChoiceList from '~/component/Inputs/ChoiceList';
 import Card from '~/component/Layout/Card';
 import Banner from '~/component/States/Banner';
 import TableName from '~/screens/Gm/Parts/TableName';
+import {audienceOf} from '~/screens/TableForm/Demand/audience';
 import FormPage from '~/screens/TableForm/Frame/FormPage';
 import {useFinish} from '~/screens/TableForm/Frame/use-finish';
 import DatesPreview from '~/screens/TableForm/Schedule/DatesPreview';
@@ -71,6 +72,8 @@ const MoveSessionForm = ({table, session}: Props) => {
         dayLabel={t('move.day')}
         day={form.field('date')}
         time={form.field('time')}
+        audience={audienceOf(table)}
+        onPick={form.change}
       />
       <DurationField {...form.field('durationMin')} />
       {later.length > 0 && (

@@ -3,6 +3,7 @@ import type {FieldProblems} from '@vairolar/core/check-input';
 import type {Schedule} from '@vairolar/core/fields/calendar';
 import {datesOf, REPEATS} from '@vairolar/core/rules/recurrence';
 import {useTranslation} from 'react-i18next';
+import type {Audience} from '~/api/demand-api';
 import ChoiceList from '~/component/Inputs/ChoiceList';
 import Stepper from '~/component/Inputs/Stepper';
 import ErrorAnchor from '~/screens/TableForm/Frame/ErrorAnchor';
@@ -14,12 +15,14 @@ type Props = Pick<OverlapQuery, 'tableId' | 'cityId'> & {
   value: Schedule;
   onChange: (schedule: Schedule) => void;
   errors: FieldProblems;
+  audience: Audience | null;
 };
 
 const ScheduleFields = ({
   value: schedule,
   onChange,
   errors,
+  audience,
   ...where
 }: Props) => {
   const {t} = useTranslation('tableForm');
@@ -46,6 +49,10 @@ const ScheduleFields = ({
         dayLabel={t(repeats ? 'when.firstDay' : 'when.day')}
         day={field('firstDate')}
         time={field('time')}
+        audience={audience}
+        onPick={start =>
+          onChange({...schedule, firstDate: start.date, time: start.time})
+        }
       />
       <DurationField {...field('durationMin')} />
       {repeats && (

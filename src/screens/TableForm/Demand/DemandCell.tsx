@@ -1,0 +1,83 @@
+import Check from '@phosphor-icons/core/assets/bold/check-bold.svg';
+import Fire from '@phosphor-icons/core/assets/fill/fire-fill.svg';
+import {FEWEST_SHOWN} from '@vairolar/core/api/demand';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {Demand} from '~/api/demand-api';
+import Touchable from '~/component/Button/Touchable';
+import Icon from '~/component/Icons/Icon';
+import Text from '~/component/Text';
+import {slotName} from '~/utils/week';
+
+// Any deeper, and ink would lose its contrast in the dark theme.
+const DEEPEST_TINT = 0.42;
+
+type Props = {
+  slot: number;
+  demand?: Demand;
+  chosen: boolean;
+  onPress: () => void;
+};
+
+const DemandCell = ({slot, demand, chosen, onPress}: Props) => {
+  const {t, i18n} = useTranslation('demand');
+  const count = demand?.slots[slot];
+  const players = demand?.players;
+  const heat = count ? count / Math.max(...demand.slots.map(Number)) : 0;
+  const isBest = heat === 1;
+  const plainTone = count ? 'ink' : 'muted';
+  const tone = isBest ? 'on-accent' : plainTone;
+
+  const describe = () => {
+    const name = slotName(slot);
+    if (count === undefined) {
+      return {figure: '·', label: name};
+    }
+    if (count === null) {
+      const label = t('few', {slot: name, count: FEWEST_SHOWN});
+      return {figure: `< ${FEWEST_SHOWN}`, label};
+    }
+    return players
+      ? {
+          figure: `${count}/${players}`,
+          label: t('members', {slot: name, count, players}),
+        }
+      : {
+          figure: count.toLocaleString(i18n.language),
+          label: t('players', {slot: name, count}),
+        };
+  };
+  const {figure, label} = describe();
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={chosen}
+      onPress={onPress}
+      className="grow flex-row items-center justify-center gap-1 rounded-lg bg-page px-1">
+      <View
+        className="absolute inset-0 rounded-lg bg-accent"
+        style={{opacity: isBest ? heat : heat * DEEPEST_TINT}}
+      />
+      {chosen && (
+        <View className="absolute inset-0 rounded-lg border-2 border-ink" />
+      )}
+      {(chosen || isBest) && (
+        <View>
+          <Icon as={chosen ? Check : Fire} size={14} tone={tone} />
+        </View>
+      )}
+      <Text
+        variant={count ? 'label' : 'caption'}
+        tone={tone}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="shrink">
+        {figure}
+      </Text>
+    </Touchable>
+  );
+};
+
+export default DemandCell;
