@@ -1,0 +1,58 @@
+import {openScreen} from '../support/phone';
+import {press} from '../support/profile';
+import {shot, shotStates} from '../support/shot';
+import {pay, seat} from '../support/tables';
+import {test} from '../support/test';
+
+test('settings, deletion and the legal pages', async ({
+  openApp,
+  newUser,
+  newTable,
+  server,
+}) => {
+  const [gm, player] = [await newUser(), await newUser()];
+  const table = await newTable(gm, {
+    title: 'A Maldição Interminável do Farol de Santa Bárbara do Oeste!',
+    priceCents: 200_000,
+  });
+  const [session] = table.sessions;
+  await seat(gm, player, table);
+  await pay(player, session);
+
+  const page = await openApp({user: gm, screen: 'Settings'});
+  await shot(page, 'settings');
+  await press(page, 'Sair de todos os aparelhos');
+  await shot(page, 'sign-out');
+  await press(page, 'Agora não');
+
+  await openScreen(page, 'DeleteAccount');
+  await shot(page, 'deletion-blocked');
+  await shotStates(page, 'deletion', '/me/deletion');
+
+  for (const path of ['terms', 'privacy', 'delete-account']) {
+    await page.goto(`${server.url}/${path}`);
+    await shot(page, `page-${path}`);
+  }
+  await server.advanceTo(session.startsAt, {hours: 4});
+  await player.api.post(`/sessions/${session.id}/confirm`);
+  // Showing it in another language would send the form again, and a code works once.
+  if (process.env.SCREENS !== 'all') {
+    await page.getByLabel('E-mail').fill(gm.email);
+    await press(page, 'Enviar código');
+    await page.getByLabel('Código').fill(await server.nextCode(gm.email));
+    await press(page, 'Continuar');
+    await page.getByLabel('Onde receber').waitFor();
+    await shot(page, 'page-confirm');
+  }
+
+  const app = await openApp({user: gm, screen: 'DeleteAccount'});
+  await shot(app, 'deletion-needs-destination');
+  await press(app, 'Cadastrar onde receber');
+  await app.getByRole('radio', {name: 'Celular'}).click();
+  await app.getByRole('textbox').fill('11 90000-0001');
+  await press(app, 'Salvar');
+  await app.getByRole('button', {name: 'Excluir minha conta'}).waitFor();
+  await shot(app, 'deletion');
+  await press(app, 'Excluir minha conta');
+  await shot(app, 'deletion-confirm');
+});
