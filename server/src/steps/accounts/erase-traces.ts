@@ -8,6 +8,7 @@ const OWN_ROWS = [
   'calendarResets',
   'alerts',
   'alertPauses',
+  'recordEntries',
 ] as const;
 
 const tablesRunBy = (db: Db, gmId: string) =>

@@ -14,6 +14,7 @@ const WHOLE_ROWS = [
   'calendarResets',
   'alerts',
   'alertPauses',
+  'recordEntries',
   'reviews',
   'questions',
 ] as const;

@@ -1,0 +1,100 @@
+import {campaign} from '../../support/server/scenes';
+import {HOUR, worldPerTest} from '../../support/server/world';
+import {gmWith, sentCents, suspend} from '../payouts/earnings';
+
+const world = worldPerTest({
+  env: {COMPANY_NAME: 'Dados & <Cia>', COMPANY_CONTACT: 'oi@example.com'},
+});
+
+const submit = async (step, form) =>
+  (
+    await world.guest.request(
+      'POST',
+      `/delete-account${step}`,
+      String(new URLSearchParams(form)),
+      {
+        'content-type': 'application/x-www-form-urlencoded',
+      },
+    )
+  ).body;
+
+const review = async ({email}) => {
+  await submit('', {email: ` ${email.toUpperCase()} `});
+  const html = await submit('/code', {email, code: world.codeFor(email)});
+  return {html, pass: /name="pass" value="([^"]+)"/.exec(html)?.[1]};
+};
+
+test.each([
+  ['/terms', 'pt'],
+  ['/terms', 'en'],
+  ['/privacy', 'pt'],
+  ['/privacy', 'en'],
+])('%s in %s names the company and is for adults', async (path, language) => {
+  const {body} = await world.guest.request('GET', path, undefined, {
+    'accept-language': language,
+  });
+  expect(body).toContain('Dados &amp; &lt;Cia&gt;');
+  expect(body).toContain('oi@example.com');
+  expect(body).toContain(language === 'pt' ? '18 anos' : 'aged 18');
+});
+
+test('only someone who reads the mailbox learns whether it has an account', async () => {
+  const user = await world.signUp();
+  const answerTo = async email =>
+    (
+      (await submit('', {email})) +
+      (await submit('/code', {
+        email,
+        code: world.codeFor(email) === '000000' ? '111111' : '000000',
+      }))
+    ).replaceAll(email, '');
+  const answer = await answerTo(user.email);
+  expect(answer).toContain('Wrong code');
+  expect(await answerTo('nobody@example.com')).toBe(answer);
+  expect((await review({email: 'nobody@example.com'})).html).toContain(
+    'no account',
+  );
+});
+
+test('a pass deletes only its own account, and only for half an hour', async () => {
+  const [user, other] = [await world.signUp(), await world.signUp()];
+  const {pass} = await review(user);
+  for (const wrong of ['', pass.replace(user.id, other.id)]) {
+    expect(await submit('/confirm', {pass: wrong})).toContain('expired');
+  }
+  await world.advance(HOUR);
+  expect(await submit('/confirm', {pass})).toContain('expired');
+  expect((await user.get('/me')).id).toBe(user.id);
+  expect((await other.get('/me')).id).toBe(other.id);
+});
+
+test('the page says what blocks a deletion, and until when', async () => {
+  const {player} = await campaign(world, {
+    paid: true,
+    priceCents: 5000,
+    title: '<b>Mina</b>',
+  });
+  const {html, pass} = await review(player);
+  expect(pass).toBeUndefined();
+  expect(html).toContain('&lt;b&gt;Mina');
+  expect(html).toContain('Sunday, 17 January at 22:00');
+});
+
+test('the page asks where a balance should go, and a suspension still holds it', async () => {
+  const gm = await gmWith(world, 5000, {});
+  await suspend(world, gm, world.clock.now());
+  const {html, pass} = await review(gm);
+  expect(html).toContain('Tell us where to send it');
+  expect(
+    await submit('/confirm', {pass, kind: 'cpf', destination: '123'}),
+  ).toMatch(/value="123"[^>]+aria-invalid="true"/);
+
+  const form = {pass, kind: 'cpf', destination: '123.456.789-09'};
+  expect(await submit('/confirm', form)).toContain('Account deleted');
+  expect(await submit('/confirm', form)).toContain('Account deleted');
+  await world.advance(HOUR);
+  expect(await sentCents(world)).toEqual([]);
+  await suspend(world, gm, null);
+  await world.advance(HOUR);
+  expect(await sentCents(world)).toEqual([5000]);
+});
