@@ -42,7 +42,7 @@ test('the demand grid', async ({signIn, newUser, newTable}) => {
   await shootGrid('demand-error');
 });
 
-test('saved alerts', async ({signIn}) => {
+test('saved alerts', async ({signIn, newUser, newTable}) => {
   const {page, api} = await signIn({
     screen: 'SavedAlerts',
     profile: {cityId: LONGEST_NAMED_TOWN},
@@ -51,6 +51,7 @@ test('saved alerts', async ({signIn}) => {
   await page.getByRole('button', {name: 'Descobrir mesas'}).click();
   await shot(page, 'deck-offer');
 
+  await newTable(await newUser(), {format: 'in_person'});
   await openScreen(page, 'TableMap');
   await page.getByRole('button', {name: 'Me avise'}).click();
   await page.getByRole('button', {name: 'Alerta ativo'}).waitFor();

@@ -12,10 +12,14 @@ import Button from '~/component/Button/Button';
 import {$me} from '~/store/account';
 import {toast} from '~/utils/toast';
 
-type Props = {search: AlertForm};
+type Props = {
+  search: AlertForm;
+  /** Short enough to share a row with another button. */
+  brief?: boolean;
+};
 
 /** Saves a search as an alert. Once it is saved, leads to the list. */
-const AlertButton = ({search}: Props) => {
+const AlertButton = ({search, brief}: Props) => {
   const {t} = useTranslation('alerts');
   const navigation = useNavigation();
   const town = useStore($me)?.city;
@@ -36,11 +40,18 @@ const AlertButton = ({search}: Props) => {
   const isSaved =
     town && alerts.data?.items.some(hasFilters(alertFiltersOf(search, town)));
   return isSaved ? (
-    <Button variant="tonal" icon={Check} label={t('isOn')} onPress={openList} />
+    <Button
+      variant="tonal"
+      icon={Check}
+      label={t(brief ? 'brief.isOn' : 'isOn')}
+      className="grow"
+      onPress={openList}
+    />
   ) : (
     <Button
       icon={BellRinging}
-      label={t('save')}
+      label={t(brief ? 'brief.save' : 'save')}
+      className="grow"
       busy={save.busy}
       onPress={save.run}
     />

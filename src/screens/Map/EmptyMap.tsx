@@ -24,18 +24,22 @@ const EmptyMap = ({found: {items, nearest, search}, onSteer}: Props) => {
           : t(outOfView ? 'empty.outOfView' : 'empty.none')}
       </Text>
       {!outOfView && (
-        <AlertButton
-          search={{format: 'in_person', maxKm: search.radiusKm, lat, lng}}
-        />
-      )}
-      {nearest && (
-        <Button
-          variant="tonal"
-          label={t('empty.goThere')}
-          onPress={() =>
-            onSteer({center: {lat: nearest.lat, lng: nearest.lng}})
-          }
-        />
+        <View className="flex-row flex-wrap gap-2">
+          {nearest && (
+            <Button
+              variant="tonal"
+              label={t('empty.goThere')}
+              className="grow"
+              onPress={() =>
+                onSteer({center: {lat: nearest.lat, lng: nearest.lng}})
+              }
+            />
+          )}
+          <AlertButton
+            brief={Boolean(nearest)}
+            search={{format: 'in_person', maxKm: search.radiusKm, lat, lng}}
+          />
+        </View>
       )}
       {outOfView && (
         <Button
