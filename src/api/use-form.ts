@@ -1,6 +1,6 @@
 import {checkInput, type FieldProblems} from '@vairolar/core/check-input';
 import {t} from 'i18next';
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import type * as v from 'valibot';
 import {ApiError} from '~/api/api-error';
 import {useAction} from '~/api/use-action';
@@ -44,6 +44,14 @@ export const useForm = <
   const names = Object.keys(initial);
   const onlyField = names.length === 1 ? names[0] : undefined;
 
+  const isShown = useRef(false);
+  useEffect(() => {
+    isShown.current = true;
+    return () => {
+      isShown.current = false;
+    };
+  }, []);
+
   const checkAll = () =>
     checkInput(
       schema,
@@ -83,7 +91,7 @@ export const useForm = <
       dropDraft();
     } catch (error) {
       if (error instanceof ApiError && error.kind === 'refused') {
-        if (onlyField) {
+        if (onlyField && isShown.current) {
           return setErrors({
             [onlyField]: error.fields[onlyField] ?? error.message,
           });

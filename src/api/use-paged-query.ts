@@ -38,14 +38,14 @@ export const usePagedQuery = <E extends ListEndpoint>(
   };
 
   const {query, show} = useLoader<Reply>(key, loadPages, options);
-  const shown = useLatest(query.data);
+  const latest = useLatest({list: query.data, withNextPage});
 
   const more = useAction(async () => {
-    // Starts again if a refresh replaced the list while the page was on its way.
-    while (shown.current?.next) {
-      const list = shown.current;
-      const longer = await withNextPage(list);
-      if (shown.current === list) {
+    // Starts again if a refresh or a new request replaced the list while the page was on its way.
+    while (latest.current.list?.next) {
+      const {list} = latest.current;
+      const longer = await latest.current.withNextPage(list);
+      if (latest.current.list === list) {
         pageCount.current++;
         return show(longer);
       }

@@ -12,6 +12,7 @@ import SwipeSender from '~/screens/Discover/SwipeSender';
 import {FIRST_SCREENS, INNER_SCREENS} from '~/screens/lazy-screens';
 import NoticeWatcher from '~/screens/Notices/NoticeWatcher';
 import type {Routes} from '~/types/routes';
+import {ignoreLateNavigation} from '~/utils/late-navigation';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -36,7 +37,10 @@ const Navigator = () => {
 
   return (
     <>
-      <Stack.Navigator screenOptions={{header}} screenLayout={screenLayout}>
+      <Stack.Navigator
+        screenOptions={{header}}
+        screenLayout={screenLayout}
+        UNSTABLE_router={ignoreLateNavigation}>
         <Stack.Screen
           name={first}
           component={FIRST_SCREENS[first] as ComponentType}

@@ -148,3 +148,25 @@ test('a list grows a page at a time, and a refresh keeps its length', async () =
   await act(result.current.refresh);
   expect(result.current.data.items).toEqual([0, 1, 2, 3]);
 });
+
+test('a page asked for just before the request changed does not join the new list', async () => {
+  const late = heldReply();
+  await startDataLayer({
+    'GET /notices': ({query: {list, after}}) =>
+      list === 'a' && after
+        ? late.route()
+        : {items: [list + (after ?? 1)], next: after ? null : '2'},
+  });
+  const {result, rerender} = renderHook(
+    list => usePagedQuery(listNotices, {query: {list}}),
+    {initialProps: 'a'},
+  );
+  await waitFor(() => expect(result.current.data?.items).toEqual(['a1']));
+  act(result.current.loadMore);
+  rerender('b');
+  await waitFor(() => expect(result.current.data?.items).toEqual(['b1']));
+
+  late.answer({items: ['a2'], next: null});
+  await waitFor(() => expect(result.current.loadingMore).toBe(false));
+  expect(result.current.data.items).toEqual(['b1', 'b2']);
+});
