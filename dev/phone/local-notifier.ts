@@ -4,6 +4,7 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import palette from '@vairolar/core/palette.json';
+import {AppState} from 'react-native';
 import {$language} from '~/store/language';
 import type {Notifier} from '~/types/notifier';
 import {displayName} from '../../app.json';
@@ -61,6 +62,10 @@ export const localNotifier: Notifier = {
   },
   cancel: id => notifee.cancelNotification(id),
   notifyNow: async (userId, text) => {
+    // An app in front toasts the notice itself.
+    if (AppState.currentState === 'active') {
+      return;
+    }
     await notifee.displayNotification(
       await prepare({body: text, data: {userId}}),
     );

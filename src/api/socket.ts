@@ -13,6 +13,9 @@ type Payload<Name extends keyof ServerEvents> = Parameters<
   ServerEvents[Name]
 >[0];
 
+/** Notices closer together than this, such as a refund for each of ten sessions, count as one event. */
+export const NOTICE_BURST_MS = 200;
+
 /** The app's one connection, or null while nobody is signed in. */
 export const $socket = atom<Socket | null>(null);
 
@@ -24,7 +27,11 @@ export const openSocket = (token: string) => {
   });
   socket.on('connect', () => $online.set(true));
   socket.io.on('reconnect', refreshQueries);
-  socket.on('notice.new', refreshQueries);
+  let burst: ReturnType<typeof setTimeout> | undefined;
+  socket.on('notice.new', () => {
+    clearTimeout(burst);
+    burst = setTimeout(refreshQueries, NOTICE_BURST_MS);
+  });
   socket.on('seat.ended', ({tableId}: Payload<'seat.ended'>) =>
     forgetTable(tableId),
   );
@@ -43,6 +50,7 @@ export const openSocket = (token: string) => {
   $socket.set(socket);
 
   return () => {
+    clearTimeout(burst);
     stopRetrying();
     socket.disconnect();
     $socket.set(null);

@@ -30,7 +30,10 @@ export const browserNotifier: Notifier = {
     log({call: 'cancel', id});
   },
   notifyNow: async (userId, text) => {
-    showBanner(text);
+    // An app in front toasts the notice itself.
+    if (document.hidden) {
+      showBanner(text);
+    }
     log({call: 'notifyNow', userId, text});
   },
 };
