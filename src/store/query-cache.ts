@@ -38,6 +38,9 @@ export const forgetSecrets = (matches: Matcher) => {
   $forgotten.set({matches});
 };
 
-/** Drops every secret reply that mentions the table: its address, link and chat. */
-export const forgetTable = (tableId: string) =>
-  forgetSecrets((key, data) => JSON.stringify([key, data]).includes(tableId));
+/** Drops every secret reply that mentions one of these tables: its address, link and chat. */
+export const forgetTable = (...tableIds: string[]) =>
+  forgetSecrets((key, data) => {
+    const reply = JSON.stringify([key, data]);
+    return tableIds.some(id => reply.includes(id));
+  });
