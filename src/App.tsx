@@ -1,12 +1,13 @@
 import '../global.css';
 
+import {useStore} from '@nanostores/react';
 import {
   DefaultTheme,
   NavigationContainer,
   type NavigationContainerRef,
 } from '@react-navigation/native';
 import {useEffect, useMemo, useState, type Ref} from 'react';
-import {StatusBar, useColorScheme} from 'react-native';
+import {StatusBar} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
@@ -20,7 +21,7 @@ import {watchLinks} from '~/store/links';
 import {$runtime, type Runtime} from '~/store/runtime';
 import {loadSavedAtoms} from '~/store/saved-atom';
 import type {Routes} from '~/types/routes';
-import {usePalette} from '~/utils/palette';
+import {$dark, readTheme, usePalette, watchTheme} from '~/utils/palette';
 
 type Props = Runtime & {navigationRef?: Ref<NavigationContainerRef<Routes>>};
 
@@ -30,11 +31,13 @@ const App = ({navigationRef, ...runtime}: Props) => {
     $runtime.set(runtime);
     loadSavedAtoms();
     startTexts();
+    readTheme();
   });
   useEffect(watchConnection, []);
   useEffect(watchLinks, []);
+  useEffect(watchTheme, []);
 
-  const dark = useColorScheme() === 'dark';
+  const dark = useStore($dark);
   const palette = usePalette();
   const theme = useMemo(
     () => ({

@@ -1,5 +1,6 @@
-import {lazy, type ComponentType} from 'react';
+import type {ComponentType} from 'react';
 import type {Routes, ScreenProps} from '~/types/routes';
+import {lazy} from '~/utils/lazy-screen';
 
 type Screens = {[Name in keyof Routes]?: ComponentType<ScreenProps<Name>>};
 

@@ -1,5 +1,7 @@
+import {useStore} from '@nanostores/react';
 import palette from '@vairolar/core/palette.json';
-import {useColorScheme} from 'react-native';
+import {atom} from 'nanostores';
+import {Appearance} from 'react-native';
 
 export type ColorName = keyof typeof palette.light;
 
@@ -14,6 +16,17 @@ export const TINTS: Record<Tone, string> = {
   bad: 'bg-bad-tint',
 };
 
+export const $dark = atom(false);
+
+export const readTheme = () =>
+  $dark.set(Appearance.getColorScheme() === 'dark');
+
+/** One listener for the whole app, so that a change of theme is drawn once and not for each icon. */
+export const watchTheme = () => {
+  const changes = Appearance.addChangeListener(readTheme);
+  return () => changes.remove();
+};
+
 /** Colours for props that take no class. */
 export const usePalette = () =>
-  useColorScheme() === 'dark' ? palette.dark : palette.light;
+  useStore($dark) ? palette.dark : palette.light;

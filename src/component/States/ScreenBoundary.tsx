@@ -1,13 +1,13 @@
 import DiceOne from '@phosphor-icons/core/assets/regular/dice-one.svg';
 import {t} from 'i18next';
-import {Component, Suspense, type ReactNode} from 'react';
+import {Component, type ReactNode} from 'react';
 import {View} from 'react-native';
 import Button from '~/component/Button/Button';
 import EmptyState from '~/component/States/EmptyState';
 
 type Props = {children: ReactNode};
 
-/** Waits for a screen's code, and keeps its crash from taking the header and the way back. */
+/** Keeps a screen's crash from taking the header and the way back. */
 class ScreenBoundary extends Component<Props, {crashed: boolean}> {
   state = {crashed: false};
 
@@ -15,7 +15,7 @@ class ScreenBoundary extends Component<Props, {crashed: boolean}> {
 
   render() {
     if (!this.state.crashed) {
-      return <Suspense>{this.props.children}</Suspense>;
+      return this.props.children;
     }
     return (
       <View className="w-full max-w-2xl flex-1 justify-center self-center p-4">

@@ -1,6 +1,6 @@
-import {lazy} from 'react';
 import type {Role} from '~/store/account';
 import type {Segment} from '~/types/routes';
+import {lazy} from '~/utils/lazy-screen';
 
 export const SEGMENT_SCREENS = {
   Discover: lazy(() => import('~/screens/Discover/Discover')),
