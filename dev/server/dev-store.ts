@@ -5,6 +5,7 @@ const SCHEMA = `
   select pg_advisory_xact_lock(hashtext('dev schema'));
   create schema if not exists dev;
   create table if not exists dev.clock_moves (minutes float8 not null);
+  create table if not exists dev.unfinished_demo ();
   create table if not exists dev.charges (
     id text primary key,
     amount_cents integer not null,
@@ -32,7 +33,7 @@ const SCHEMA = `
 `;
 
 export const openDevStore = async (databaseUrl: string) => {
-  const store = new pg.Pool({connectionString: databaseUrl, max: 2});
+  const store = new pg.Pool({connectionString: databaseUrl, max: 3});
   store.on('error', () => {});
   store.on('connect', client => client.on('error', () => {}));
   await store.query(SCHEMA);

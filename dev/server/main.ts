@@ -3,6 +3,7 @@ import {smtpMail} from '../../server/src/smtp-mail';
 import {allowPreview} from './allow-preview';
 import {devDatabaseUrl, prepareDatabase} from './database';
 import {loadDemoData} from './demo/load-demo-data';
+import {loadOnce} from './demo/load-once';
 import {devRoutes} from './dev-routes';
 import {devSettings, TEST_LOGINS} from './dev-settings';
 import {openDevStore} from './dev-store';
@@ -19,7 +20,7 @@ const start = async () => {
   const settings = devSettings({
     ...process.env,
     DATABASE_URL: devDatabaseUrl(),
-    SMTP_URL: catcher.url,
+    SMTP_URL: `${catcher.url}?pool=true`,
   });
   await prepareDatabase(settings.DATABASE_URL).catch(error => {
     throw new BadSettings(
@@ -29,9 +30,10 @@ const start = async () => {
   });
   const store = await openDevStore(settings.DATABASE_URL);
   const withDemo = process.env.DEMO_DATA !== 'off';
-  if (withDemo) {
-    await loadDemoData(settings, store);
-  }
+  await loadOnce(
+    store,
+    withDemo ? () => loadDemoData(settings, store) : undefined,
+  );
 
   const clock = await createMovableClock(store);
   const server = buildStandInServer(

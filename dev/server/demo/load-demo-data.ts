@@ -3,7 +3,6 @@ import type pg from 'pg';
 import {listNotices, markNoticesRead} from '@vairolar/core/api/notices';
 import {requestSeat} from '@vairolar/core/api/seats';
 import type {Settings} from '../../../server/src/settings';
-import {TEST_LOGINS} from '../dev-settings';
 import {playCampaigns} from './demo-campaigns';
 import {signUpCast, type Cast} from './demo-people';
 import {openStage, type Actor, type Stage} from './demo-stage';
@@ -42,14 +41,8 @@ const openLocalTable = async (stage: Stage, cast: Cast, index: number) => {
   }
 };
 
-/** Fills a database that has no test logins yet, through the same calls that the app makes. */
+/** Fills an empty database, through the same calls that the app makes. */
 export const loadDemoData = async (settings: Settings, store: pg.Pool) => {
-  if (
-    (await store.query('select from users where email = $1', [TEST_LOGINS.GM]))
-      .rowCount
-  ) {
-    return;
-  }
   console.log('Loading demo data…');
   const today = new Date();
   const stage = openStage(settings, store, addDays(today, -HISTORY_DAYS));
