@@ -44,7 +44,7 @@ module.exports = {
           'babel-jest',
           {plugins: ['@babel/plugin-transform-dynamic-import']},
         ],
-        '\\.(m?js|tsx?)$': 'babel-jest',
+        '/node_modules/.*\\.(m?js|tsx?)$': `${appSupport}/library-transform.js`,
       },
       transformIgnorePatterns: transformOnly([
         ...esmOnlyPackages,

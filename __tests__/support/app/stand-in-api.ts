@@ -41,7 +41,11 @@ export const startStandInApi = async (routes: Routes) => {
     };
     calls.push(call);
     const reply = await answer(call);
-    response.writeHead(reply.status, {'Content-Type': 'application/json'});
+    response.writeHead(reply.status, {
+      'Content-Type': 'application/json',
+      // After a long render, an idle connection would time out just as the next call takes it.
+      Connection: 'close',
+    });
     response.end(await reply.text());
   });
   server.on('upgrade', (_request, socket) => socket.destroy());

@@ -17,10 +17,39 @@ jest.mock('react-native-bootsplash', () => ({
 }));
 jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
 
+// A phone's renderer finds no handle for a view that the test renderer made, and sheets need one.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => {
+  const handles = new WeakMap();
+  let lastHandle = 0;
+  return {
+    findNodeHandle: view => {
+      if (!view || typeof view === 'number') {
+        return view ?? null;
+      }
+      if (!handles.has(view)) {
+        handles.set(view, ++lastHandle);
+      }
+      return handles.get(view);
+    },
+    dispatchCommand: jest.fn(),
+    sendAccessibilityEvent: jest.fn(),
+  };
+});
+
+// React takes a stack for each element and the time for each component, and jest would keep them all.
+Error.stackTraceLimit = 10;
+global.performance.now = () => Date.now();
+
 require('react-native-reanimated').setUpTests();
 
 // Under test, NativeWind leaves React Native's own components unregistered.
 require('react-native-css-interop/dist/runtime/components');
 
+// The library's own clean-up first lets the event loop turn, where late replies land outside act().
+require('@testing-library/react-native/dont-cleanup-after-each');
+const {cleanupAsync, configure} = require('@testing-library/react-native');
+afterEach(cleanupAsync);
+
 // Replies come over real HTTP, and a screen's code is compiled when it first opens.
-require('@testing-library/react-native').configure({asyncUtilTimeout: 15_000});
+configure({asyncUtilTimeout: 30_000});
+jest.setTimeout(180_000);
