@@ -31,6 +31,8 @@ export default defineConfig({
       testDir: 'screens',
       testMatch: '*.screens.ts',
       timeout: 400_000,
+      // The journeys run the animations. A picture needs only their end.
+      use: {contextOptions: {reducedMotion: 'reduce'}},
     },
   ],
 });

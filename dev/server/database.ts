@@ -18,7 +18,7 @@ export const siblingDatabaseUrl = (name: string) => {
 export const databaseNameIn = (url: string) =>
   decodeURIComponent(new URL(url).pathname.slice(1));
 
-const runOn = async (url: string, statement: string) => {
+export const runOn = async (url: string, statement: string) => {
   const client = new pg.Client({
     connectionString: url,
     connectionTimeoutMillis: 15_000,

@@ -69,6 +69,8 @@ export const devRoutes =
       }),
     );
 
+    app.get('/dev/clock', OPEN, () => ({now: clock.now()}));
+
     const minutes = inQuery(
       v.pipe(v.number(), v.minValue(0), v.maxValue(5_000_000)),
     );

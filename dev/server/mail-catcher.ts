@@ -15,6 +15,7 @@ export const startMailCatcher = async (
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     onData: (stream, {envelope}, done) =>
       simpleParser(stream).then(({subject = '', text = ''}) => {

@@ -1,7 +1,9 @@
 import {createNavigationContainerRef} from '@react-navigation/native';
+import {flushSync} from 'react-dom';
 import {createRoot} from 'react-dom/client';
 import {TextInput} from 'react-native';
 import App from '~/App';
+import {$runtime} from '~/store/runtime';
 import type {Routes} from '~/types/routes';
 import {browserDevice} from './device/browser-device';
 import {browserNotifier} from './device/browser-notifier';
@@ -20,16 +22,23 @@ Object.assign(TextInput.State, {
 muteLibraryWarnings();
 
 const navigationRef = createNavigationContainerRef<Routes>();
-Object.assign(window, {remote: remoteControl(navigationRef)});
+const runtime = {device: browserDevice, apiUrl, notifier: browserNotifier};
+const root = createRoot(document.getElementById('root')!);
+const start = () =>
+  root.render(<App {...runtime} navigationRef={navigationRef} />);
+const stop = () => flushSync(() => root.render(null));
 
-createRoot(document.getElementById('root')!).render(
-  <App
-    device={browserDevice}
-    apiUrl={apiUrl}
-    notifier={browserNotifier}
-    navigationRef={navigationRef}
-  />,
-);
+const remote = remoteControl(navigationRef, {start, stop});
+Object.assign(window, {remote});
+
+// A test leaves an account here to start signed in.
+const account = localStorage.getItem('account');
+if (account) {
+  localStorage.removeItem('account');
+  $runtime.set(runtime);
+  remote.signIn(JSON.parse(account));
+}
+start();
 
 // A phone holds every font and screen when it goes offline, so the preview must too.
 document.fonts.forEach(font => font.load());

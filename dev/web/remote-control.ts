@@ -5,12 +5,18 @@ import {$me, $role, $token, type Role} from '~/store/account';
 import {chooseLanguage} from '~/store/language';
 import {removeSaved, savedKeys, VAULTS} from '~/store/vault';
 import type {Routes, Segment} from '~/types/routes';
+import {$dark} from '~/utils/palette';
 
 type NavigationRef = {current: NavigationContainerRef<Routes> | null};
 
 /** Short cuts for tests and for the browser's console, where it is named `remote`. */
-export const remoteControl = (navigation: NavigationRef) => ({
+export const remoteControl = (
+  navigation: NavigationRef,
+  app: {start: () => void; stop: () => void},
+) => ({
   chooseLanguage,
+
+  isDark: () => $dark.get(),
 
   screenNames: () => navigation.current?.getRootState()?.routeNames ?? [],
 
@@ -28,8 +34,11 @@ export const remoteControl = (navigation: NavigationRef) => ({
           : [...(name === 'Home' ? [] : [{name: 'Home'}]), {name, params}],
     }),
 
-  forgetReplies: () =>
+  restartWithoutCache: () => {
+    app.stop();
     VAULTS.forEach(vault =>
       savedKeys(vault, 'query:').forEach(key => removeSaved(vault, key)),
-    ),
+    );
+    app.start();
+  },
 });

@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import {launchServer} from '../../dev/launch-server';
-import {createScratchDatabase} from '../../dev/server/database';
+import {createScratchDatabase, runOn} from '../../dev/server/database';
 import {apiClient} from './api';
 
 export type DevServer = Awaited<ReturnType<typeof startDevServer>>;
@@ -27,7 +27,7 @@ export const startDevServer = async ({demoData}: {demoData: boolean}) => {
     const advanceMinutes = (days * 24 + hours) * 60 + minutes;
     return new Date((await api.post('/dev/clock', {advanceMinutes})).now);
   };
-  const now = () => advanceClock({});
+  const now = async () => new Date((await api.get('/dev/clock')).now);
 
   /** Newest first. */
   const mail = async (to: string): Promise<Mail[]> =>
@@ -68,6 +68,12 @@ export const startDevServer = async ({demoData}: {demoData: boolean}) => {
       codesRead.set(to, codes.length);
       return codes[0];
     },
+    /** So that moving the clock does not play out the sessions of every earlier test. */
+    putTablesToSleep: () =>
+      runOn(
+        database.url,
+        'update game_tables set wake_at = null where wake_at is not null',
+      ),
     setProvider: (outcome: 'approve' | 'decline' | 'silent') =>
       api.post('/dev/provider', {outcome}),
     stop: async () => {

@@ -43,8 +43,21 @@ export const openScreen = async (
 export const reopenScreen = (page: Page) =>
   openScreen(page, ...(lastOpened.get(page) ?? ['Home']));
 
+const showsApp = (page: Page) =>
+  page.url().startsWith(process.env.PREVIEW_URL!);
+
+export const setTheme = async (page: Page, colorScheme: 'light' | 'dark') => {
+  await page.emulateMedia({colorScheme});
+  if (showsApp(page)) {
+    await page.waitForFunction(
+      dark => remote.isDark() === dark,
+      colorScheme === 'dark',
+    );
+  }
+};
+
 export const setLanguage = async (page: Page, language: Language) => {
-  if (page.url().startsWith(process.env.PREVIEW_URL!)) {
+  if (showsApp(page)) {
     await page.evaluate(chosen => remote.chooseLanguage(chosen), language);
   } else {
     // A page of the server's. The browser's locale would override a plain header.
@@ -63,17 +76,15 @@ export const setLanguage = async (page: Page, language: Language) => {
   }
 };
 
-export const restartWithoutCache = async (page: Page) => {
-  await page.evaluate(() =>
-    window.addEventListener('pagehide', remote.forgetReplies),
-  );
-  await page.reload();
-};
+export const restartWithoutCache = (page: Page) =>
+  page.evaluate(() => remote.restartWithoutCache());
 
 export const newPhone = (
   browser: Browser,
   apiUrl: string,
   {
+    user,
+    role = 'player',
     language,
     theme = 'light',
     viewport = SMALL_PHONE,
@@ -81,6 +92,14 @@ export const newPhone = (
   }: PhoneOptions,
 ) => {
   const {origin} = new URL(process.env.PREVIEW_URL!);
+  const localStorage = [{name: 'apiUrl', value: apiUrl}];
+  if (user) {
+    const {token, me} = user;
+    localStorage.push({
+      name: 'account',
+      value: JSON.stringify({token, me, role}),
+    });
+  }
   return browser.newContext({
     baseURL: origin,
     viewport,
@@ -98,23 +117,23 @@ export const newPhone = (
     },
     storageState: {
       cookies: [],
-      origins: [{origin, localStorage: [{name: 'apiUrl', value: apiUrl}]}],
+      origins: [{origin, localStorage}],
     },
   });
 };
 
 export const startApp = async (
   phone: BrowserContext,
-  {user, role = 'player', screen, params}: PhoneOptions,
+  {screen, params}: PhoneOptions,
 ) => {
   const page = await phone.newPage();
   watchCalls(page);
+  // With these, React records each element for a profiler that nobody opens. Its warnings stay.
+  await page.addInitScript(
+    'delete console.createTask; delete console.timeStamp',
+  );
   await page.goto('/');
   await page.waitForFunction(() => remote.screenNames().length > 0);
-  if (user) {
-    const {token, me} = user;
-    await page.evaluate(account => remote.signIn(account), {token, me, role});
-  }
   if (screen) {
     await openScreen(page, screen, params);
   }

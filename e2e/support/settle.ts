@@ -1,7 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import {countCallsInFlight} from './network';
 
-/** Waits for fonts, images and animations, but not for one that never ends. */
+/** Waits for screens, fonts, images and animations, but not for one that never ends. */
 export const untilStill = (page: Page) =>
   page.evaluate(async () => {
     const QUIET_FRAMES = 5;
@@ -14,7 +14,10 @@ export const untilStill = (page: Page) =>
       attributes: true,
       characterData: true,
     });
-    while (quiet < QUIET_FRAMES && performance.now() < giveUpAt) {
+    while (
+      document.querySelector('[data-testid=screen-to-come]') ||
+      (quiet < QUIET_FRAMES && performance.now() < giveUpAt)
+    ) {
       await new Promise(requestAnimationFrame);
       const isLoaded =
         document.fonts.status === 'loaded' &&

@@ -6,6 +6,7 @@ import {
   reopenScreen,
   restartWithoutCache,
   setLanguage,
+  setTheme,
   SMALL_PHONE,
 } from './phone';
 import {accessFaults, layoutFaults} from './screen-faults';
@@ -18,7 +19,7 @@ const inEachTheme = async (
   visit: (theme: string) => Promise<unknown>,
 ) => {
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({colorScheme});
+    await setTheme(page, colorScheme);
     await untilStill(page);
     await visit(colorScheme);
   }
@@ -29,7 +30,7 @@ const check = (page: Page, name: string) =>
   inEachTheme(page, async theme => {
     const faults =
       theme === 'dark'
-        ? await accessFaults(page, ['color-contrast'])
+        ? await accessFaults(page, {contrastOnly: true})
         : [...(await accessFaults(page)), ...(await layoutFaults(page))];
     expect.soft(faults, `${name}, ${theme}`).toEqual([]);
   });

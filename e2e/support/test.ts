@@ -37,6 +37,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
 
   server: async ({devServer}, provide, info) => {
     devServer.log.length = 0;
+    await devServer.putTablesToSleep();
     await devServer.setProvider('approve');
     await provide(devServer);
     if (info.status !== info.expectedStatus) {

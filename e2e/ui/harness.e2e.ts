@@ -31,6 +31,14 @@ test('the screen checks and the error watch catch a broken page', async ({
     expect.stringContaining('button-name'),
     expect.stringContaining('color-contrast'),
   ]);
+
+  await page.locator('p').evaluate(text => (text.style.color = '#000'));
+  expect(await accessFaults(page, {contrastOnly: true})).toEqual([]);
+  await page
+    .locator('div')
+    .evaluate(ground => (ground.style.background = '#222'));
+  expect(await accessFaults(page, {contrastOnly: true})).toHaveLength(1);
+
   expect(consoleErrors.splice(0)).toEqual([
     expect.stringContaining('logged'),
     expect.stringContaining('thrown'),

@@ -78,7 +78,9 @@
 }
 
 .shimmer {
-  animation: shimmer 0.8s ease-in-out infinite alternate;
+  @media (prefers-reduced-motion: no-preference) {
+    animation: shimmer 0.8s ease-in-out infinite alternate;
+  }
 
   div:empty {
     background: var(--well);
