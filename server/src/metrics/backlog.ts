@@ -12,6 +12,7 @@ const DEADLINES: Record<string, Column> = {
   refunds: ['refunds', 'checkAt'],
   payouts: ['payouts', 'checkAt'],
   books: ['statementDays', 'compareAt'],
+  alerts: ['gameTables', 'announceAt'],
   mail: ['notices', 'mailAt'],
   erasures: ['users', 'eraseAt'],
 };
