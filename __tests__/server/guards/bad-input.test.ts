@@ -29,13 +29,13 @@ const OPEN_TO_ALL =
 jest.setTimeout(300_000);
 
 let world, theirs, ours, operator, snapshot;
-/** For each route, valid calls as `{actor, call, reply}`. */
 const tried = new Map();
 
 const names = (row, ids) => ids.some(id => row.includes(id));
 
+// A block also withdraws the alerts that either side got about the other's tables.
 const isOursToChange = ({table, row, isNew}) =>
-  OPEN_TO_ALL.test(table) && (isNew || !names(row, theirs.known.ids.users));
+  OPEN_TO_ALL.test(table) && (isNew || names(row, ours.everyId));
 
 const harmDone = async () =>
   (await snapshot.changes())
