@@ -1,0 +1,165 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {renderApp} from '../../support/app/render-app';
+
+const person = (id, displayName) => ({
+  id,
+  displayName,
+  avatarUrl: null,
+  isFounder: false,
+});
+const list = (...items) => ({items, next: null});
+const createdAt = '2027-01-08T12:00:00Z';
+const IVO = person('ivo', 'Mestre Ivo');
+const BIA = person('bia', 'Bia');
+const QUESTIONS = {...list(), title: 'O Farol', gm: IVO, unanswered: 0};
+
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, {name, disabled: false}));
+const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+const sentTo = (calls, route) => calls.filter(call => call.route === route);
+
+test('a profile shows the record and reviews, and blocks only at the cost it showed', async () => {
+  const seat = {id: 't1', title: 'O Farol', outcome: 'leave'};
+  const {calls, routes} = await renderApp({
+    screen: 'PersonProfile',
+    params: {userId: 'ivo'},
+    routes: {
+      'GET /users/ivo': {
+        ...IVO,
+        level: 'veteran',
+        gameSystems: [{id: 'fate', name: 'Fate'}],
+        styles: ['roleplay'],
+        createdAt,
+        isGm: true,
+        gmRecord: {kept: 18, total: 20},
+        playerRecord: null,
+        rating: {average: 4, count: 1},
+        tables: [],
+        blocked: false,
+      },
+      'GET /users/ivo/reviews': list({
+        id: 'r1',
+        author: BIA,
+        stars: 4,
+        body: 'Bom ritmo',
+        createdAt,
+      }),
+      'GET /me/blocks/ivo/preview': list({
+        ...seat,
+        refundCents: 3000,
+        keptCents: 0,
+      }),
+      'PUT /me/blocks/ivo': {},
+    },
+  });
+  await screen.findByText('Mestrou 18 das últimas 20 sessões');
+  await screen.findByLabelText('Nota 4,0 de 5');
+  await screen.findByText('Bom ritmo');
+
+  await press('Bloquear Mestre Ivo');
+  await screen.findByText(/Você recebe R\$\s30,00 de volta/);
+  routes['GET /me/blocks/ivo/preview'] = list({
+    ...seat,
+    refundCents: 0,
+    keptCents: 3000,
+  });
+  await press('Bloquear');
+  await screen.findByText(/Sem reembolso de R\$\s30,00/);
+  expect(sentTo(calls, 'PUT /me/blocks/ivo')).toEqual([]);
+
+  await press('Bloquear');
+  await screen.findByText('Você bloqueou Mestre Ivo');
+  expect(sentTo(calls, 'PUT /me/blocks/ivo')).toHaveLength(1);
+});
+
+test('a review needs its stars', async () => {
+  const {calls} = await renderApp({
+    screen: 'RateGm',
+    params: {tableId: 't1'},
+    routes: {
+      'GET /tables/t1/review': {gm: IVO, review: null},
+      'POST /tables/t1/review': {id: 'r1'},
+    },
+  });
+  await press('Publicar avaliação');
+  await screen.findByText('Escolha de 1 a 5 estrelas.');
+  await press('5 estrelas', 'radio');
+  await press('Publicar avaliação');
+
+  await screen.findByText('Avaliação publicada. Valeu!');
+  expect(sentTo(calls, 'POST /tables/t1/review')).toMatchObject([
+    {body: {stars: 5}},
+  ]);
+});
+
+test('a question that failed is kept, and sent again under the same id', async () => {
+  const route = 'POST /tables/t1/questions';
+  const {calls, routes} = await renderApp({
+    screen: 'Questions',
+    params: {tableId: 't1'},
+    routes: {
+      'GET /tables/t1/questions': {...QUESTIONS, actions: ['ask']},
+      [route]: Response.json({}, {status: 500}),
+    },
+  });
+  await press('Perguntar ao mestre');
+  await type('Sua pergunta', 'Precisa de ficha?');
+  await press('Enviar pergunta');
+  await screen.findByText(/^Algo deu errado/);
+  routes[route] = {id: 'q1'};
+  await press('Enviar pergunta');
+
+  await screen.findByText('Pergunta enviada');
+  const [first, second] = sentTo(calls, route);
+  expect(first.body).toEqual({
+    id: expect.any(String),
+    body: 'Precisa de ficha?',
+  });
+  expect(second.body).toEqual(first.body);
+});
+
+test('an answer is private unless the GM chooses to show it', async () => {
+  const question = {
+    id: 'q1',
+    body: 'Tem gato?',
+    answer: null,
+    published: false,
+    asker: BIA,
+    createdAt,
+  };
+  const {calls} = await renderApp({
+    screen: 'Questions',
+    params: {tableId: 't1'},
+    routes: {
+      'GET /tables/t1/questions': {
+        ...QUESTIONS,
+        ...list(question),
+        actions: ['answer'],
+      },
+      'PUT /questions/q1/answer': {},
+    },
+  });
+  await press('Responder');
+  await type('Sua resposta', 'Dois.');
+  await press('Responder em particular');
+
+  await screen.findByText('Resposta enviada em particular');
+  expect(sentTo(calls, 'PUT /questions/q1/answer')).toMatchObject([
+    {body: {answer: 'Dois.', published: false}},
+  ]);
+});
+
+test('unblocking asks first, and empties the list', async () => {
+  const {calls, routes} = await renderApp({
+    screen: 'BlockedPeople',
+    language: 'en',
+    routes: {'GET /me/blocks': list(BIA), 'DELETE /me/blocks/bia': {}},
+  });
+  await press('Unblock Bia');
+  routes['GET /me/blocks'] = list();
+  await press('Unblock');
+
+  await screen.findByText('Peace in the tavern');
+  expect(sentTo(calls, 'DELETE /me/blocks/bia')).toHaveLength(1);
+});
