@@ -117,6 +117,7 @@ CREATE TABLE transfers (
   CHECK ((gm_id IS NOT NULL) = (least(from_account, to_account) <= 'sending'))
 );
 CREATE INDEX ON transfers (created_at) WHERE 'outside' IN (from_account, to_account);
+CREATE INDEX ON transfers (gm_id) WHERE gm_id IS NOT NULL;
 
 CREATE FUNCTION refuse_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
