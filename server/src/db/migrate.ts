@@ -13,13 +13,19 @@ const migrationIn = (file: string): Migration => ({
 
 const getMigrations = async () =>
   Object.fromEntries(
-    (await readdir(FOLDER)).map(file => [file, migrationIn(file)]),
+    (await readdir(FOLDER))
+      .filter(file => file.endsWith('.sql'))
+      .map(file => [file, migrationIn(file)]),
   );
 
 /** Safe to run from several processes at once: the migrator takes a lock. */
 export const migrate = async (databaseUrl: string) => {
   // Its own connection, since the pool's lock time-out would cut a long wait short.
-  const pool = new pg.Pool({connectionString: databaseUrl, max: 1});
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: 1,
+    connectionTimeoutMillis: 30_000,
+  });
   const db = new Kysely({dialect: new PostgresDialect({pool})});
   const {error} = await new Migrator({
     db,

@@ -1,5 +1,5 @@
 import type {Server as HttpServer} from 'node:http';
-import {createAdapter} from '@socket.io/postgres-adapter';
+import {setImmediate} from 'node:timers/promises';
 import type pg from 'pg';
 import type {Logger} from 'pino';
 import {Server, type Socket} from 'socket.io';
@@ -8,27 +8,28 @@ import {tablesOf} from '../../db/tables-of';
 import {authenticate} from '../../flows/accounts/authenticate';
 import {tableRoom, tokenRoom, userRoom} from '../../notices/rooms';
 import {deliverHere} from '../../notices/table-room';
+import {Refusal} from '../../rules/refusal';
 import {describeError} from '../http/errors';
 import {languageIn} from '../http/language';
 import {onMessageSend} from './chat-events';
+import {relayThrough} from './relay';
 import {takeTurns} from './take-turns';
 
 const MAX_EVENT_BYTES = 32 * 1024;
 
-export const createSockets = (
-  http: HttpServer,
-  pool: pg.Pool,
-  log: Logger,
-): Sockets =>
-  new Server(http, {
+/** Unlike a disconnect or a refusal, this makes the phone come back by itself and fetch what it missed. */
+const dropTransport = ({conn}: Pick<Socket, 'conn'>) => conn.close();
+
+export const createSockets = (http: HttpServer, pool: pg.Pool, log: Logger) => {
+  const io: Sockets = new Server(http, {
     serveClient: false,
     maxHttpBufferSize: MAX_EVENT_BYTES,
-    adapter: createAdapter(pool, {
-      // At the default of 8,000, an event right at NOTIFY's limit is lost.
-      payloadThreshold: 7900,
-      errorHandler: err => log.warn({err}, 'socket adapter failed'),
-    }),
+    adapter: relayThrough(pool, log, () =>
+      io.sockets.sockets.forEach(dropTransport),
+    ),
   });
+  return io;
+};
 
 type Caller = Pick<Socket, 'handshake'>;
 
@@ -39,8 +40,11 @@ const languageOf = ({handshake: {auth, headers}}: Caller) =>
 const viewerOf = (ctx: Context, {handshake: {auth}}: Caller) =>
   authenticate(ctx, typeof auth.token === 'string' ? auth.token : '');
 
+/** Answers a function that finishes the events in flight and sends every phone to another process. */
 export const acceptSockets = (ctx: Context) => {
   const {io, log} = ctx;
+  const inFlight = new Set<Promise<unknown>>();
+  let isClosing = false;
   io.on('deliver', delivery => deliverHere(io, delivery));
 
   io.use(async (socket, next) => {
@@ -54,7 +58,10 @@ export const acceptSockets = (ctx: Context) => {
       ]);
       next();
     } catch (error) {
-      const {body} = describeError(error, languageOf(socket), log);
+      const {status, body} = describeError(error, languageOf(socket), log);
+      if (status >= 500) {
+        dropTransport(socket);
+      }
       next(Object.assign(new Error(body.message), {data: body}));
     }
   });
@@ -63,16 +70,34 @@ export const acceptSockets = (ctx: Context) => {
     const language = languageOf(socket);
     const inTurn = takeTurns();
     // A sign-out during the handshake found no socket to hang up on.
-    viewerOf(ctx, socket).catch(() => socket.disconnect(true));
+    viewerOf(ctx, socket).catch(error =>
+      error instanceof Refusal
+        ? socket.disconnect(true)
+        : dropTransport(socket),
+    );
 
     socket.on('message.send', async (...args) => {
-      const answer = await inTurn(async () =>
+      if (isClosing) {
+        return;
+      }
+      const answering = inTurn(async () =>
         onMessageSend(ctx, await viewerOf(ctx, socket), language, args[0]),
       ).catch(error => describeError(error, language, log).body);
+      inFlight.add(answering);
+      const answer = await answering;
+      inFlight.delete(answering);
       const acknowledge = args.at(-1);
       if (typeof acknowledge === 'function') {
         acknowledge(answer);
       }
     });
   });
+
+  return async () => {
+    isClosing = true;
+    await Promise.all(inFlight);
+    // Lets the last acknowledgements be written.
+    await setImmediate();
+    io.engine.close();
+  };
 };
