@@ -1,0 +1,81 @@
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import {Server} from 'socket.io';
+import {openPool, queryBuilderOn} from '../../../server/src/db/connection';
+import {dropSilentConnections} from '../../../server/src/db/drop-silent';
+import {createLog} from '../../../server/src/log';
+import {relayThrough} from '../../../server/src/routes/socket/relay';
+import {buildServer} from '../../../server/src/server';
+import {openSocket} from '../../support/faults/phone';
+import {startProxy} from '../../support/faults/proxy';
+import {until} from '../../support/faults/until';
+import {urlOf} from '../../support/server/socket';
+import {worldPerTest} from '../../support/server/world';
+
+const world = worldPerTest();
+const log = createLog('silent');
+
+let proxy, DATABASE_URL;
+beforeEach(async () => {
+  proxy = await startProxy(() => world.settings.DATABASE_URL);
+  DATABASE_URL = proxy.inFrontOf(world.settings.DATABASE_URL);
+});
+afterEach(() => proxy.stop());
+
+const impatientPool = size =>
+  dropSilentConnections(openPool(DATABASE_URL, size, log), 1500);
+
+test('a query that is never answered fails, and the next gets a new connection', async () => {
+  const db = queryBuilderOn(impatientPool(1));
+  const ask = () => db.selectFrom('users').select('id').execute();
+  await ask();
+
+  proxy.blackHole();
+  proxy.restore();
+
+  await expect(ask()).rejects.toThrow('The database did not answer');
+  expect(await ask()).toEqual([]);
+  await db.destroy();
+});
+
+test('a listener that has gone silent is replaced, and its place in the pool is freed', async () => {
+  const pool = impatientPool(2);
+  const afterGap = jest.fn();
+  const io = new Server(createServer(), {
+    adapter: relayThrough(pool, log, afterGap),
+  });
+  await until('both connections are open', () => pool.idleCount === 1);
+
+  proxy.blackHole();
+  proxy.restore();
+  await until('it listens again', () => afterGap.mock.calls.length);
+  await io.close();
+  await pool.end();
+
+  expect(afterGap).toHaveBeenCalledTimes(1);
+  expect(pool.totalCount).toBe(0);
+});
+
+test('phones come back by themselves once the database does', async () => {
+  const user = await world.signUp();
+  const server = buildServer({
+    settings: {...world.settings, DATABASE_URL, LOG_LEVEL: 'silent'},
+    clock: world.clock,
+    mail: world.mail,
+  });
+  const url = await urlOf(server);
+  const {socket: early} = openSocket(url, user);
+  await once(early, 'connect');
+  // This is the app's cue to fetch what it missed.
+  const reconnected = once(early.io, 'reconnect');
+
+  proxy.refuse();
+  const {socket: late} = openSocket(url, user);
+  await once(late.io, 'close');
+  proxy.restore();
+
+  expect(late.active).toBe(true);
+  await Promise.all([reconnected, once(late, 'connect')]);
+  [early, late].forEach(socket => socket.disconnect());
+  await server.app.close();
+});
