@@ -1,10 +1,13 @@
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
+import type {FastifyInstance} from 'fastify';
 import type {Handed} from './context';
 import {migrate} from './db/migrate';
 import {buildServer} from './server';
 import {BadSettings, readSettings, type Settings} from './settings';
 import {smtpMail} from './smtp-mail';
+
+const STOP_WITHIN_MS = 25_000;
 
 const blame = (setting: keyof Settings) => (error: NodeJS.ErrnoException) => {
   throw new BadSettings(`${setting}: ${error.message || error.code}`);
@@ -19,6 +22,17 @@ const loadProvider = async (
     throw new Error('its default export must answer {payments, payouts}');
   }
   return {payments, payouts};
+};
+
+const stop = async (app: FastifyInstance) => {
+  setTimeout(() => {
+    app.log.error('stopped with work unfinished');
+    process.exit(1);
+  }, STOP_WITHIN_MS);
+  // A connection kept alive after its last reply would hold the server open.
+  setInterval(() => app.server.closeIdleConnections(), 100);
+  await app.close();
+  process.exit();
 };
 
 const start = async () => {
@@ -37,16 +51,16 @@ const start = async () => {
     mail: smtpMail(settings),
     ...provider,
   });
+  await scheduler.start();
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => stop(app));
+  }
   await app
     .listen({host: settings.HOST, port: settings.PORT})
     .catch(blame('PORT'));
   await metrics
     ?.listen({host: settings.METRICS_HOST, port: settings.METRICS_PORT})
     .catch(blame('METRICS_PORT'));
-  await scheduler.start();
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => app.close().then(() => process.exit()));
-  }
 };
 
 start().catch(error => {

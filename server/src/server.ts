@@ -51,12 +51,8 @@ export const buildServer = (handed: Handed) => {
   const metrics = settings.METRICS_PORT ? buildMetricsServer(app) : undefined;
   app.register(routes);
   app.register(pages);
-  acceptSockets(ctx);
+  app.addHook('preClose', acceptSockets(ctx));
 
-  // Dropping the transport, unlike a disconnect, makes phones reconnect to another process.
-  app.addHook('preClose', async () => {
-    ctx.io.engine.close();
-  });
   app.addHook('onClose', async () => {
     await metrics?.close();
     await scheduler.stop();

@@ -12,7 +12,7 @@ import {until} from '../../support/faults/until';
 import {urlOf} from '../../support/server/socket';
 import {worldPerTest} from '../../support/server/world';
 
-const world = worldPerTest();
+const world = worldPerTest({env: {LOG_LEVEL: 'silent'}});
 const log = createLog('silent');
 
 let proxy, DATABASE_URL;
@@ -78,4 +78,26 @@ test('phones come back by themselves once the database does', async () => {
   await Promise.all([reconnected, once(late, 'connect')]);
   [early, late].forEach(socket => socket.disconnect());
   await server.app.close();
+});
+
+test('the scheduler tries again when the database fails as a job ends', async () => {
+  await world.scheduler.start();
+
+  await world.store.query(`
+    create sequence dev.tries;
+    create function dev.fail_once() returns trigger language plpgsql as $$ begin
+      if nextval('dev.tries') = 1 then raise 'A failure staged by a test'; end if;
+      return old;
+    end $$;
+    create trigger fail_once before delete on graphile_worker._private_jobs
+      for each row execute function dev.fail_once();
+    select graphile_worker.add_job('sweep')`);
+  await until('the job is done', async () => {
+    const jobs = await world.store.query('select from graphile_worker.jobs');
+    return jobs.rowCount === 0;
+  });
+  await world.scheduler.stop();
+
+  const {rows} = await world.store.query('select last_value from dev.tries');
+  expect(Number(rows[0].last_value)).toBeGreaterThan(1);
 });

@@ -7,6 +7,7 @@ import {
 import pg from 'pg';
 import type {Logger} from 'pino';
 import {withNamedStatements} from './named-statements';
+import {dropSilentConnections} from './drop-silent';
 import type {DB} from './schema';
 
 export type Db = Kysely<DB>;
@@ -21,6 +22,7 @@ export const openPool = (url: string, size: number, log: Logger) => {
     max: size,
     types,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
     connectionTimeoutMillis: 10_000,
     lock_timeout: 10_000,
     idle_in_transaction_session_timeout: 60_000,
@@ -32,7 +34,7 @@ export const openPool = (url: string, size: number, log: Logger) => {
   pool.on('connect', client =>
     client.on('error', err => log.warn({err}, 'database connection lost')),
   );
-  return pool;
+  return dropSilentConnections(pool);
 };
 
 export const queryBuilderOn = (pool: pg.Pool): Db =>

@@ -1,8 +1,11 @@
+import {setTimeout as pause} from 'node:timers/promises';
 import {Logger, parseCronItems, run, type Runner} from 'graphile-worker';
 import type {Context} from '../context';
 import {prune} from './prune';
 import type {Sweep} from './sweep';
 import {SWEEPS} from './sweeps';
+
+const RESTART_MS = 10_000;
 
 export const createScheduler = (ctx: Context) => {
   const sweeps: Record<string, Sweep> = {...SWEEPS, prune};
@@ -50,6 +53,8 @@ export const createScheduler = (ctx: Context) => {
       pgPool: ctx.pool,
       noHandleSignals: true,
       pollInterval: 10_000,
+      // Only in batches is a job's completion retried. Otherwise its failure ends the process.
+      preset: {worker: {completeJobBatchDelay: 0}},
       logger: new Logger(
         () => (level, message) =>
           level === 'error' ? ctx.log.error(message) : ctx.log.debug(message),
@@ -63,7 +68,14 @@ export const createScheduler = (ctx: Context) => {
         },
       ]),
     });
+    // In a long outage the runner gives up for good.
+    runner.promise.then(restart, restart);
     names.forEach(wake);
+  };
+
+  const restart = async (): Promise<void> => {
+    await pause(RESTART_MS, null, {ref: false});
+    return stopping ? undefined : start().catch(restart);
   };
 
   /** Sweeps in order until nothing at all is due. */
@@ -78,8 +90,7 @@ export const createScheduler = (ctx: Context) => {
 
   const stop = async () => {
     stopping = true;
-    await runner?.stop();
-    await Promise.allSettled(running.values());
+    await Promise.allSettled([runner?.stop(), ...running.values()]);
   };
 
   return {start, stop, wake, sweep, runDue};
