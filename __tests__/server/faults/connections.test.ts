@@ -80,7 +80,7 @@ test('phones come back by themselves once the database does', async () => {
   await server.app.close();
 });
 
-test('the scheduler tries again when the database fails as a job ends', async () => {
+test('the scheduler comes back after the database fails as a job ends', async () => {
   await world.scheduler.start();
 
   await world.store.query(`
@@ -90,14 +90,17 @@ test('the scheduler tries again when the database fails as a job ends', async ()
       return old;
     end $$;
     create trigger fail_once before delete on graphile_worker._private_jobs
-      for each row execute function dev.fail_once();
-    select graphile_worker.add_job('sweep')`);
-  await until('the job is done', async () => {
-    const jobs = await world.store.query('select from graphile_worker.jobs');
-    return jobs.rowCount === 0;
-  });
+      for each row execute function dev.fail_once()`);
+  const endings = async () => {
+    const {rows} = await world.store.query('select * from dev.tries');
+    return rows[0].is_called ? Number(rows[0].last_value) : 0;
+  };
+
+  for (const count of [1, 2]) {
+    await world.store.query(`select graphile_worker.add_job('sweep')`);
+    await until('the job ends', async () => (await endings()) >= count);
+  }
   await world.scheduler.stop();
 
-  const {rows} = await world.store.query('select last_value from dev.tries');
-  expect(Number(rows[0].last_value)).toBeGreaterThan(1);
+  expect(await endings()).toBeGreaterThan(1);
 });

@@ -5,7 +5,7 @@ import {prune} from './prune';
 import type {Sweep} from './sweep';
 import {SWEEPS} from './sweeps';
 
-const RESTART_MS = 10_000;
+const RESTART_MS = 2000;
 
 export const createScheduler = (ctx: Context) => {
   const sweeps: Record<string, Sweep> = {...SWEEPS, prune};
@@ -53,7 +53,7 @@ export const createScheduler = (ctx: Context) => {
       pgPool: ctx.pool,
       noHandleSignals: true,
       pollInterval: 10_000,
-      // Only in batches is a job's completion retried. Otherwise its failure ends the process.
+      // Unbatched, a failure to mark a job done is an unhandled rejection, which ends the process.
       preset: {worker: {completeJobBatchDelay: 0}},
       logger: new Logger(
         () => (level, message) =>
@@ -68,7 +68,7 @@ export const createScheduler = (ctx: Context) => {
         },
       ]),
     });
-    // In a long outage the runner gives up for good.
+    // The runner stops for good when it cannot mark a job done.
     runner.promise.then(restart, restart);
     names.forEach(wake);
   };
