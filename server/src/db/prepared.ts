@@ -1,4 +1,5 @@
 import {sql, type CompiledQuery, type RawBuilder} from 'kysely';
+import pg from 'pg';
 import type {Db} from './connection';
 
 export type Database = {db: Db};
@@ -48,6 +49,25 @@ const withoutRepeats = <Result>(query: CompiledQuery<Result>) => {
   };
 };
 
+/** A newer process has migrated the database. The pool drops each connection that says so, so the tries end. */
+const isStale = (error: unknown) =>
+  error instanceof pg.DatabaseError &&
+  error.routine === 'RevalidateCachedQuery';
+
+const rowsOf = async <Result>(
+  db: Db,
+  query: CompiledQuery<Result>,
+): Promise<Result[]> => {
+  try {
+    return (await db.executeQuery(query)).rows;
+  } catch (error) {
+    if (isStale(error) && !db.isTransaction) {
+      return rowsOf(db, query);
+    }
+    throw error;
+  }
+};
+
 /**
  * For the few reads that take longer to build and plan than to run: built once,
  * and planned once for each connection. A value left out is null.
@@ -66,6 +86,6 @@ export const prepared = <const Types extends InputTypes, Result>(
     const parameters = query.parameters.map(value =>
       value instanceof Blank ? given[value.name] : value,
     );
-    return (await db.executeQuery<Result>({...query, parameters})).rows;
+    return rowsOf<Result>(db, {...query, parameters});
   };
 };
