@@ -1,25 +1,26 @@
 import {bareTables} from '../../../bench/support/bare-tables';
 import {idOf, insertRows, range} from '../../../bench/data/loader';
-import {BULK_LOADERS} from '../../../bench/data/loaders';
-import {tokenOf} from '../../../bench/data/users';
+import {loadListings, loadTables} from '../../../bench/data/tables';
+import {loadSystems} from '../../../bench/data/tastes';
+import {loadDemand, loadUsers, tokenOf} from '../../../bench/data/users';
 import {clientOf} from '../../support/server/client';
 import {DAY} from '../../support/server/world';
 
-export const CROWD_SIZE = 2400;
+export const CROWD_SIZE = 2000;
 
 /** The benchmark's users and tables, with fewer systems and many ties in place and age. */
 export const loadCrowd = async world => {
   const data = {seed: 7, size: CROWD_SIZE, pool: world.store};
   const restore = await bareTables(world.store);
-  for (const subject of ['systems', 'users', 'tables']) {
-    await BULK_LOADERS[subject](data);
+  for (const load of [loadSystems, loadUsers, loadDemand, loadTables]) {
+    await load(data);
   }
   await world.store.query(`
     update game_tables set created_at = date_trunc('month', created_at),
-      system_id = case when system_id like 'sistema%' then 'dnd5e' else system_id end;
-    update game_tables set pin_lat = -23.55, pin_lng = -46.64
-    where format = 'in_person' and id < '20000000-0000-0000-0000-000000000000'`);
-  await BULK_LOADERS.listings(data);
+      system_id = case when system_id in ('tormenta20', 'vampire') then system_id else 'dnd5e' end;
+    update game_tables set pin_lat = -23.5 + round(pin_lat / 4) / 50, pin_lng = -46.4 + round(pin_lng / 4) / 50
+    where format = 'in_person' and id < '50000000-0000-0000-0000-000000000000'`);
+  await loadListings(data);
   await restore();
 };
 

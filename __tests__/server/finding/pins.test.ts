@@ -62,6 +62,23 @@ test('two homes with one pin give the same deck, widenings and map', async () =>
   );
 });
 
+test('a block either way hides the pin, and the town when it is the nearest', async () => {
+  const [gm, blocked, blocker] = await Promise.all([
+    world.signUp(),
+    world.signUp(),
+    world.signUp(),
+  ]);
+  await world.openTable(gm, {place: HOME});
+  const mapOf = user =>
+    user.get(`/tables/map?lat=${HOME.lat}&lng=${HOME.lng}&radius=5`);
+  await gm.put(`/me/blocks/${blocked.id}`);
+  expect((await mapOf(blocker)).items).toHaveLength(1);
+  await blocker.put(`/me/blocks/${gm.id}`);
+
+  expect(await mapOf(blocked)).toMatchObject({items: [], nearest: null});
+  expect(await mapOf(blocker)).toMatchObject({items: [], nearest: null});
+});
+
 test('an empty map names the nearest town with a table, if there is one', async () => {
   const [gm, player] = [await world.signUp(), await world.signUp()];
   const inManaus = () => player.get('/tables/map?lat=-3.1&lng=-60&radius=50');

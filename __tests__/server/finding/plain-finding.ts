@@ -45,6 +45,24 @@ export const plainFinding = async world => {
       seated.filter(({tableId}) => tableId === table.id).length < table.seats,
   );
 
+  const slotMasks = new Map();
+  const slotMaskOf = ({id}, offset) => {
+    const key = id + offset;
+    if (!slotMasks.has(key)) {
+      slotMasks.set(key, tableSlotMask(toCome.get(id), offset));
+    }
+    return slotMasks.get(key);
+  };
+
+  const estrangedFrom = userId =>
+    new Set(
+      blocks
+        .map(block => [block.blockerId, block.blockedId])
+        .filter(pair => pair.includes(userId))
+        .flat()
+        .filter(id => id !== userId),
+    );
+
   const deck = (player, query) => {
     const userId = player.id;
     const origin = query.lat === undefined ? cityById(player.cityId) : query;
@@ -57,11 +75,7 @@ export const plainFinding = async world => {
         .filter(row => row.userId === userId)
         .map(row => row.tableId),
     );
-    const shunned = blocks
-      .map(block => [block.blockerId, block.blockedId])
-      .filter(pair => pair.includes(userId))
-      .flat()
-      .concat(userId);
+    const estranged = estrangedFrom(userId);
     const offsets = {};
     const passesInPerson = table =>
       kmTo(table, origin) <= (query.maxKm ?? Infinity) &&
@@ -70,7 +84,8 @@ export const plainFinding = async world => {
       .filter(
         table =>
           !seen.has(table.id) &&
-          !shunned.includes(table.gmId) &&
+          table.gmId !== userId &&
+          !estranged.has(table.gmId) &&
           systemIds.includes(table.systemId) &&
           table.format === (query.format ?? table.format) &&
           table.priceCents >= (query.minPriceCents ?? 0) &&
@@ -81,7 +96,7 @@ export const plainFinding = async world => {
       .map(table => {
         const {timeZone} = table.format === 'online' ? player : table;
         offsets[timeZone] ??= tzOffset(timeZone, now);
-        const slotMask = tableSlotMask(toCome.get(table.id), offsets[timeZone]);
+        const slotMask = slotMaskOf(table, offsets[timeZone]);
         return {
           id: table.id,
           score: scoreOf(player, slotMask, table.styleMask),
@@ -95,11 +110,15 @@ export const plainFinding = async world => {
       );
   };
 
-  const map = ({radius, ...centre}) =>
-    open
+  const map = (userId, centre) => {
+    const estranged = estrangedFrom(userId);
+    return open
+      .filter(
+        table => table.format === 'in_person' && !estranged.has(table.gmId),
+      )
       .map(table => ({id: table.id, km: kmTo(table, centre)}))
-      .filter(table => table.km <= radius)
       .sort((a, b) => a.km - b.km || byId(a, b));
+  };
 
   return {deck, map};
 };

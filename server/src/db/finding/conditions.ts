@@ -28,14 +28,11 @@ type Operands<Values> = {
   [Name in keyof Values]: Values[Name] | Expression<unknown>;
 };
 
-const hasPrice = ({minPriceCents, maxPriceCents}: Operands<Criteria>) => sql`
+export const hasPrice = ({
+  minPriceCents,
+  maxPriceCents,
+}: Operands<Criteria>) => sql`
   t.price_cents between coalesce(${minPriceCents}, 0) and coalesce(${maxPriceCents}, 2147483647)`;
-
-const hasSystem = ({systemIds}: Operands<Criteria>) =>
-  sql`t.system_id = any(${systemIds})`;
-
-export const hasSystemAndPrice = (criteria: Operands<Criteria>) =>
-  sql<boolean>`${hasSystem(criteria)} and ${hasPrice(criteria)}`;
 
 export const meetsAllButSystem = (criteria: Operands<Criteria>) => {
   const {format, maxKm, beginnersWelcome, publicVenue} = criteria;
@@ -48,7 +45,15 @@ export const meetsAllButSystem = (criteria: Operands<Criteria>) => {
 };
 
 export const meetsCriteria = (criteria: Operands<Criteria>) =>
-  sql<boolean>`${hasSystem(criteria)} and ${meetsAllButSystem(criteria)}`;
+  sql<boolean>`t.system_id = any(${criteria.systemIds}) and ${meetsAllButSystem(criteria)}`;
+
+export const hasNoBlockWith = (
+  userId: string | Expression<unknown>,
+) => sql<boolean>`
+  t.gm_id not in (
+    select b.blocked_id from blocks b where b.blocker_id = ${userId}
+    union all
+    select b.blocker_id from blocks b where b.blocked_id = ${userId})`;
 
 /** Not the player's own, asked for, joined or swiped in the last 30 days, and with no block either way. */
 export const isNewTo = ({
@@ -63,7 +68,4 @@ export const isNewTo = ({
     select m.table_id from memberships m
     where m.user_id = ${userId} and m.status in ('requested', 'accepted'))
   and t.gm_id <> ${userId}
-  and t.gm_id not in (
-    select b.blocked_id from blocks b where b.blocker_id = ${userId}
-    union all
-    select b.blocker_id from blocks b where b.blocked_id = ${userId})`;
+  and ${hasNoBlockWith(userId)}`;

@@ -15,5 +15,7 @@ export const deckRoutes = async (app: FastifyInstance) => {
     next: null,
   }));
 
-  serve(app, api.getMapTables, ({ctx, query}) => readMap(ctx, query));
+  serve(app, api.getMapTables, ({ctx, viewer, query}) =>
+    readMap(ctx, {userId: viewer.id, ...query}),
+  );
 };

@@ -1,27 +1,36 @@
-import {sql, type NotNull} from 'kysely';
+import {sql, type Expression, type NotNull} from 'kysely';
 import type {Point} from '@vairolar/core/rules/geo';
 import {cityById} from '../../catalog/cities';
 import type {Db} from '../../db/connection';
+import {hasNoBlockWith} from '../../db/finding/conditions';
 import {boxAround, kmFrom} from '../../db/finding/distance';
 import {prepared, type Database} from '../../db/prepared';
 import {utcOffsetAt} from '../../rules/zones';
 
 const MAX_PINS = 200;
 
+const AROUND = {
+  userId: 'uuid',
+  lat: 'float8',
+  lng: 'float8',
+  count: 'int',
+} as const;
+
+type Viewpoint = Point & {userId: string};
+
 const pin = () => sql`point(t.pin_lng, t.pin_lat)`;
 
-const pinned = (db: Db) =>
+const pinnedFor = (db: Db, userId: Expression<string>) =>
   db
     .selectFrom('gameTables as t')
-    .where(sql<boolean>`t.listed and t.format = 'in_person'`);
-
-const AROUND = {lat: 'float8', lng: 'float8', count: 'int'} as const;
+    .where(sql<boolean>`t.listed and t.format = 'in_person'`)
+    .where(hasNoBlockWith(userId));
 
 /** A radius that holds the nearest `count`. The index measures in degrees, so its own nearest only give a bound. */
 const findRadius = prepared(AROUND, (input, db) =>
   db
     .selectFrom(
-      pinned(db)
+      pinnedFor(db, input.userId)
         .select(kmFrom(input).as('km'))
         .orderBy(sql`${pin()} <-> point(${input.lng}, ${input.lat})`)
         .limit(input.count)
@@ -32,9 +41,9 @@ const findRadius = prepared(AROUND, (input, db) =>
 
 const findInBox = prepared(
   {...AROUND, south: 'float8', north: 'float8', west: 'float8', east: 'float8'},
-  ({south, north, west, east, count, ...centre}, db) =>
-    pinned(db)
-      .select(eb => [
+  ({south, north, west, east, count, userId, ...centre}, db) => {
+    const nearest = pinnedFor(db, userId)
+      .select([
         't.id',
         't.title',
         't.systemId',
@@ -51,11 +60,6 @@ const findInBox = prepared(
         't.pinLat as lat',
         't.pinLng as lng',
         kmFrom(centre).as('distanceKm'),
-        eb
-          .selectFrom('gameSystems as s')
-          .select('s.name')
-          .whereRef('s.id', '=', 't.systemId')
-          .as('systemName'),
       ])
       .where(
         sql<boolean>`${pin()} <@ box(point(${west}, ${south}), point(${east}, ${north}))`,
@@ -63,14 +67,20 @@ const findInBox = prepared(
       .orderBy('distanceKm')
       .orderBy('t.id')
       .limit(count)
-      .$narrowType<
-        Record<'lat' | 'lng' | 'nextSessionAt' | 'systemName', NotNull>
-      >(),
+      .$narrowType<Record<'lat' | 'lng' | 'nextSessionAt', NotNull>>();
+    return db
+      .selectFrom(nearest.as('t'))
+      .innerJoin('gameSystems as s', 's.id', 't.systemId')
+      .selectAll('t')
+      .select('s.name as systemName')
+      .orderBy('t.distanceKm')
+      .orderBy('t.id');
+  },
 );
 
 const nearestTables = async (
   database: Database,
-  centre: Point,
+  centre: Viewpoint,
   count: number,
   maxKm = Infinity,
 ) => {
@@ -91,7 +101,7 @@ const nearestTables = async (
 
 export const readMap = async (
   database: Database,
-  {radius, ...centre}: Point & {radius: number},
+  {radius, ...centre}: Viewpoint & {radius: number},
 ) => {
   const tables = await nearestTables(database, centre, MAX_PINS + 1, radius);
   const [nearest] = tables.length

@@ -1,4 +1,4 @@
-import {sql} from 'kysely';
+import {sql, type Expression} from 'kysely';
 import {CRITERIA_INPUTS, PLAYER_INPUTS} from '../../db/finding/conditions';
 import {kmFrom} from '../../db/finding/distance';
 import type {Inputs} from '../../db/prepared';
@@ -36,8 +36,10 @@ export const valuesOf = ({player, criteria, now, after, limit}: Search) => ({
 });
 
 /** The columns of a `Rank`, for the listing `t`. */
-export const rankColumns = (input: SearchInputs, score = scoreFor(input)) =>
-  sql`${score} as score, ${kmFrom(input)} as km, t.created_at, t.id`;
+export const rankColumns = (
+  input: SearchInputs,
+  score: Expression<unknown> = scoreFor(input),
+) => sql`${score} as score, ${kmFrom(input)} as km, t.created_at, t.id`;
 
 export const followsCursor = (input: SearchInputs) => sql`
   (${input.afterId} is null or (-score, km, created_at, id) >

@@ -26,17 +26,10 @@ export const scoreSheetFor = (styleMask: number) =>
     ),
   ));
 
-type Player = Record<'zone' | 'freeSlots' | 'scoreSheet', Expression<unknown>>;
+type Player = Record<'freeSlots' | 'scoreSheet', Expression<unknown>>;
 
-/** The slots of the listing `t` in the player's zone. */
-export const slotsSeenBy = ({zone}: Player) => sql`
-  (case ${zone} when 1 then t.slots_utc3 when 2 then t.slots_utc4
-    when 3 then t.slots_utc5 else t.slots_utc2 end)`;
-
-export const scoreFor = (player: Player) => {
-  const slots = slotsSeenBy(player);
-  return sql`get_byte(${player.scoreSheet}, (
+export const scoreFor = (player: Player) => sql`
+  get_byte(${player.scoreSheet}, (
     t.style_mask * ${sql.lit(COUNTS ** 2)}
-    + bit_count(${slots}::bit(32)) * ${sql.lit(COUNTS)}
-    + bit_count((${slots} & ${player.freeSlots})::bit(32)))::int)`;
-};
+    + bit_count(t.slot_mask::bit(32)) * ${sql.lit(COUNTS)}
+    + bit_count((t.slot_mask & ${player.freeSlots})::bit(32)))::int)`;

@@ -1,12 +1,12 @@
 import {sql} from 'kysely';
 import {
-  CRITERIA_INPUTS,
-  hasSystemAndPrice,
+  hasPrice,
   isNewTo,
-  meetsCriteria,
+  meetsAllButSystem,
 } from '../../db/finding/conditions';
-import {kmFrom} from '../../db/finding/distance';
 import {prepared} from '../../db/prepared';
+import {EVERY_ZONE, readSystems} from './listings';
+import {withPartialMatches} from './partial-matches';
 import {
   bestFirst,
   followsCursor,
@@ -16,63 +16,74 @@ import {
   type SearchInputs,
 } from './rank';
 import type {Rank, Search} from './search';
-import {walkShelves} from './walk';
+import {walkTiers} from './walk';
+import type {SwipedKm} from './walk-plan';
 
-/** Up to this many, scoring each table is quicker than visiting the shelves. */
-const FEW_TABLES_A_SYSTEM = 600;
+/** Up to this many, scoring each table is quicker than walking the tiers of each system. */
+const fewTablesFor = (systemIds: string[]) => 1200 + 300 * systemIds.length;
 
 /**
- * Whether there are many tables, and how far out a sample of a keen swiper's swipes go.
- * Both decide only how the deck is read, never what is in it. The orders keep to the indexes.
+ * How many tables there are, up to the limit, and how far out a sample of a keen swiper's swipes go.
+ * Both decide only how the deck is read, never what is in it.
  */
 const survey = prepared(
-  {...CRITERIA_INPUTS, userId: 'uuid'},
-  input => sql<{many: boolean; swipedKm: number}>`
+  SEARCH_INPUTS,
+  input => sql<{count: number; swipedKm: SwipedKm | null}>`
     select
-      exists (
-        select from listings t
-        where t.is_first and ${hasSystemAndPrice(input)}
-        order by t.system_id
-        offset ${sql.lit(FEW_TABLES_A_SYSTEM)} * cardinality(${input.systemIds})
-      ) as many,
-      coalesce(max((
-        select ${kmFrom(input)} from game_tables t
-        where t.id = sample.table_id and t.format = 'in_person' and ${hasSystemAndPrice(input)}
-      )), 0) as swiped_km
+      (select count(*) from (${readSystems(input, hasPrice(input))} limit ${input.limit}) capped),
+      json_object_agg(score, km) as swiped_km
     from (
-      select table_id from swipes where user_id = ${input.userId}
-      order by table_id offset 200 limit 32
-    ) sample`,
+      select score, max(km) as km
+      from (
+        select table_id from swipes where user_id = ${input.userId}
+        order by table_id offset 200 limit 32
+      ) sample, lateral (
+        select ${rankColumns(input)} from listings t
+        where t.id = sample.table_id and t.zone = ${sql.lit(EVERY_ZONE)}
+          and (t.system_id = any(${input.systemIds})) is true
+        offset 0
+      ) swiped
+      group by score
+    ) furthest`,
 );
 
 const inDeck = (input: SearchInputs) =>
-  sql`from listings t where t.is_first and ${meetsCriteria(input)} and ${isNewTo(input)}`;
+  sql`${isNewTo(input)} and ${meetsAllButSystem(input)}`;
 
 const scoreEveryTable = prepared(
   SEARCH_INPUTS,
   input => sql<Rank>`
-    select * from (select ${rankColumns(input)} ${inDeck(input)}) scored
+    select * from (${readSystems(input, inDeck(input), rankColumns(input))}) scored
     where ${followsCursor(input)} ${bestFirst(input)}`,
 );
 
+export const topOfFew = (search: Search) =>
+  scoreEveryTable(search.database, valuesOf(search));
+
+export const topOfMany = async (search: Search, swipedKm: SwipedKm) =>
+  withPartialMatches(search, await walkTiers(search, swipedKm));
+
 export const topTables = async (search: Search) => {
-  const {database, player, criteria} = search;
-  const [ground] = await survey(database, {userId: player.id, ...criteria});
-  return ground?.many
-    ? walkShelves(search, ground.swipedKm)
-    : scoreEveryTable(database, valuesOf(search));
+  const limit = fewTablesFor(search.criteria.systemIds);
+  const [ground] = await survey(search.database, valuesOf({...search, limit}));
+  if (!ground?.count) {
+    return [];
+  }
+  return ground.count < limit
+    ? topOfFew(search)
+    : topOfMany(search, ground.swipedKm ?? {});
 };
 
 const countAnyTables = prepared(
   SEARCH_INPUTS,
   input => sql<{count: number}>`
-    select count(*) from (select ${inDeck(input)} order by t.system_id limit ${input.limit}) capped`,
+    select count(*) from (${readSystems(input, inDeck(input))} limit ${input.limit}) capped`,
 );
 
 /** How many tables the deck has, up to the search's limit. */
 export const countTables = async (search: Search) => {
   const {format, maxKm} = search.criteria;
-  // Only the shelves are ordered by place.
+  // Only the walk goes by place.
   if (format === 'in_person' && maxKm) {
     return (await topTables(search)).length;
   }

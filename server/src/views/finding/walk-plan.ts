@@ -1,15 +1,21 @@
+import {indexesOf} from '@vairolar/core/rules/masks';
+import {SLOT_COUNT} from '@vairolar/core/rules/slots';
 import type {Criteria} from '../../db/finding/conditions';
 import {boxAround} from '../../db/finding/distance';
-import {bandsFor, type Band} from './bands';
 import type {Search} from './search';
+import {tiersFor, type Tier} from './tiers';
 
 const ANY_DISTANCE_KM = 30_000;
-const MOST_OF_BRAZIL_KM = 1500;
-const RING_EDGES_KM = [15, 70, 200, 450, 900];
+const MOST_OF_BRAZIL_KM = 2400;
+const RING_EDGES_KM = [20, 120, 400, 900];
+const BEFORE_ANY_TABLE = {createdAt: '-infinity', id: '0'.repeat(32)};
+
+/** For a score, about how far out the player has swiped its tables. */
+export type SwipedKm = Partial<Record<number, number>>;
 
 /** The first ring clears what the player has swiped, since each further ring reads all that again. */
-const edgesPast = (swipedKm: number) => {
-  const first = 3 + 1.15 * swipedKm;
+const edgesPast = (swipedKm = 0) => {
+  const first = 3 + Math.min(1.15 * swipedKm, swipedKm + 100);
   const further = RING_EDGES_KM.filter(edge => edge > 1.3 * first);
   return first > MOST_OF_BRAZIL_KM
     ? [ANY_DISTANCE_KM]
@@ -28,37 +34,32 @@ const ringsWith = (edges: number[], criteria: Criteria) =>
     })
     .filter(({beyond, reach}) => reach > beyond);
 
+/** A shelf holds the listings of one style mask and first slot. */
+const shelvesOf = ({styleMasks, slotMask}: Tier) =>
+  styleMasks.flatMap(styleMask =>
+    indexesOf(slotMask).map(slot => styleMask * SLOT_COUNT + slot),
+  );
+
 /**
- * Cuts the deck into bands and steps, so that all the tables of one step come before all those of
- * the next. A step takes the in-person tables in its ring, and the online ones made `since` then.
+ * Cuts each tier into steps, so that all the tables of one step come before all those of the next:
+ * rings of in-person tables, then the online ones that follow a `createdAt` and `id`.
  */
 export const planWalk = (
   {player, criteria, after}: Search,
-  swipedKm: number,
-) => {
-  const rings = ringsWith(edgesPast(swipedKm), criteria);
-  const [everywhere] = ringsWith([ANY_DISTANCE_KM], criteria);
-  const online = (since: Date | '-infinity' = '-infinity') => ({
-    since: criteria.format === 'in_person' ? null : since,
-  });
-
-  const stepsThrough = ({low, high}: Band) => {
-    if (low < high) {
-      return [{...everywhere, ...online()}];
-    }
-    if (after?.score !== low) {
-      return [...rings, online()];
-    }
-    return after.km === Infinity
-      ? [online(after.createdAt)]
-      : [...rings.filter(ring => ring.reach >= after.km), online()];
-  };
-
-  return bandsFor(player)
-    .filter(band => !after || band.low <= after.score)
-    .map(band => ({
-      steps: stepsThrough(band),
-      scores: `[${band.low},${band.high}]`,
-      ...band,
-    }));
-};
+  swipedKm: SwipedKm,
+) =>
+  tiersFor(player)
+    .filter(tier => !after || tier.score <= after.score)
+    .map(tier => {
+      const start = after?.score === tier.score ? after : undefined;
+      const rings = ringsWith(edgesPast(swipedKm[tier.score]), criteria).filter(
+        ring => ring.reach >= (start?.km ?? 0),
+      );
+      const online = start?.km === Infinity ? start : BEFORE_ANY_TABLE;
+      return {
+        score: tier.score,
+        slotMask: tier.slotMask,
+        shelves: shelvesOf(tier),
+        steps: criteria.format === 'in_person' ? rings : [...rings, online],
+      };
+    });

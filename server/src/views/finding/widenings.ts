@@ -3,6 +3,8 @@ import type {DeckFilters, Widening} from '@vairolar/core/api/deck';
 import type {Context} from '../../context';
 import {isNewTo, PLAYER_INPUTS} from '../../db/finding/conditions';
 import {prepared} from '../../db/prepared';
+import {offsetIndexOf} from '../../rules/zones';
+import {readSystems} from './listings';
 import {searchFor, type DeckQuery, type Player} from './search';
 import {countTables} from './top-tables';
 
@@ -34,14 +36,13 @@ const looserThan = (filters: DeckFilters) => {
 };
 
 const findOtherSystems = prepared(
-  {...PLAYER_INPUTS, systemIds: 'text[]'},
+  {...PLAYER_INPUTS, systemIds: 'text[]', zone: 'int'},
   input => sql<{id: string; name: string; count: number}>`
     select s.id, s.name, tables.count
     from game_systems s, lateral (
       select count(*) from (
-        select from listings t
-        where t.is_first and t.system_id = s.id and ${isNewTo(input)}
-        order by t.price_cents limit ${sql.lit(COUNT_CAP)}
+        ${readSystems({systemIds: sql`array[s.id]`, zone: input.zone, format: sql`null`}, isNewTo(input))}
+        limit ${sql.lit(COUNT_CAP)}
       ) capped
     ) tables
     where s.id <> all(${input.systemIds}) and tables.count > 0
@@ -49,10 +50,15 @@ const findOtherSystems = prepared(
 );
 
 /** Systems outside the profile that have tables for this player, the best known first. */
-const otherSystems = async (ctx: Context, {id, systemIds}: Player) => {
+const otherSystems = async (
+  ctx: Context,
+  {id, systemIds, timeZone}: Player,
+) => {
+  const now = ctx.clock.now();
   const systems = await findOtherSystems(ctx, {
     userId: id,
-    now: ctx.clock.now(),
+    now,
+    zone: offsetIndexOf(timeZone, now),
     systemIds,
   });
   return systems.map(({count, ...system}): Widening => ({

@@ -54,7 +54,7 @@ const toCard = (
   origin: Point | undefined,
 ) => {
   const now = ctx.clock.now();
-  const {pinLat: lat, pinLng: lng} = row;
+  const {pinLat: lat, pinLng: lng, displayName, avatarId, isFounder} = row;
   // Several times faster than spreading so wide a row.
   return Object.assign(
     row,
@@ -62,7 +62,7 @@ const toCard = (
     shownOffsets(row, viewer, row.nextSessionAt ?? now),
     {
       system: {id: row.systemId, name: row.systemName},
-      gm: toPerson(ctx, {...row, id: row.gmId}),
+      gm: toPerson(ctx, {id: row.gmId, displayName, avatarId, isFounder}),
       styles: stylesOf(row.styleMask),
       safetyTools: SAFETY_TOOLS.filter(tool => row.safetyTools.includes(tool)),
       city: cityById(row.cityId ?? '') ?? null,
