@@ -1,3 +1,4 @@
+import {getMe} from '@vairolar/core/api/accounts';
 import * as seats from '@vairolar/core/api/seats';
 import type {TableCard} from '@vairolar/core/api/tables';
 import {toApiError, type ApiError} from '~/api/api-error';
@@ -17,6 +18,7 @@ import {
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
+const MAX_OWN_FAILURES = 3;
 
 export type SwipeOutcome = {swipe: Swipe; refusal?: string};
 
@@ -37,23 +39,22 @@ export const swipeTable = (table: TableCard, move: Swipe['move']) => {
   return true;
 };
 
-const isFinal = ({kind, status = 0}: ApiError) =>
-  kind === 'refused' && status < 500 && ![401, 408, 429].includes(status);
+const asksToWait = ({kind, status = 0}: ApiError) =>
+  kind === 'offline' || [401, 408, 429, 503].includes(status);
 
-/** Answers null when the swipe has to be tried again. */
-const send = async (swipe: Swipe): Promise<SwipeOutcome | null> => {
-  const {id, tableId, move} = swipe;
-  const options = {quiet: true};
-  try {
-    await (move === 'undo'
-      ? call(seats.undoPass, {params: {id: tableId}}, options)
-      : call(seats.swipe, {body: {id, tableId, direction: move}}, options));
-    return {swipe};
-  } catch (thrown) {
-    const error = toApiError(thrown);
-    return isFinal(error) ? {swipe, refusal: error.message} : null;
-  }
-};
+const isRefusal = ({kind, status = 0}: ApiError) =>
+  kind === 'refused' && status < 500;
+
+const answersOtherCalls = () =>
+  call(getMe, {}).then(
+    () => true,
+    () => false,
+  );
+
+const send = ({id, tableId, move}: Swipe) =>
+  move === 'undo'
+    ? call(seats.undoPass, {params: {id: tableId}}, {quiet: true})
+    : call(seats.swipe, {body: {id, tableId, direction: move}}, {quiet: true});
 
 /** Sends the queue one swipe at a time, until the function that it answers is called. */
 export const startSendingSwipes = (
@@ -63,6 +64,20 @@ export const startSendingSwipes = (
   let stopped = false;
   let retryMs = FIRST_RETRY_MS;
   let retry: ReturnType<typeof setTimeout> | undefined;
+  let ownFailures = 0;
+
+  /** Null means try again. An outage is waited out, but a swipe that fails alone must not hold up the rest. */
+  const outcomeOf = async (swipe: Swipe): Promise<SwipeOutcome | null> => {
+    const error = await send(swipe).then(() => null, toApiError);
+    if (!error) {
+      return {swipe};
+    }
+    const isFinal =
+      !asksToWait(error) &&
+      (isRefusal(error) ||
+        ((await answersOtherCalls()) && ++ownFailures >= MAX_OWN_FAILURES));
+    return isFinal ? {swipe, refusal: error.message} : null;
+  };
 
   const sendQueue = async () => {
     if (sending) {
@@ -73,7 +88,7 @@ export const startSendingSwipes = (
     retry = undefined;
     const outcomes: SwipeOutcome[] = [];
     for (let swipe = firstQueued(); swipe; swipe = firstQueued()) {
-      const outcome = await send(swipe);
+      const outcome = await outcomeOf(swipe);
       if (stopped) {
         return;
       }
@@ -83,6 +98,7 @@ export const startSendingSwipes = (
         break;
       }
       retryMs = FIRST_RETRY_MS;
+      ownFailures = 0;
       markSent(swipe);
       outcomes.push(outcome);
     }

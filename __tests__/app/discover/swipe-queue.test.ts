@@ -50,12 +50,13 @@ test.each([429, 500, 503])(
 
     const outcomes = await sendAll();
 
-    expect(calls.map(({body}) => body.tableId)).toEqual([
+    const sent = calls.filter(({route}) => route === 'POST /swipes');
+    expect(sent.map(({body}) => body.tableId)).toEqual([
       first.id,
       first.id,
       second.id,
     ]);
-    expect(calls[1].body.id).toBe(calls[0].body.id);
+    expect(sent[1].body.id).toBe(sent[0].body.id);
     expect(outcomes.map(outcome => outcome.refusal)).toEqual([
       undefined,
       undefined,
@@ -73,6 +74,30 @@ test('a refused swipe is reported and does not hold up the next', async () => {
   expect(await sendAll()).toEqual([
     {swipe: expect.objectContaining({title: 'Primeira'}), refusal: 'Not now.'},
     {swipe: expect.objectContaining({title: 'Segunda'})},
+  ]);
+});
+
+test('a swipe that keeps failing outlasts an outage, and is given up only when it fails alone', async () => {
+  const {calls, routes} = await startDataLayer({
+    'POST /swipes': ({body}) => (body.tableId === first.id ? refusal(500) : {}),
+    'GET /me': () => refusal(500),
+  });
+  swipeTable(first, 'right');
+  swipeTable(second, 'right');
+  // A reconnect skips the wait between tries.
+  const reconnecting = setInterval(() => {
+    $online.set(false);
+    $online.set(true);
+  }, 10);
+  const outcomes = sendAll().finally(() => clearInterval(reconnecting));
+
+  await waitFor(() => expect(calls.length).toBeGreaterThan(12));
+  expect($queuedCount.get()).toBe(2);
+
+  routes['GET /me'] = {};
+  expect((await outcomes).map(outcome => outcome.refusal)).toEqual([
+    'Not now.',
+    undefined,
   ]);
 });
 
