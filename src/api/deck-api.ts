@@ -48,18 +48,22 @@ const readPages = async (filters: DeckFilters) => {
   return deck;
 };
 
-/** A card that the pages lack may only have moved further down. */
-const hasLeft = async (deck: Deck, {id}: TableCard) => {
+const TERMS = ['priceCents', 'nextSessionAt', 'format', 'score'] as const;
+
+/** A card that the pages lack may only have moved further down. With other terms, it would mislead. */
+const hasLeft = async (deck: Deck, card: TableCard) => {
   if (
-    deck.items.some(card => card.id === id) ||
-    movesSince(deck.knownSerial).has(id)
+    deck.items.some(({id}) => id === card.id) ||
+    movesSince(deck.knownSerial).has(card.id)
   ) {
     return false;
   }
   return (
     !deck.more ||
-    call(getTable, {params: {id}}).then(
-      ({actions}) => !actions.includes('request'),
+    call(getTable, {params: {id: card.id}}).then(
+      table =>
+        !table.actions.includes('request') ||
+        TERMS.some(term => table[term] !== card[term]),
       thrown => toApiError(thrown).status === 404,
     )
   );

@@ -136,21 +136,28 @@ test('a table that fills under the finger stays until it is let go', async () =>
   await findCard('Second');
 });
 
-test('a top card that falls off the first page stays until its seat has been requested', async () => {
-  const {calls, routes} = await openDeck([first]);
-  await findCard('First');
-  const better = Array.from({length: 20}, (_, n) => cardOf(`Better ${n}`));
+test.each([
+  ['its seat has been requested', {actions: ['withdraw']}],
+  ['its price changes', {priceCents: 5000}],
+])(
+  'a top card that falls off the first page stays until %s',
+  async (_when, change) => {
+    const {calls, routes} = await openDeck([first]);
+    await findCard('First');
+    const better = Array.from({length: 20}, (_, n) => cardOf(`Better ${n}`));
 
-  routes['GET /deck'] = pageOf(better, 'more');
-  routes[`GET /tables/${first.id}`] = {actions: ['request']};
-  await refetch(calls);
-  await screen.findByText('Better 0', {includeHiddenElements: true});
-  expect(screen.getByText('First')).toBeOnTheScreen();
+    routes['GET /deck'] = pageOf(better, 'more');
+    const offered = {...first, actions: ['request']};
+    routes[`GET /tables/${first.id}`] = offered;
+    await refetch(calls);
+    await screen.findByText('Better 0', {includeHiddenElements: true});
+    expect(screen.getByText('First')).toBeOnTheScreen();
 
-  routes[`GET /tables/${first.id}`] = {actions: ['withdraw']};
-  await refetch(calls);
-  await findCard('Better 0');
-});
+    routes[`GET /tables/${first.id}`] = {...offered, ...change};
+    await refetch(calls);
+    await findCard('Better 0');
+  },
+);
 
 test('the deck neither asks for location nor waits for it, and uses a fix when one comes', async () => {
   let answer;

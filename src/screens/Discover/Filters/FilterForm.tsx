@@ -11,17 +11,10 @@ import RowGroup from '~/component/Rows/RowGroup';
 import SwitchRow from '~/component/Rows/SwitchRow';
 import {ANY, useFilterForm} from '~/screens/Discover/Filters/use-filter-form';
 import SystemPicker from '~/screens/Pickers/SystemPicker';
-import {$filters, chooseFilters} from '~/store/filters';
+import {chooseFilters} from '~/store/filters';
 import {formatDistance} from '~/utils/labels';
 
 const DISTANCES_KM = [5, 10, 25, 50];
-
-/** A widening may have set a distance that is not on offer. It takes its neighbour's place. */
-const distancesWith = (inForce?: number) => {
-  const replaced =
-    DISTANCES_KM.find(km => km >= (inForce ?? 0)) ?? DISTANCES_KM.at(-1);
-  return DISTANCES_KM.map(km => (km === replaced ? (inForce ?? km) : km));
-};
 
 type Props = {onDone: () => void};
 
@@ -69,7 +62,7 @@ const FilterForm = ({onDone}: Props) => {
           label={t('filters.distance')}
           segments={[
             any,
-            ...distancesWith($filters.get().maxKm).map(km => ({
+            ...DISTANCES_KM.map(km => ({
               value: String(km),
               label: formatDistance(km),
             })),

@@ -7,7 +7,6 @@ import RowGroup from '~/component/Rows/RowGroup';
 import LinesSkeleton from '~/component/Skeletons/LinesSkeleton';
 import {$filters, chooseFilters} from '~/store/filters';
 import {$queuedCount} from '~/store/swipes';
-import {formatDistance} from '~/utils/labels';
 
 const Widenings = () => {
   const {t} = useTranslation('discover');
@@ -17,14 +16,8 @@ const Widenings = () => {
     useStore($queuedCount) > 0 ? null : inForce,
   );
 
-  const labelOf = ({kind, system, filters}: Widening) => {
-    if (kind === 'system' && system) {
-      return system.name;
-    }
-    return kind === 'distance' && filters.maxKm
-      ? t('widen.upTo', {distance: formatDistance(filters.maxKm)})
-      : t(`widen.${kind}`);
-  };
+  const labelOf = ({kind, system}: Widening) =>
+    system?.name ?? t(`widen.${kind}`);
 
   if (!data?.items.length) {
     return loading && <LinesSkeleton count={2} />;
