@@ -5,6 +5,7 @@ import {toArea, toLatLng, toPoint, toRegion} from '~/native/map-region';
 import {MAP_STYLES} from '~/native/map-styles';
 import type {MapViewProps} from '~/types/device';
 import {usePalette} from '~/utils/palette';
+import {useDebounced} from '~/utils/use-debounced';
 
 const LOAD_TIMEOUT_MS = 20_000;
 const CIRCLE_FILL_ALPHA = '1A';
@@ -33,6 +34,26 @@ const MapView = ({
       map.current?.animateToRegion(toRegion(camera));
     }
   }, [camera, ready, sized]);
+
+  // A new inset changes the area in view, but only on Android does the library move the camera and say so.
+  const reportArea = useEffectEvent(() =>
+    map.current?.getMapBoundaries().then(
+      ({northEast, southWest}) =>
+        onAreaChange?.({
+          north: northEast.latitude,
+          east: northEast.longitude,
+          south: southWest.latitude,
+          west: southWest.longitude,
+        }),
+      () => {},
+    ),
+  );
+  const settledInset = useDebounced(bottomInset);
+  useEffect(() => {
+    if (loaded) {
+      reportArea();
+    }
+  }, [settledInset, loaded]);
 
   // Google reports no error for a refused key or a dead network: tiles just never come.
   const giveUp = useEffectEvent(() => onFailure?.());

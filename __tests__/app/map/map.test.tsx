@@ -1,4 +1,9 @@
-import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {renderApp} from '../../support/app/render-app';
 import {testUser} from '../../support/app/test-user';
 import {cardOf} from '../discover/cards';
@@ -66,6 +71,19 @@ test('a dense area says that more exist, and zooming in narrows the list and the
       radius: '2',
     }),
   );
+});
+
+test('a slow location answer with nothing new leaves the view where the user took it', async () => {
+  let answer;
+  await openMap(new Promise(resolve => (answer = resolve)));
+  await screen.findByText('2 tables here');
+  await fireEventAsync(screen.getByTestId('map'), 'areaChange', AROUND_EAST);
+
+  await act(async () => answer({status: 'denied'}));
+
+  expect(screen.getByText(BANNER)).toBeOnTheScreen();
+  expect(screen.getByText('Search this area')).toBeOnTheScreen();
+  expect(screen.queryByText('West')).toBeNull();
 });
 
 test('an empty area names the nearest town with a table, and goes there', async () => {

@@ -1,12 +1,14 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {distanceKm} from '@vairolar/core/rules/geo';
 import MapView from '~/native/MapView';
 
 const mockAnimate = jest.fn();
+const mockBounds = jest.fn(() => new Promise(() => {}));
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: class extends require('react-native').View {
     animateToRegion = mockAnimate;
+    getMapBoundaries = mockBounds;
   },
   Circle: 'Circle',
   Marker: 'Marker',
@@ -48,6 +50,23 @@ test('moves once ready and sized, then only for a new camera', () => {
   expect(mockAnimate).toHaveBeenCalledTimes(1);
   screen.rerender(view({camera: {...camera}}));
   expect(mockAnimate).toHaveBeenCalledTimes(2);
+});
+
+test('reports the area again when the sheet uncovers more of it', async () => {
+  const onAreaChange = jest.fn();
+  render(view({onAreaChange, bottomInset: 300}));
+  fireEvent(map(), 'mapLoaded');
+  mockBounds.mockResolvedValueOnce({
+    northEast: {latitude: -30, longitude: -51},
+    southWest: {latitude: -31, longitude: -52},
+  });
+
+  screen.rerender(view({onAreaChange, bottomInset: 100}));
+  await act(() => jest.runAllTimersAsync());
+
+  expect(onAreaChange.mock.calls).toEqual([
+    [{north: -30, south: -31, east: -51, west: -52}],
+  ]);
 });
 
 test('a press on a pin is not also a press on the map', () => {

@@ -13,7 +13,7 @@ import MapSheet from '~/screens/Map/MapSheet';
 import MapSummary from '~/screens/Map/MapSummary';
 import RadiusSlider from '~/screens/Map/RadiusSlider';
 import {useMapSearch} from '~/screens/Map/use-map-search';
-import {useSheetLayout} from '~/screens/Map/use-sheet-layout';
+import {STOPS, useSheetLayout} from '~/screens/Map/use-sheet-layout';
 import {runtime} from '~/store/runtime';
 import {toast} from '~/utils/toast';
 import {useDebounced} from '~/utils/use-debounced';
@@ -72,7 +72,10 @@ const MapAround = ({city}: Props) => {
         denied={denied}
         viewFailed={viewFailed}
         onAllow={findMe}
-        onRetryView={() => setViewFailed(false)}
+        onRetryView={() => {
+          layout.setStop(STOPS.middle);
+          setViewFailed(false);
+        }}
       />
       <View className="flex-1 overflow-hidden" onLayout={layout.measureRoom}>
         {!viewFailed && (

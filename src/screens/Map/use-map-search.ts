@@ -1,12 +1,15 @@
 import {useStore} from '@nanostores/react';
+import type {City} from '@vairolar/core/api/catalog';
+import {distanceKm} from '@vairolar/core/rules/geo';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {AppState} from 'react-native';
 import {lastMapSearch, type MapSearch} from '~/api/map-api';
-import type {City} from '@vairolar/core/api/catalog';
 import {$locationAsked, $position, locate} from '~/store/position';
 import type {LocationAnswer, MapArea} from '~/types/device';
+import {useLatest} from '~/utils/use-latest';
 
 const FIRST_RADIUS_KM = 10;
+const SAME_SPOT_KM = 0.2;
 
 /** Opens on the last search, then follows the phone or the profile's town until the user steers. */
 export const useMapSearch = (city: City) => {
@@ -18,6 +21,7 @@ export const useMapSearch = (city: City) => {
   const [area, setArea] = useState<MapArea | null>(null);
   const [status, setStatus] = useState<LocationAnswer['status']>();
   const steered = useRef(false);
+  const latest = useLatest(search);
 
   const change = (changes: Partial<MapSearch>) => {
     setSearch(old => ({...old, ...changes}));
@@ -27,8 +31,13 @@ export const useMapSearch = (city: City) => {
   const findHome = async (prompt: boolean) => {
     const found = await locate({prompt});
     setStatus(found);
-    if (!steered.current) {
-      change({center: $position.get() ?? city});
+    const center = $position.get() ?? city;
+    // A fix can take seconds. One that says nothing new must not undo the user's panning.
+    if (
+      !steered.current &&
+      distanceKm(center, latest.current.center) > SAME_SPOT_KM
+    ) {
+      change({center});
     }
     return found;
   };
