@@ -179,6 +179,35 @@ test('one notice a day, and a table that reopens is news again', async () => {
   expect(await heardOf(player)).toEqual([second.id, first.id]);
 });
 
+test('a seat is no news to whoever left it, lost it or was turned down', async () => {
+  const gm = await world.signUp();
+  const [left, removed, declined, other] = await Promise.all(
+    Array.from({length: 4}, () => watching()),
+  );
+  const table = await world.openTable(gm, {seats: 2});
+  const request = await declined.post('/memberships', {tableId: table.id});
+  await gm.post(`/memberships/${request.id}/decline`);
+  const first = await world.seat(gm, table, left);
+  const second = await world.seat(gm, table, removed);
+  expect(await whoHears({other})).toEqual([]);
+
+  await left.post(`/memberships/${first.id}/leave`);
+  await gm.post(`/memberships/${second.id}/remove`);
+  expect(await whoHears({left, removed, declined, other})).toEqual(['other']);
+});
+
+test('a small radius stays where the player drew it', async () => {
+  const around = lat => watching({maxKm: 1, lat, lng: -46.6849});
+  const players = {
+    inside: await around(-23.5649),
+    outside: await around(-23.584),
+  };
+  await world.openTable(await world.signUp(), {
+    place: {...HOME, lat: -23.569, lng: -46.689},
+  });
+  expect(await whoHears(players)).toEqual(['inside']);
+});
+
 test('tables announced at the same moment tell each player once', async () => {
   await watchingCrowd(100);
   const gm = await world.signUp();

@@ -1,8 +1,12 @@
 import type {AlertForm} from '../api/alerts';
 import type {Point} from './geo';
 
-// About a kilometre. An alert is kept for long, and is often saved at home.
-const coarsen = (degrees: number) => Number(degrees.toFixed(2));
+const WIDE_KM = 10;
+
+// An alert is kept for long and often saved at home, so its centre is kept to about a
+// kilometre. That would move a small circle off its place: there it is about 100 m.
+const coarsen = (degrees: number, maxKm: number) =>
+  Number(degrees.toFixed(maxKm < WIDE_KM ? 3 : 2));
 
 /** What an alert keeps of a search: one spelling of each filter, and a position only if it is used. */
 export const alertFiltersOf = ({lat, lng, ...form}: AlertForm, town: Point) => {
@@ -17,8 +21,8 @@ export const alertFiltersOf = ({lat, lng, ...form}: AlertForm, town: Point) => {
     beginnersWelcome: Boolean(form.beginnersWelcome),
     publicVenue: hasPlace && Boolean(form.publicVenue),
     maxKm,
-    lat: maxKm && coarsen(centre.lat),
-    lng: maxKm && coarsen(centre.lng),
+    lat: maxKm && coarsen(centre.lat, maxKm),
+    lng: maxKm && coarsen(centre.lng, maxKm),
   };
 };
 export type AlertFilters = ReturnType<typeof alertFiltersOf>;

@@ -43,7 +43,10 @@ const passesAlert = () =>
     lng: sql`a.lng`,
   });
 
-/** Those who would find the table, with a good score, in the deck of one of their alerts. */
+/**
+ * Those who would find the table, with a good score, in the deck of one of their alerts.
+ * It is no news to whoever left it or was turned down.
+ */
 export const interestedIn = async (
   {db, now}: Work,
   table: Table,
@@ -60,6 +63,9 @@ export const interestedIn = async (
         except
         select user_id from alert_pauses where user_id = any(${userIds}) and ends_at > ${now}))
       and exists (select from alerts a where a.user_id = u.id and ${passesAlert()})
+      and not exists (
+        select from memberships m
+        where m.user_id = u.id and m.table_id = t.id and m.reason is distinct from 'expired')
       and ${isNewTo({userId: sql`u.id`, now})}`.execute(db);
   return rows
     .filter(player => {
