@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import sharp from 'sharp';
+import {pictureCache} from '../../../server/src/pages/table/picture-cache';
 import {CITIES, HOME, tableForm} from '../../support/server/forms';
 import {worldPerTest} from '../../support/server/world';
 import {block} from './crowd';
@@ -78,6 +79,23 @@ test('the picture can be cached, and changes address when the table does', async
   await gm.put(`/tables/${table.id}`, tableForm({title: 'A Mina Achada'}));
   expect(await pictureUrlOf(table)).not.toBe(url);
   expect((await visit(url)).rawPayload.equals(before.rawPayload)).toBe(false);
+});
+
+test('a picture in demand is drawn once while others come and go, and a failure is not kept', async () => {
+  const pictures = pictureCache();
+  const draw = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('no font'))
+    .mockResolvedValue('png');
+  await expect(pictures.get('popular', draw)).rejects.toThrow('no font');
+  await Promise.all(
+    Array.from({length: 150}).flatMap((_, other) => [
+      pictures.get('popular', draw),
+      pictures.get(`other ${other}`, async () => 'png'),
+    ]),
+  );
+  expect(draw).toHaveBeenCalledTimes(2);
+  expect(pictures.has('other 0')).toBe(false);
 });
 
 test("closed tables, a suspended GM's and wrong links get a page that says nothing of them", async () => {

@@ -14,11 +14,11 @@ import {
   previewOf,
   type Preview,
 } from './draw-preview';
+import {pictureCache} from './picture-cache';
 import {TABLE_TEXTS} from './table-texts';
 import {wordTable} from './word-table';
 
 const PUBLIC = {config: {access: 'public'}} as const;
-const PICTURES_KEPT = 100;
 const DRAWINGS_FOR_EACH_ADDRESS = {times: 60, perSeconds: 60};
 
 type ById = {Params: {id: string}; Querystring: {language?: unknown}};
@@ -59,20 +59,14 @@ const showTable = async (ctx: Context, reply: FastifyReply, linked: string) => {
 
 export const tablePage = async (app: FastifyInstance) => {
   const {ctx} = app;
-  const pictures = new Map<string, Buffer>();
+  const pictures = pictureCache();
 
   const pictureOf = async (preview: Preview, address: string) => {
     const version = versionOf(preview);
-    let picture = pictures.get(version);
-    if (!picture) {
+    if (!pictures.has(version)) {
       await spendRate(ctx, `drawings ${address}`, DRAWINGS_FOR_EACH_ADDRESS);
-      picture = await drawPreview(preview);
-      if (pictures.size >= PICTURES_KEPT) {
-        pictures.clear();
-      }
-      pictures.set(version, picture);
     }
-    return picture;
+    return pictures.get(version, () => drawPreview(preview));
   };
 
   app.get<ById>('/t/:id', PUBLIC, ({params}, reply) =>
