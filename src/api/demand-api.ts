@@ -9,7 +9,11 @@ import type {Query} from '~/types/query';
 /** Whose free time is counted: a table's own players, or everyone who might join. */
 export type Audience = {tableId: string} | DemandQuery;
 
-export type Demand = {slots: (number | null)[]; players?: number};
+export type Demand = {
+  slots: (number | null)[];
+  times: string[];
+  players?: number;
+};
 
 export const useDemand = (audience: Audience): Query<Demand> => {
   const isGroup = 'tableId' in audience;

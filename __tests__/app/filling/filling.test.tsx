@@ -28,12 +28,17 @@ test('the grid says its counts in words, and a tap sets the day and time', async
   await renderApp({
     screen: 'TableForm',
     role: 'gm',
-    routes: {'GET /demand': {slots: Array(21).fill(null).with(16, 7)}},
+    routes: {
+      'GET /demand': {
+        slots: Array(21).fill(null).with(16, 7),
+        times: ['08:00', '13:00', '19:00'],
+      },
+    },
   });
   await press('Sábado à tarde: 7 jogadores livres');
   expect(screen.getByLabelText(/^Sábado à tarde/)).toBeChecked();
   expect(screen.getAllByText('< 5')).toHaveLength(20);
-  expect(screen.getByText('4 sessões às 14:00')).toBeOnTheScreen();
+  expect(screen.getByText('4 sessões às 13:00')).toBeOnTheScreen();
 });
 
 test('the empty deck saves an alert, which the list shows and removes', async () => {

@@ -27,6 +27,7 @@ test('seven on Saturday evening and two on Monday give 7 and a hidden count, and
 
   expect(await gm.get('/demand?systemId=dnd5e&format=online')).toEqual({
     slots: Array(21).fill(null).with(SATURDAY_EVENING, 7),
+    times: CELL_SESSION.times,
   });
   const {id} = await world.openTable(gm, {
     schedule: {firstDate: '2027-01-16', time: CELL_SESSION.times[2]},
@@ -48,29 +49,41 @@ test("in person counts one town, in that town's zone", async () => {
 });
 
 test.each([
-  ['rioBranco', 'saoPaulo', [SATURDAY_AFTERNOON], []],
-  ['rioBranco', 'saoPaulo', [15, 16], [SATURDAY_MORNING]],
-  ['rioBranco', 'noronha', [SATURDAY_AFTERNOON], [SATURDAY_MORNING]],
-  ['noronha', 'rioBranco', [15, 17], [SATURDAY_MORNING]],
-  ['saoPaulo', 'rioBranco', [SATURDAY_EVENING], [SATURDAY_EVENING]],
+  ['manaus', 'saoPaulo', SATURDAY_MORNING, '08:00'],
+  ['rioBranco', 'saoPaulo', SATURDAY_AFTERNOON, '12:00'],
+  ['noronha', 'rioBranco', SATURDAY_EVENING, '21:00'],
+  ['saoPaulo', 'rioBranco', SATURDAY_EVENING, '20:00'],
 ])(
-  'a GM in %s counts players in %s free at %j just where a table would fit them fully',
-  async (gmTown, town, slots, cells) => {
+  'a GM in %s finds players in %s in slot %i, and a table at %s fits them fully',
+  async (gmTown, town, slot, time) => {
     const gm = await world.signUp({cityId: CITIES[gmTown]});
     const cityId = CITIES[town];
-    const player = await world.signUp({cityId, availability: freeAt(...slots)});
-    await crowd(world, 4, {cityId, slots});
+    const player = await world.signUp({cityId, availability: freeAt(slot)});
+    await crowd(world, 4, {cityId, slots: [slot]});
 
-    expect(Object.keys(await demand(gm)).map(Number)).toEqual(cells);
-    for (const [part, time] of CELL_SESSION.times.entries()) {
-      const {id} = await world.openTable(gm, {
-        schedule: {firstDate: '2027-01-16', time},
-      });
-      const {score} = await player.get(`/tables/${id}`);
-      expect(score === 100).toBe(cells.includes(SATURDAY_MORNING + part));
-    }
+    const grid = await gm.get('/demand?systemId=dnd5e&format=online');
+    expect(shownIn(grid)).toEqual({[slot]: 5});
+    expect(grid.times[slot % 3]).toBe(time);
+    const table = await world.openTable(gm, {
+      schedule: {firstDate: '2027-01-16', time},
+    });
+    expect(await player.get(`/tables/${table.id}`)).toMatchObject({score: 100});
+
+    await world.seat(gm, table, player);
+    const group = await gm.get(`/tables/${table.id}/demand`);
+    expect([shownIn(group), group.times]).toEqual([{[slot]: 1}, grid.times]);
   },
 );
+
+test('an online morning runs past noon in Noronha, so players there need the afternoon too', async () => {
+  const cityId = CITIES.noronha;
+  await crowd(world, 6, {cityId, slots: [SATURDAY_MORNING]});
+  await crowd(world, 5, {
+    cityId,
+    slots: [SATURDAY_MORNING, SATURDAY_AFTERNOON],
+  });
+  expect((await demand(await world.signUp()))[SATURDAY_MORNING]).toBe(5);
+});
 
 test('counts follow profiles, suspension and deletion, but not blocks', async () => {
   const gm = await world.signUp();

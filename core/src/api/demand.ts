@@ -7,13 +7,16 @@ import {cityId, format, systemId} from '../fields/play';
 export const FEWEST_SHOWN = 5;
 
 /**
- * The session that a cell of the grid stands for, by part of the day. From
- * Brasília time, each stays inside that same part all over the mainland.
+ * The session that a cell of the grid stands for, by part of the day. Online it is
+ * in Brasília time, from which each stays inside that part all over the mainland.
  */
 export const CELL_SESSION = {
   times: ['09:00', '14:00', '20:00'],
   durationMin: 180,
 } as const;
+
+/** When the counted morning, afternoon and evening sessions start, in the table's zone. */
+const times = v.array(v.string());
 
 const demandQuery = v.object({
   systemId,
@@ -28,7 +31,7 @@ export const getDemand = endpoint({
   path: '/demand',
   summary: 'Active players of a system who are free in each slot of the week',
   query: demandQuery,
-  reply: v.object({slots: v.array(v.nullable(v.number()))}),
+  reply: v.object({slots: v.array(v.nullable(v.number())), times}),
 });
 
 export const getGroupDemand = endpoint({
@@ -36,5 +39,5 @@ export const getGroupDemand = endpoint({
   path: '/tables/:id/demand',
   summary: "The table's own players who are free in each slot (GM)",
   params: byId,
-  reply: v.object({slots: v.array(v.number()), players: v.number()}),
+  reply: v.object({slots: v.array(v.number()), players: v.number(), times}),
 });

@@ -5,9 +5,8 @@ import {maskOf} from '@vairolar/core/rules/masks';
 import {SLOT_COUNT} from '@vairolar/core/rules/slots';
 import type {Context} from '../../context';
 import {prepared} from '../../db/prepared';
-import {activeSince, cellMasks} from '../../rules/demand';
+import {activeSince, cellMasks, cellTimes} from '../../rules/demand';
 import type {Viewer} from '../../rules/viewer';
-import {shownZone} from '../../rules/zones';
 import {ownCard} from '../gm/own-card';
 
 const eachSlot = <Value>(valueOf: (slot: number) => Value) =>
@@ -61,15 +60,19 @@ export const readDemand = async (
     since: activeSince(now),
     askerId: gm.id,
   });
+  const format = town ? 'in_person' : 'online';
   const tallied = talliedMasks();
   const counts = addUp(
     zones.map(({timeZone, players}) =>
-      cellMasks((town ?? gm).timeZone, timeZone, now).map(
+      cellMasks(format, timeZone, now).map(
         mask => players[tallied.indexOf(mask)] ?? 0,
       ),
     ),
   );
-  return {slots: counts.map(count => (count < FEWEST_SHOWN ? null : count))};
+  return {
+    slots: counts.map(count => (count < FEWEST_SHOWN ? null : count)),
+    times: cellTimes(format, gm.timeZone, now),
+  };
 };
 
 export const readGroupDemand = async (
@@ -77,7 +80,8 @@ export const readGroupDemand = async (
   gm: Viewer,
   tableId: string,
 ) => {
-  const table = await ownCard(ctx, gm, tableId);
+  const now = ctx.clock.now();
+  const {format, timeZone} = await ownCard(ctx, gm, tableId);
   const members = await ctx.db
     .selectFrom('memberships as m')
     .innerJoin('users as u', 'u.id', 'm.userId')
@@ -86,9 +90,13 @@ export const readGroupDemand = async (
     .where('m.status', '=', 'accepted')
     .execute();
   const grids = members.map(member =>
-    cellMasks(table.timeZone, shownZone(table, member), ctx.clock.now()).map(
-      mask => Number((member.slotMask & mask) === mask),
+    cellMasks(format, member.timeZone, now).map(mask =>
+      Number((member.slotMask & mask) === mask),
     ),
   );
-  return {slots: addUp(grids), players: members.length};
+  return {
+    slots: addUp(grids),
+    players: members.length,
+    times: cellTimes(format, timeZone, now),
+  };
 };

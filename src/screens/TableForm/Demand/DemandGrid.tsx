@@ -29,7 +29,7 @@ const DemandGrid = ({audience, value, onChange}: Props) => {
 
   const choose = (slot: number) => {
     haptic('select');
-    onChange(startInSlot(slot, value.date, serverNow()));
+    onChange(startInSlot(slot, value.date, serverNow(), data?.times));
   };
 
   return (

@@ -23,12 +23,13 @@ export const startInSlot = (
   slot: number,
   chosenDate: string,
   now: number,
+  times: readonly string[] = CELL_SESSION.times,
 ): Start => {
   // Whatever the table's zone, no clock in Brazil is ahead of this one.
   const present = toCalendar(now, Math.max(...UTC_OFFSETS));
   const week = parseISO(chosenDate > present.date ? chosenDate : present.date);
   const day = setISODay(week, Math.floor(slot / DAY_PARTS.length) + 1);
-  const time = CELL_SESSION.times[slot % DAY_PARTS.length]!;
+  const time = times[slot % DAY_PARTS.length]!;
   const dateAfter = (weeks: number) =>
     lightFormat(addWeeks(day, weeks), 'yyyy-MM-dd');
   const isOver = dateAfter(0) + time <= present.date + present.time;
