@@ -4,10 +4,11 @@ const {withNativeWind} = require('nativewind/metro');
 const defaults = getDefaultConfig(__dirname);
 const apiUrl = process.env.API_URL ?? '';
 
+// Socket.IO would take a path for a namespace, and a final slash would break our links.
 const requireApiUrl = () => {
-  if (!/^https:\/\/\S+$/.test(apiUrl) || !URL.canParse(apiUrl)) {
+  if (!/^https:\/\/[^\s/?#]+$/.test(apiUrl) || !URL.canParse(apiUrl)) {
     throw new Error(
-      `A release needs the server's https address, but API_URL is ${apiUrl ? `"${apiUrl}"` : 'not set'}. ` +
+      `A release needs the server's https address, with no path or final slash, but API_URL is ${apiUrl ? `"${apiUrl}"` : 'not set'}. ` +
         'Build with API_URL=https://api.example.com (see docs/phones.md)',
     );
   }
