@@ -1,6 +1,6 @@
 import WarningCircle from '@phosphor-icons/core/assets/regular/warning-circle.svg';
-import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useEffect, type ReactNode} from 'react';
+import {AccessibilityInfo, Platform, View} from 'react-native';
 import Fact from '~/component/Rows/Fact';
 import Text from '~/component/Text';
 
@@ -9,30 +9,39 @@ export type FieldProps = {label: string; hint?: string; error?: string};
 type Props = FieldProps & {counter?: string; children: ReactNode};
 
 /** A label above any control, and its error or hint below. */
-const Field = ({label, hint, error, counter, children}: Props) => (
-  <View className="gap-1.5">
-    <View className="flex-row items-end justify-between gap-3">
-      <Text variant="label" className="shrink">
-        {label}
-      </Text>
-      {counter ? (
-        <Text variant="caption" tone="muted">
-          {counter}
+const Field = ({label, hint, error, counter, children}: Props) => {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
+    }
+  }, [label, error]);
+
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row items-end justify-between gap-3">
+        <Text variant="label" className="shrink">
+          {label}
+        </Text>
+        {counter ? (
+          <Text variant="caption" tone="muted">
+            {counter}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+      {error ? (
+        <View accessible role="alert" aria-live="polite">
+          <Fact icon={WarningCircle} text={error} tone="bad" />
+        </View>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="small" tone="muted">
+          {hint}
         </Text>
       ) : null}
     </View>
-    {children}
-    {error ? (
-      <View accessible role="alert" aria-live="polite">
-        <Fact icon={WarningCircle} text={error} tone="bad" />
-      </View>
-    ) : null}
-    {hint && !error ? (
-      <Text variant="small" tone="muted">
-        {hint}
-      </Text>
-    ) : null}
-  </View>
-);
+  );
+};
 
 export default Field;

@@ -1,5 +1,6 @@
 import {NavigationContext} from '@react-navigation/native';
 import {useContext, useEffect, useId, useLayoutEffect} from 'react';
+import {Keyboard} from 'react-native';
 import {removeSheet, updateSheet, type SheetProps} from '~/store/sheets';
 import {useBackPress} from '~/utils/use-back-press';
 
@@ -12,6 +13,12 @@ const Sheet = (props: SheetProps) => {
   const id = useId();
   const screen = useContext(NavigationContext);
 
+  // It would open behind a keyboard that is already up.
+  useLayoutEffect(() => {
+    if (open) {
+      Keyboard.dismiss();
+    }
+  }, [open]);
   useLayoutEffect(() => updateSheet(id, props), [id, props]);
   useLayoutEffect(() => () => removeSheet(id), [id]);
   useBackPress(onClose, open);

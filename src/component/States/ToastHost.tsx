@@ -16,7 +16,9 @@ const ToastHost = () => {
       return;
     }
     const {title, detail, tone = 'good', onPress} = shown;
-    AccessibilityInfo.announceForAccessibility(title);
+    AccessibilityInfo.announceForAccessibility(
+      detail ? `${title}. ${detail}` : title,
+    );
     Notifier.showNotification({
       Component: Toast,
       componentProps: {tone},
