@@ -46,7 +46,7 @@ export const savePreferences = async (
 
 export const saveAvatar = async (image: PickedImage) => {
   const upload = new FormData();
-  upload.append('avatar', image.upload);
+  upload.append('avatar', image.upload as Blob);
   $me.set(await call(accounts.saveAvatar, {}, {upload}));
 };
 
