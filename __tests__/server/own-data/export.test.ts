@@ -20,7 +20,11 @@ test('the export has a list for every table that refers to users', async () => {
 });
 
 test("the export holds what a user did, and nobody else's private data", async () => {
-  const {zora, ivo, pest} = await busyLife(world);
+  const {zora, ivo, pest, online} = await busyLife(world);
+  await zora.post(`/sessions/${online.sessions[0].id}/cancel`);
+  await world.store.query(
+    'insert into card_attempts select id, created_at from payments',
+  );
   const data = await zora.get('/me/export');
   const text = JSON.stringify(data);
 
@@ -44,5 +48,11 @@ test("the export holds what a user did, and nobody else's private data", async (
     zora.token,
   ];
   expect(others.filter(secret => text.includes(secret))).toEqual([]);
-  expect((await pest.get('/me/export')).blocks).toEqual([]);
+  expect(data.cardAttempts).toHaveLength(1);
+
+  // She blocked and reported him. Only his own report of her may name her.
+  const {reports, ...his} = await pest.get('/me/export');
+  expect(reports).toMatchObject([{subjectId: zora.id}]);
+  expect(JSON.stringify(his)).not.toContain(zora.id);
+  expect(his.operatorActions).toEqual([]);
 });

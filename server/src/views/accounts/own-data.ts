@@ -65,7 +65,7 @@ const asUser = (db: Db, id: string) => ({
 
 const asPayer = (db: Db, id: string) => {
   const payments = db.selectFrom('payments').where('userId', '=', id);
-  const about = (table: 'arrivals' | 'refunds' | 'disputes') =>
+  const about = (table: 'cardAttempts' | 'arrivals' | 'refunds' | 'disputes') =>
     db
       .selectFrom(table)
       .selectAll()
@@ -78,6 +78,7 @@ const asPayer = (db: Db, id: string) => {
       'providerRef',
       'createdAt',
     ]),
+    cardAttempts: about('cardAttempts'),
     arrivals: about('arrivals'),
     refunds: about('refunds'),
     disputes: about('disputes'),
@@ -115,6 +116,11 @@ const asGm = (db: Db, id: string) => {
         'gmConfirmedAt',
         'cancelReason',
       ])
+      .where('tableId', 'in', tableIds),
+    sessionChanges: db
+      .selectFrom('sessionChanges')
+      .innerJoin('sessions', 'sessions.id', 'sessionChanges.sessionId')
+      .selectAll('sessionChanges')
       .where('tableId', 'in', tableIds),
     paymentsReceived: received.select(PAYMENT),
     disputesReceived: db
