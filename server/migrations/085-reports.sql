@@ -23,3 +23,15 @@ CREATE UNIQUE INDEX ON reports (subject_id, reporter_id, subject) WHERE status =
 CREATE INDEX ON reports (number) WHERE status = 'open';
 CREATE INDEX ON reports (accused_id, number);
 CREATE INDEX ON reports (reporter_id);
+
+-- What was reported, as it was then, since its author can edit it.
+CREATE TABLE exhibits (
+  id         uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  report_id  uuid NOT NULL REFERENCES reports,
+  body       text NOT NULL,
+  avatar_id  uuid,
+  -- A copy of that avatar, until the report is decided.
+  jpeg       bytea,
+  created_at timestamptz NOT NULL
+);
+CREATE UNIQUE INDEX ON exhibits (report_id, md5(body), coalesce(avatar_id, report_id));

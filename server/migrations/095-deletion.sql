@@ -2,6 +2,10 @@
 ALTER TABLE users ADD erase_at timestamptz;
 CREATE INDEX ON users (erase_at) WHERE erase_at IS NOT NULL;
 
+-- Set only for a deleted account that is suspended, so that its address cannot sign up afresh.
+ALTER TABLE users ADD email_hash bytea;
+CREATE INDEX ON users (email_hash) WHERE email_hash IS NOT NULL;
+
 -- Stops a request that was let in just before its account was deleted. It runs after
 -- the foreign key's check, which waits for the deletion's lock on the user.
 CREATE FUNCTION refuse_deleted_user() RETURNS trigger LANGUAGE plpgsql AS $$

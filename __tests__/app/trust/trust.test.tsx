@@ -163,3 +163,26 @@ test('unblocking asks first, and empties the list', async () => {
   await screen.findByText('Peace in the tavern');
   expect(sentTo(calls, 'DELETE /me/blocks/bia')).toHaveLength(1);
 });
+
+test('a sent report offers to block whoever answers for it', async () => {
+  const {calls} = await renderApp({
+    screen: 'FileReport',
+    params: {
+      subject: 'table',
+      subjectId: '7b0e4c1e-52a4-4f0b-9d57-0c6f3f1f2a02',
+    },
+    routes: {
+      'POST /reports': {id: 'r1', blockable: IVO},
+      'GET /me/blocks/ivo/preview': list(),
+      'PUT /me/blocks/ivo': {},
+    },
+  });
+  await press('Spam', 'radio');
+  await press('Enviar denúncia');
+  await press('Bloquear Mestre Ivo');
+  await press('Bloquear');
+
+  await screen.findByText('Você bloqueou Mestre Ivo');
+  expect(sentTo(calls, 'PUT /me/blocks/ivo')).toHaveLength(1);
+  expect(screen.queryByText('Denúncia enviada')).toBeNull();
+});

@@ -43,6 +43,7 @@ test('nothing personal is left of a user who used every feature, and the ledger 
       'pins',
       'disputes',
       'reports',
+      'exhibits',
     ]),
   );
 

@@ -1,5 +1,5 @@
 import {campaign} from '../../support/server/scenes';
-import {HOUR, worldPerTest} from '../../support/server/world';
+import {DAY, HOUR, worldPerTest} from '../../support/server/world';
 import {gmWith, sentCents, suspend} from '../payouts/earnings';
 
 const world = worldPerTest({
@@ -97,4 +97,30 @@ test('the page asks where a balance should go, and a suspension still holds it',
   await suspend(world, gm, null);
   await world.advance(HOUR);
   expect(await sentCents(world)).toEqual([5000]);
+});
+
+test.each([
+  ['it is lifted', 'suspended_at = null'],
+  ['two years have passed', "deleted_at = deleted_at - interval '2 years'"],
+])('a suspension outlives a deletion until %s', async (_, change) => {
+  const user = await world.signUp();
+  const stored = () =>
+    world.db.selectFrom('users').select(['email', 'emailHash']).execute();
+  await suspend(world, user, world.clock.now());
+  const {html, pass} = await review(user);
+  expect(html).toContain('cannot sign up again for two years');
+  await submit('/confirm', {pass});
+
+  for (const wait of [HOUR, DAY]) {
+    await expect(world.signIn(user.email)).rejects.toMatchObject({
+      code: 'suspended',
+    });
+    await world.advance(wait);
+  }
+  expect(await stored()).toEqual([{email: null, emailHash: expect.anything()}]);
+
+  await world.store.query(`update users set ${change}`);
+  await world.advance(DAY + HOUR);
+  expect(await stored()).toEqual([{email: null, emailHash: null}]);
+  expect((await world.signIn(user.email)).id).not.toBe(user.id);
 });

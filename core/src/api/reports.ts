@@ -3,6 +3,7 @@ import {endpoint} from '../endpoint';
 import {uuid} from '../fields/common';
 import {paragraphs} from '../fields/text';
 import {problem} from '../language';
+import {person} from './accounts';
 import {DISPUTE_KINDS, MAX_REASON_LENGTH, reasonText} from './disputes';
 
 /** What a person or their content can be reported for. A session has a dispute's kinds. */
@@ -56,6 +57,10 @@ export const fileReport = endpoint({
       ['reason'],
     ),
   ),
-  reply: v.object({id: v.string()}),
+  reply: v.object({
+    id: v.string(),
+    /** Who answers for the subject, unless they are gone or the reporter has blocked them. */
+    blockable: v.nullable(person),
+  }),
 });
 export type NewReport = v.InferOutput<typeof fileReport.body>;

@@ -1,6 +1,8 @@
 import EyeSlash from '@phosphor-icons/core/assets/regular/eye-slash.svg';
 import Flag from '@phosphor-icons/core/assets/regular/flag.svg';
+import type {Person} from '@vairolar/core/api/accounts';
 import * as reports from '@vairolar/core/api/reports';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {fileReport} from '~/api/reports-api';
 import {useForm} from '~/api/use-form';
@@ -9,12 +11,14 @@ import ChoiceList from '~/component/Inputs/ChoiceList';
 import Page from '~/component/Layout/Page';
 import Banner from '~/component/States/Banner';
 import ReasonField from '~/screens/Disputes/ReasonField';
+import BlockOffer from '~/screens/Trust/Safety/BlockOffer';
 import type {ScreenProps} from '~/types/routes';
 import {toast} from '~/utils/toast';
 
 const FileReport = ({route, navigation}: ScreenProps<'FileReport'>) => {
   const {t} = useTranslation('disputes');
   const {subject, subjectId} = route.params;
+  const [offered, setOffered] = useState<Person>();
   const form = useForm(
     reports.fileReport.body,
     {kind: '', reason: ''},
@@ -22,7 +26,10 @@ const FileReport = ({route, navigation}: ScreenProps<'FileReport'>) => {
       draft: `report:${subjectId}`,
       toInput: values => ({...values, subject, subjectId}),
       onSubmit: async report => {
-        await fileReport(report);
+        const {blockable} = await fileReport(report);
+        if (blockable && navigation.isFocused()) {
+          return setOffered(blockable);
+        }
         toast(t('report.sent'), {detail: t('report.next')});
         navigation.goBack();
       },
@@ -30,6 +37,15 @@ const FileReport = ({route, navigation}: ScreenProps<'FileReport'>) => {
   );
   const {kind} = form.values;
 
+  if (offered) {
+    return (
+      <BlockOffer
+        title={t('report.sent')}
+        person={offered}
+        onDone={() => navigation.goBack()}
+      />
+    );
+  }
   return (
     <Page
       form

@@ -7,6 +7,7 @@ import {deletionBlocked} from '../../notices/deletion-blocked';
 import {Refusal} from '../../rules/refusal';
 import {eraseContact} from '../../steps/accounts/erase-contact';
 import {eraseNotices, eraseTraces} from '../../steps/accounts/erase-traces';
+import {keepSuspension} from '../../steps/accounts/lasting-suspension';
 import {
   leaveAllTables,
   lockTablesOf,
@@ -69,5 +70,6 @@ export const deleteAccount = (ctx: Context, userId: string) =>
     await eraseProfile(work, userId);
     await eraseTraces(work, userId);
     await eraseNotices(work, userId);
+    await keepSuspension(ctx, work, userId);
     await eraseContact(work, userId);
   });

@@ -1,20 +1,18 @@
-import {createHmac, timingSafeEqual} from 'node:crypto';
+import {timingSafeEqual} from 'node:crypto';
 import {addMinutes} from 'date-fns/addMinutes';
 import type {Language} from '@vairolar/core/language';
 import type {Context} from '../../context';
 import {CODE_EXPIRED} from '../../rules/code-reasons';
 import {refuseIf} from '../../rules/refusal';
 import {sendCode, spendCode} from '../../steps/accounts/emailed-codes';
-import {hashToken} from '../../steps/accounts/tokens';
+import {hashToken, keyedHash} from '../../steps/accounts/tokens';
 
 const PASS_MIN = 30;
 
 // Not a token: a suspended user may delete their account, but do nothing else.
-const passFor = ({settings}: Context, userId: string, until: number) => {
-  const signature = createHmac('sha256', settings.SECRET_KEY)
-    .update(`deletion pass ${userId} ${until}`)
-    .digest('base64url');
-  return `${userId}.${until}.${signature}`;
+const passFor = (ctx: Context, userId: string, until: number) => {
+  const signature = keyedHash(ctx, `deletion pass ${userId} ${until}`);
+  return `${userId}.${until}.${signature.toString('base64url')}`;
 };
 
 /** Does the same whether or not the account exists. */

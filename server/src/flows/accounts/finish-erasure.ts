@@ -3,6 +3,7 @@ import type {Context} from '../../context';
 import {transact} from '../../db/transaction';
 import {eraseContact} from '../../steps/accounts/erase-contact';
 import {eraseTraces} from '../../steps/accounts/erase-traces';
+import {keepSuspension} from '../../steps/accounts/lasting-suspension';
 
 /** Erases what had to outlive a deletion, and whatever a request still in flight wrote after it. */
 export const finishErasure = (ctx: Context, userId: string) =>
@@ -16,10 +17,11 @@ export const finishErasure = (ctx: Context, userId: string) =>
       .where('status', '=', 'open')
       .executeTakeFirst();
     await eraseTraces(work, userId);
+    const isSuspended = await keepSuspension(ctx, work, userId);
     if (await eraseContact(work, userId)) {
       await db
         .updateTable('users')
-        .set({eraseAt: openReport ? addDays(now, 1) : null})
+        .set({eraseAt: openReport || isSuspended ? addDays(now, 1) : null})
         .where('id', '=', userId)
         .execute();
     }

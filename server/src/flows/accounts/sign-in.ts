@@ -3,6 +3,7 @@ import type {Context} from '../../context';
 import {transact} from '../../db/transaction';
 import {reason, refuseIf} from '../../rules/refusal';
 import {sendCode, spendCode} from '../../steps/accounts/emailed-codes';
+import {leftWhileSuspended} from '../../steps/accounts/lasting-suspension';
 import {hashToken, newToken} from '../../steps/accounts/tokens';
 
 const suspended = (contact: string) =>
@@ -27,7 +28,8 @@ export const signIn = async (
   language: Language,
 ) => {
   await spendCode(ctx, {email, purpose: 'sign_in'}, code);
-  return transact(ctx, async ({db, now}) => {
+  return transact(ctx, async work => {
+    const {db, now} = work;
     const user = await db
       .insertInto('users')
       .values({email, language, createdAt: now, lastActiveAt: now})
@@ -39,7 +41,9 @@ export const signIn = async (
       )
       .returningAll()
       .executeTakeFirstOrThrow();
-    refuseIf(user.suspendedAt && suspended(ctx.settings.COMPANY_CONTACT));
+    const isSuspended =
+      user.suspendedAt ?? (await leftWhileSuspended(ctx, work, email));
+    refuseIf(isSuspended && suspended(ctx.settings.COMPANY_CONTACT));
     const token = newToken();
     await db
       .insertInto('tokens')

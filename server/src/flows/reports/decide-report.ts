@@ -1,4 +1,5 @@
 import type {Context} from '../../context';
+import {anyOf} from '../../db/any-of';
 import {notFound} from '../../db/find';
 import {transact} from '../../db/transaction';
 import {tell} from '../../notices/tell';
@@ -61,5 +62,10 @@ export const decideReport = (
     if (measures.includes('suspend')) {
       await setSuspended(work, warrant, userId, true);
     }
+    await work.db
+      .updateTable('exhibits')
+      .set({jpeg: null})
+      .where('reportId', '=', anyOf(decided.map(({id}) => id)))
+      .execute();
     await tell(work, reporterIds, `report_${status}`);
   });

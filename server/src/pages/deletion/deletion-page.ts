@@ -43,7 +43,7 @@ const showReview = async (
 ) => {
   const {ctx} = reply.server;
   const {language} = reply.request;
-  const {id, email, timeZone} = await holderOfPass(ctx, pass);
+  const {id, email, timeZone, suspendedAt} = await holderOfPass(ctx, pass);
   const preview = await readDeletionPreview(ctx, id);
   const [slowest] = preview.obstacles;
   return show(reply, slowest ? 'blocked' : 'confirm', {
@@ -51,6 +51,7 @@ const showReview = async (
     ...refused,
     pass,
     email,
+    suspendedAt,
     why: slowest && deletionBlocked(slowest.clearsAt, timeZone)[language],
     money: (cents: number) => formatCents(cents, language),
     when: (instant: Date) => formatInstant(instant, timeZone, language),

@@ -41,6 +41,8 @@ const pt = {
     usdt: 'USDT (TRC-20 ou ERC-20)',
   },
   destination: 'Chave PIX ou endereço da carteira',
+  suspended:
+    'Excluir a conta não encerra a suspensão: os saques continuam pausados, e este e-mail não cria outra conta por dois anos.',
   final: 'Não dá para desfazer.',
   confirm: 'Excluir para sempre',
   deleted: [
@@ -90,6 +92,8 @@ export const DELETION_TEXTS: Bilingual<typeof pt> = {
       usdt: 'USDT (TRC-20 or ERC-20)',
     },
     destination: 'PIX key or wallet address',
+    suspended:
+      'Deleting the account does not end its suspension: payouts stay paused, and this e-mail cannot sign up again for two years.',
     final: 'This cannot be undone.',
     confirm: 'Delete for good',
     deleted: [

@@ -1,13 +1,17 @@
 import type {FastifyInstance} from 'fastify';
 import * as api from '@vairolar/core/api/reports';
 import {fileReport} from '../../flows/reports/file-report';
+import {readBlockable} from '../../views/trust/blocks';
 import {serve} from '../http/serve';
 
 export const reportRoutes = async (app: FastifyInstance) => {
   serve(
     app,
     api.fileReport,
-    ({ctx, viewer, body}) => fileReport(ctx, viewer.id, body),
+    async ({ctx, viewer, body}) => {
+      const {id, accusedId} = await fileReport(ctx, viewer.id, body);
+      return {id, blockable: await readBlockable(ctx, viewer.id, accusedId)};
+    },
     {times: 20, perSeconds: 3600},
   );
 };

@@ -1,4 +1,4 @@
-import {createHmac, randomInt} from 'node:crypto';
+import {randomInt} from 'node:crypto';
 import {addMinutes} from 'date-fns/addMinutes';
 import {CODE_LENGTH} from '@vairolar/core/fields/email';
 import type {Language} from '@vairolar/core/language';
@@ -9,6 +9,7 @@ import {transact, type Work} from '../../db/transaction';
 import {codeLetter} from '../../notices/code-letter';
 import * as no from '../../rules/code-reasons';
 import {Refusal, refuseIf} from '../../rules/refusal';
+import {keyedHash} from './tokens';
 
 const LIFE_MIN = 10;
 const MAX_WRONG_TRIES = 5;
@@ -19,10 +20,6 @@ const SEND_LIMITS = [
 ];
 
 type Addressee = {email: string; purpose: CodePurpose};
-
-// Keyed, since a million codes are quickly tried against a plain hash.
-const hashOf = ({settings}: Context, text: string) =>
-  createHmac('sha256', settings.SECRET_KEY).update(text).digest();
 
 const secondsToWait = (sent: {createdAt: Date}[], now: Date) => {
   const ages = sent
@@ -40,7 +37,7 @@ const lockCodes = async (
   work: Work,
   {email, purpose}: Addressee,
 ) => {
-  const emailHash = hashOf(ctx, `${purpose} ${email}`);
+  const emailHash = keyedHash(ctx, `${purpose} ${email}`);
   await lockName(work, emailHash.toString('hex'));
   const sent = await work.db
     .selectFrom('emailedCodes')
@@ -71,7 +68,7 @@ export const sendCode = async (
       .values({
         emailHash,
         purpose: to.purpose,
-        codeHash: hashOf(ctx, `${to.email} ${code}`),
+        codeHash: keyedHash(ctx, `${to.email} ${code}`),
         wrongTries,
         createdAt: now,
         expiresAt: addMinutes(now, LIFE_MIN),
@@ -101,7 +98,7 @@ export const spendCode = async (ctx: Context, to: Addressee, code: string) =>
     await transact(ctx, async work => {
       const {db, now} = work;
       const {emailHash, live, wrongTries} = await lockCodes(ctx, work, to);
-      const codeHash = hashOf(ctx, `${to.email} ${code}`);
+      const codeHash = keyedHash(ctx, `${to.email} ${code}`);
       if (live.some(row => row.codeHash.equals(codeHash))) {
         await db
           .deleteFrom('emailedCodes')

@@ -17,6 +17,13 @@ const tablesRunBy = (db: Db, gmId: string) =>
 const ownRows = ({db}: Work, userId: string) => [
   ...OWN_ROWS.map(table => db.deleteFrom(table).where('userId', '=', userId)),
   db.deleteFrom('blocks').where('blockerId', '=', userId),
+  db
+    .deleteFrom('exhibits')
+    .where(
+      'reportId',
+      'in',
+      db.selectFrom('reports').select('id').where('accusedId', '=', userId),
+    ),
 ];
 
 const tablesAndPlaces = ({db}: Work, gmId: string) => [

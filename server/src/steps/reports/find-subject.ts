@@ -1,4 +1,3 @@
-import {areEstranged} from '../../db/blocks';
 import type {Db} from '../../db/connection';
 import {notFound, tableIdOf} from '../../db/find';
 import type {ReportSubject} from '../../db/schema';
@@ -57,13 +56,11 @@ export const FIND_SUBJECT: Record<ReportSubject, Finder> = {
     return {accusedId: id, wasSeen: displayName !== null};
   },
 
-  table: async (db, tableId, reporterId) => {
-    const accusedId = await gmIdOf(db, tableId);
-    const wasSeen =
-      !(await areEstranged(db, reporterId, accusedId)) ||
-      (await hadSeat(db, tableId, reporterId));
-    return {accusedId, tableId, wasSeen};
-  },
+  table: async (db, tableId) => ({
+    accusedId: await gmIdOf(db, tableId),
+    tableId,
+    wasSeen: true,
+  }),
 
   session: async (db, id, reporterId) => {
     const tableId = await tableIdOf(db, 'sessions', id);

@@ -1,5 +1,7 @@
 import type {Context} from '../../context';
+import {anyOf} from '../../db/any-of';
 import type {Db, Row} from '../../db/connection';
+import {editableContent} from '../../db/editable-content';
 import {notFound} from '../../db/find';
 import {readActions} from '../operator/actions';
 import {readAccount} from '../operator/users';
@@ -59,6 +61,32 @@ const readAlike = (db: Db, report: Row<'reports'>) => {
     .execute();
 };
 
+/** Each wording that was reported and has since been edited away, and the picture reported last. */
+const readExhibits = async (
+  db: Db,
+  report: Row<'reports'>,
+  alike: {id: string}[],
+) => {
+  const present = await editableContent(db, report);
+  const exhibits = db
+    .selectFrom('exhibits')
+    .where('reportId', '=', anyOf(alike.map(({id}) => id)));
+  const wordings = await exhibits
+    .select(({fn}) => ['body', fn.min('createdAt').as('createdAt')])
+    .where('body', '<>', present.body ?? '')
+    .groupBy('body')
+    .orderBy('createdAt')
+    .limit(MAX_REPORTS_SHOWN)
+    .execute();
+  const picture = await exhibits
+    .select('id')
+    .where('jpeg', 'is not', null)
+    .orderBy('createdAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return {wordings, picture};
+};
+
 export const readReportCase = async (ctx: Context, reportId: string) => {
   const {db} = ctx;
   const report = await db
@@ -77,5 +105,17 @@ export const readReportCase = async (ctx: Context, reportId: string) => {
     readAlike(db, report),
     readActions(ctx, {about: ['userId', report.accusedId]}),
   ]);
-  return {report, accused, table, posts, reports, actions};
+  const {wordings, picture} = await readExhibits(db, report, reports);
+  const {displayName, avatarId} = accused;
+  return {
+    report,
+    accused: {...accused, avatarId: picture?.id ?? avatarId},
+    table,
+    posts: [
+      ...posts,
+      ...wordings.map(kept => ({...kept, id: report.subjectId, displayName})),
+    ],
+    reports,
+    actions,
+  };
 };

@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import type {SharedTable} from '@vairolar/core/api/people';
 import type {Context} from '../../context';
+import {blockedBy} from '../../db/blocks';
 import {loadTableStates} from '../../db/table-state';
 import {tablesOf} from '../../db/tables-of';
 import {whenSeatEnds} from '../../rules/refunds';
@@ -32,6 +33,22 @@ export const readBlocked = async (
     rows.map(row => toPerson(ctx, row)),
     person => person.id,
   );
+};
+
+/** A block the other way changes nothing here, or this would tell of it. */
+export const readBlockable = async (
+  ctx: Context,
+  userId: string,
+  otherId: string,
+) => {
+  const other = await ctx.db
+    .selectFrom('users')
+    .select(['id', 'displayName', 'avatarId', 'isFounder'])
+    .where('id', '=', otherId)
+    .where('id', 'not in', blockedBy(ctx.db, userId))
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+  return other ? toPerson(ctx, other) : null;
 };
 
 const centsOf = (payments: SessionPayment[]) =>
