@@ -76,3 +76,37 @@ test('a reminder that waited too long for mail is not sent late', async () => {
 
   expect(subjectsFor(ana)).toEqual(['Request accepted!', 'Almost time']);
 });
+
+test.each([
+  ['gm', 'move', {date: '2027-01-20', time: '19:00'}, ['Session moved']],
+  ['gm', 'cancel', {}, ['Session cancelled']],
+  ['ana', 'skip', {}, []],
+])(
+  'a reminder that waited for mail is dropped when %s chose to %s meanwhile',
+  async (who, action, body, subjects) => {
+    const group = await gather(world);
+    const [session] = group.table.sessions;
+    await world.advance(MINUTE);
+    const cut = cutMail();
+    await world.goTo(session.startsAt, -DAY);
+    await group[who].post(`/sessions/${session.id}/${action}`, body);
+
+    cut.mockRestore();
+    await world.advance(HOUR);
+
+    expect(subjectsFor(group.ana)).toEqual(['Request accepted!', ...subjects]);
+  },
+);
+
+test('a call to pay that waited for mail goes only to those who still owe', async () => {
+  const {ana, bia, table} = await gather(world, {priceCents: 5000});
+  const cut = cutMail();
+  await world.advance(19 * HOUR);
+  await world.pay(ana, table.sessions[0]);
+
+  cut.mockRestore();
+  await world.advance(HOUR);
+
+  expect(subjectsFor(ana)).not.toContain('Payment due');
+  expect(subjectsFor(bia)).toContain('Payment due');
+});

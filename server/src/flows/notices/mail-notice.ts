@@ -1,18 +1,11 @@
 import {addDays} from 'date-fns/addDays';
 import type {Context} from '../../context';
-import type {Row} from '../../db/connection';
 import {noticeLetter} from '../../notices/notice-letter';
+import {stillHolds} from '../../notices/still-holds';
 import {noticesToWord, wordNotice} from '../../notices/wording';
-import {reminderTimes} from '../../rules/reminders';
-
-const GIVE_UP_DAYS = 2;
 
 /** How long a notice waits for a mail server that is down. */
-const staleAt = ({kind, startsAt, createdAt}: Row<'notices'>) =>
-  (startsAt &&
-    reminderTimes(startsAt).find(reminder => reminder.kind === kind)
-      ?.staleAt) ??
-  addDays(createdAt, GIVE_UP_DAYS);
+const GIVE_UP_DAYS = 2;
 
 export const mailNotice = async (
   {db, mail, clock, settings}: Context,
@@ -24,7 +17,13 @@ export const mailNotice = async (
   }
   const notice = wordNotice(row, row.language);
   const isMuted = notice.topic && row.mutedTopics.includes(notice.topic);
-  if (row.email && !isMuted && clock.now() < staleAt(row)) {
+  const now = clock.now();
+  if (
+    row.email &&
+    !isMuted &&
+    now < addDays(row.createdAt, GIVE_UP_DAYS) &&
+    (await stillHolds(db, now, row))
+  ) {
     await mail.send({to: row.email, ...noticeLetter(notice, row, settings)});
   }
   await db
