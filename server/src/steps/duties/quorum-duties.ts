@@ -1,11 +1,12 @@
 import {subHours} from 'date-fns/subHours';
 import {aboutSession, tell} from '../../notices/tell';
 import {QUORUM_CUT_OFF, quorumOf} from '../../rules/quorum';
-import {groupOf, type TableState} from '../../rules/table-state';
+import {groupOf, openSessions, type TableState} from '../../rules/table-state';
 import {cancelSessions} from '../sessions/cancel-sessions';
 import {AT_ONCE, once, type Duties} from './duty';
 
 const WARNING_HOURS = 24;
+const REACHED = 'quorum_reached';
 
 export const quorumDuties = (state: TableState): Duties =>
   state.sessions.flatMap(session => {
@@ -17,9 +18,16 @@ export const quorumDuties = (state: TableState): Duties =>
     const isShort = quorum.players < quorum.minPlayers;
     const about = aboutSession(session);
     const group = groupOf(state, session);
+    // All the dates of a free campaign reach the minimum together, so each waits its turn.
+    const isNews =
+      (state.table.priceCents > 0 || session === openSessions(state)[0]) &&
+      state.now < session.startsAt &&
+      !session.runAnyway;
+    const wasOn = session.doneDuties.includes(REACHED);
     return [
       !isShort &&
-        once(session, 'quorum_reached', AT_ONCE, work =>
+        isNews &&
+        once(session, REACHED, AT_ONCE, work =>
           tell(work, group, 'quorum_reached', about),
         ),
       isShort &&
@@ -27,7 +35,7 @@ export const quorumDuties = (state: TableState): Duties =>
         state.now < cutOffAt &&
         once(
           session,
-          'quorum_warning',
+          wasOn ? 'quorum_lost' : 'quorum_warning',
           subHours(session.startsAt, WARNING_HOURS),
           work =>
             tell(work, [state.table.gmId], 'quorum_warning', {
