@@ -27,6 +27,27 @@ test('asking twice files one request, which shows no link until it is accepted',
   });
 });
 
+test('right swipes count towards the hourly limit on requests', async () => {
+  const {table} = await campaign(world, {players: 0});
+  const player = await world.signUp();
+  const swipe = () =>
+    player.post('/swipes', {tableId: table.id, direction: 'right'});
+  const withdrawn = {
+    tableId: table.id,
+    userId: player.id,
+    status: 'left',
+    createdAt: world.clock.now(),
+  };
+  await world.db
+    .insertInto('memberships')
+    .values(Array(120).fill(withdrawn))
+    .execute();
+
+  await expect(swipe()).rejects.toMatchObject({status: 429});
+  await world.advance(HOUR);
+  expect((await swipe()).membership.status).toBe('requested');
+});
+
 test('a withdrawn or declined request cannot be accepted', async () => {
   const {gm, table} = await campaign(world, {players: 0});
   const player = await world.signUp();
