@@ -1,5 +1,6 @@
 import {transact} from '../../../server/src/db/transaction';
 import {setSuspended} from '../../../server/src/steps/operator/suspension';
+import {tableForm} from '../../support/server/forms';
 import {after, campaign, statusOf} from '../../support/server/scenes';
 import {DAY, HOUR, MINUTE, worldPerTest} from '../../support/server/world';
 
@@ -115,6 +116,58 @@ test('paying and skipping a one-shot does not keep its seat', async () => {
   await skip(sessions[0]);
   await world.advance(DAY);
   expect(await seatStatus()).toBe('left');
+});
+
+test('a player who skipped, lapsed and is accepted again is asked to pay', async () => {
+  const {gm, player, table, sessions, skip, dueAt} = await paidCampaign({
+    schedule: {count: 1},
+  });
+  await skip(sessions[0]);
+  await world.advance(DAY);
+  await world.seat(gm, table, player);
+
+  expect(await dueAt()).toBe(after(world.clock.now(), DAY));
+});
+
+test('a seat lapses after 24 h although the last session was played within them', async () => {
+  const {seatStatus} = await paidCampaign({
+    paid: false,
+    schedule: {firstDate: '2027-01-08', count: 1},
+  });
+  await world.advance(DAY - MINUTE);
+  expect(await seatStatus()).toBe('accepted');
+  await world.advance(MINUTE);
+  expect(await seatStatus()).toBe('left');
+});
+
+test('with every session cancelled, nobody is asked to pay or lapses until there are new dates', async () => {
+  const {gm, table, sessions, dueAt, seatStatus} = await paidCampaign({
+    paid: false,
+    schedule: {count: 1},
+  });
+  const late = await world.signUp();
+  const request = await late.post('/memberships', {tableId: table.id});
+  await gm.post(`/sessions/${sessions[0].id}/cancel`);
+  await gm.post(`/memberships/${request.id}/accept`);
+  await world.advance(3 * DAY);
+
+  expect(await seatStatus()).toBe('accepted');
+  expect((await late.notices())[0].body).toContain('is yours');
+  await gm.post(`/tables/${table.id}/sessions`, tableForm());
+  expect(await dueAt()).toBe(after(world.clock.now(), DAY));
+});
+
+test('a table that turns paid during its last session lapses nobody', async () => {
+  const {gm, table, sessions, seatStatus} = await paidCampaign({
+    priceCents: 0,
+    paid: false,
+    schedule: {count: 1},
+  });
+  await world.goTo(sessions[0].startsAt, HOUR);
+  await gm.put(`/tables/${table.id}`, tableForm({priceCents: 5000}));
+  await world.advance(2 * DAY);
+
+  expect(await seatStatus()).toBe('accepted');
 });
 
 test('a cancellation by the GM starts no clock', async () => {

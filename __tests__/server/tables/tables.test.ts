@@ -129,6 +129,16 @@ test('a new address lets those who paid skip for free, and is not in the notice'
   );
 });
 
+test('players hear of a new link, without the link, and that the table is now free', async () => {
+  const {gm, player, table} = await campaign(world, {priceCents: 5000});
+  await gm.put(`/tables/${table.id}`, tableForm({linkNote: 'sala-nova'}));
+
+  expect((await player.notices()).slice(0, 2).map(({body}) => body)).toEqual([
+    '“A Mina Perdida” is now free. What is already paid stays as it is.',
+    'See in the app how to join “A Mina Perdida” from now on.',
+  ]);
+});
+
 test('closing refunds the sessions to come, and leaves a past one to be confirmed', async () => {
   const {gm, player, table, sessions, seenBy} = await campaign(world, {
     priceCents: 5000,

@@ -3,6 +3,7 @@ import {addHours} from 'date-fns/addHours';
 import {max} from 'date-fns/max';
 import {min} from 'date-fns/min';
 import {
+  costsNothing,
   endOf,
   openSessions,
   standingOf,
@@ -40,13 +41,21 @@ export const sessionDueAt = (
     ]),
   ]);
 
-/** The first 24 h only run while the table has a session that could be paid. */
+/** The first 24 h wait for a session that could be paid, unless the member let the last one go by. */
 export const firstPaymentDueAt = (
   state: TableState,
-  graceUntil: Date | null,
+  {userId, graceUntil}: Member,
 ) => {
-  const offeredAt = min(openSessions(state).map(session => session.createdAt));
-  return max([graceUntil ?? 0, graceFrom(offeredAt)]);
+  const offeredAt = openSessions(state)
+    .filter(session => !costsNothing(state, session, userId))
+    .map(session => session.createdAt);
+  if (offeredAt.length > 0) {
+    return max([graceUntil ?? 0, graceFrom(min(offeredAt))]);
+  }
+  const lastEndedAt = state.table.headSessionId ? null : state.table.headSince;
+  return lastEndedAt && graceUntil && graceFrom(lastEndedAt) > graceUntil
+    ? graceUntil
+    : null;
 };
 
 export const unpaidSessions = (state: TableState, userId: string) =>
@@ -59,15 +68,14 @@ export type Due = {at: Date; session: Session | undefined};
 /** What a member must pay and by when, earliest first. Missing any of them loses the seat. */
 export const duesOf = (state: TableState, member: Member): Due[] => {
   const {priceCents, gmSuspendedAt} = state.table;
-  if (priceCents === 0 || gmSuspendedAt || openSessions(state).length === 0) {
+  if (priceCents === 0 || gmSuspendedAt) {
     return [];
   }
   const unpaid = unpaidSessions(state, member.userId);
   const {securedAt} = member;
   if (!securedAt) {
-    return [
-      {at: firstPaymentDueAt(state, member.graceUntil), session: unpaid[0]},
-    ];
+    const at = firstPaymentDueAt(state, member);
+    return at ? [{at, session: unpaid[0]}] : [];
   }
   return unpaid
     .filter(session => session.startsAt > securedAt)

@@ -91,5 +91,6 @@ export const graceAfterSkip = (
   const graceUntil = member.graceRenewed
     ? member.graceUntil
     : graceFrom(state.now);
-  return max([state.now, firstPaymentDueAt(state, graceUntil)]);
+  const dueAt = firstPaymentDueAt(state, {...member, graceUntil});
+  return max([state.now, dueAt ?? 0]);
 };

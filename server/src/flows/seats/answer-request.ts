@@ -4,8 +4,15 @@ import {tell} from '../../notices/tell';
 import {graceFrom} from '../../rules/dues';
 import {refuseIf} from '../../rules/refusal';
 import {NOT_A_REQUEST, TABLE_FULL} from '../../rules/seats';
-import {hasPaidAhead, openSeats} from '../../rules/table-state';
+import {
+  attendanceOf,
+  hasPaidAhead,
+  openSeats,
+  openSessions,
+  sessionsToCome,
+} from '../../rules/table-state';
 import {membershipFlow} from '../../steps/seats/membership-flow';
+import {setAttendance} from '../../steps/sessions/update-session';
 
 export const acceptRequest = membershipFlow(
   'gm',
@@ -24,10 +31,18 @@ export const acceptRequest = membershipFlow(
     const graceUntil = graceFrom(now);
     // Someone who left too late for a refund, and came back, has paid already.
     const securedAt = hasPaidAhead(state, userId) ? now : null;
+    // The skips of an earlier seat would hide what this one has to pay.
+    for (const session of sessionsToCome(state)) {
+      if (attendanceOf(session, userId)?.skippedAt) {
+        await setAttendance(work, session, userId, {skippedAt: null});
+      }
+    }
+    const mustPay =
+      priceCents > 0 && !securedAt && openSessions(state).length > 0;
     await tell(work, [userId], 'request_accepted', {
       tableId,
       amountCents: priceCents,
-      dueAt: priceCents > 0 && !securedAt ? graceUntil : null,
+      dueAt: mustPay ? graceUntil : null,
     });
     work.afterCommit(({io}) =>
       io.in(userRoom(userId)).socketsJoin(tableRoom(tableId)),

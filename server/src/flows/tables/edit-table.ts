@@ -46,6 +46,9 @@ const changePlace = async (work: Work, state: TableState, form: TableForm) => {
     old.lat === secrets.lat &&
     old.lng === secrets.lng
   ) {
+    if (old.linkNote !== secrets.linkNote) {
+      await tell(work, playerIds(state), 'link_changed', {tableId});
+    }
     return;
   }
   for (const session of sessionsToCome(state)) {
@@ -60,19 +63,24 @@ const changePrice = async (
   state: TableState,
   amountCents: number,
 ) => {
-  const dueAt = state.table.priceCents === 0 ? graceFrom(work.now) : null;
-  for (const {id, userId} of dueAt ? state.members : []) {
-    const securedAt = hasPaidAhead(state, userId) ? work.now : null;
-    await updateMembership(work.db, id, {graceUntil: dueAt, securedAt});
-  }
+  const tableId = state.table.id;
   if (amountCents === 0) {
     await cancelPending(
       work,
       state.sessions.flatMap(session => session.payments),
     );
+    await tell(work, playerIds(state), 'table_now_free', {tableId});
+    return;
+  }
+  const turnsPaid = state.table.priceCents === 0;
+  const dueAt =
+    turnsPaid && sessionsToCome(state).length > 0 ? graceFrom(work.now) : null;
+  for (const {id, userId} of turnsPaid ? state.members : []) {
+    const securedAt = hasPaidAhead(state, userId) ? work.now : null;
+    await updateMembership(work.db, id, {graceUntil: dueAt, securedAt});
   }
   await tell(work, playerIds(state), 'price_changed', {
-    tableId: state.table.id,
+    tableId,
     amountCents,
     dueAt,
   });

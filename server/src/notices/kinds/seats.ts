@@ -122,6 +122,30 @@ export const SEAT_NOTICES = {
       `See in the app where “${f.table}” now meets. If you have paid, you can skip with a refund until the session starts.`,
     ],
   },
+  link_changed: {
+    topic: 'sessions',
+    screen: 'table',
+    pt: f => [
+      'O link da mesa mudou',
+      `Veja no app como entrar em “${f.table}” daqui em diante.`,
+    ],
+    en: f => [
+      "The table's link changed",
+      `See in the app how to join “${f.table}” from now on.`,
+    ],
+  },
+  table_now_free: {
+    topic: 'payments',
+    screen: 'table',
+    pt: f => [
+      'A mesa ficou grátis',
+      `“${f.table}” agora é grátis. O que já foi pago não muda.`,
+    ],
+    en: f => [
+      'Nothing more to pay',
+      `“${f.table}” is now free. What is already paid stays as it is.`,
+    ],
+  },
   price_changed: {
     topic: 'payments',
     screen: 'table',

@@ -29,6 +29,8 @@ export const saveDerived = async (
   const status = statusOf(state);
   const nextSessionAt = toCome[0]?.startsAt ?? null;
   const headSessionId = openSessions(state)[0]?.id ?? null;
+  // With no head, `headSince` is when the last session ended, and null if it was cancelled.
+  const newHeadSince = headSessionId ? now : null;
   const ownOffset = tzOffset(table.timeZone, nextSessionAt ?? now);
   const listed =
     status === 'open' &&
@@ -44,7 +46,8 @@ export const saveDerived = async (
     ),
     nextSessionAt,
     headSessionId,
-    headSince: headSessionId === table.headSessionId ? table.headSince : now,
+    headSince:
+      headSessionId === table.headSessionId ? table.headSince : newHeadSince,
     announceAt: listed && !table.listed ? now : table.announceAt,
     wakeAt,
   };
