@@ -10,6 +10,11 @@ export const releaseAtOf = (session: Pick<Session, 'gmConfirmedAt'>) =>
 export const hasOpenDispute = (session: Session) =>
   session.payments.some(payment => payment.disputeStatus === 'open');
 
+/** A session that nobody came to or paid for is not worth asking about. */
+export const hadPlayers = (session: Session) =>
+  heldPayments(session).length > 0 ||
+  session.attendance.some(row => row.expected);
+
 /** "Every player": those with money held, or everyone expected if nobody ever paid. */
 const witnessIds = (session: Session) =>
   (session.payments.some(payment => payment.heldAt)

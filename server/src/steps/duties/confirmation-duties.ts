@@ -2,6 +2,7 @@ import {addDays} from 'date-fns/addDays';
 import {aboutSession, tell} from '../../notices/tell';
 import {
   everyPlayerConfirmed,
+  hadPlayers,
   hasOpenDispute,
   releaseAtOf,
 } from '../../rules/confirmation';
@@ -26,11 +27,10 @@ const NUDGES = [
 const unconfirmedDuties = (state: TableState, session: Session): Duties => {
   const after = (days: number) => addDays(endOf(session), days);
   const holdsMoney = heldPayments(session).length > 0;
-  const hadPlayers = holdsMoney || session.attendance.some(row => row.expected);
   return [
     ...NUDGES.map(
       ([from, until]) =>
-        hadPlayers &&
+        hadPlayers(session) &&
         state.now < after(until) &&
         once(session, `nudge:${from}`, after(from), work =>
           tell(

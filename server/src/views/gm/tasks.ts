@@ -3,10 +3,10 @@ import {compareAsc} from 'date-fns/compareAsc';
 import type {Context} from '../../context';
 import type {Db} from '../../db/connection';
 import {loadTableStates} from '../../db/table-state';
+import {hadPlayers} from '../../rules/confirmation';
 import {quorumOf} from '../../rules/quorum';
 import {whyNot} from '../../rules/session-actions';
 import {
-  heldPayments,
   openSessions,
   type Session,
   type TableState,
@@ -69,11 +69,8 @@ const isShortSoon = (state: TableState, session: Session) => {
   );
 };
 
-/** A session that nobody came to or paid for is not worth asking about. */
 const needsConfirming = (state: TableState, session: Session) =>
-  !whyNot('confirm', state, session, state.table.gmId) &&
-  (heldPayments(session).length > 0 ||
-    session.attendance.some(row => row.expected));
+  !whyNot('confirm', state, session, state.table.gmId) && hadPlayers(session);
 
 const isRunningOut = (state: TableState) =>
   !state.table.closedAt &&
