@@ -68,6 +68,22 @@ describe('moving', () => {
     expect(await player.notices('session_moved')).toHaveLength(1);
   });
 
+  test('only its end keeps the skips and repeats no reminder', async () => {
+    const {gm, players, sessions, seenBy} = await campaign(world, {players: 2});
+    const [comes, skips] = players;
+    await skips.post(`/sessions/${sessions[0].id}/skip`);
+    await world.goTo(sessions[0].startsAt, -DAY);
+    await gm.post(`/sessions/${sessions[0].id}/move`, {
+      date: '2027-01-15',
+      time: '19:00',
+      durationMin: 240,
+    });
+
+    expect((await seenBy(skips)).sessions[0].mine.standing).toBe('skipping');
+    expect(await remindersOf(comes)).toEqual(['reminder_24h']);
+    expect((await comes.notices())[0].body).toContain('at 23:00');
+  });
+
   test('can take the following sessions along', async () => {
     const {gm, sessions, seenBy} = await campaign(world);
     await gm.post(`/sessions/${sessions[2].id}/move`, {

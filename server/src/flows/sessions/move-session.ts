@@ -6,7 +6,13 @@ import {aboutSession, tell} from '../../notices/tell';
 import {sessionsInScope} from '../../rules/refunds';
 import {refuseIf} from '../../rules/refusal';
 import {TIME_TAKEN} from '../../rules/session-reasons';
-import {playerIds, sessionsToCome, type Session} from '../../rules/table-state';
+import {
+  endOf,
+  playerIds,
+  sessionsToCome,
+  type Session,
+  type TableState,
+} from '../../rules/table-state';
 import {dateIn, instantAt} from '../../rules/zones';
 import {allowFreeSkip} from '../../steps/payments/allow-free-skip';
 import {actOnSession} from '../../steps/sessions/act-on-session';
@@ -17,6 +23,9 @@ import {
 } from '../../steps/sessions/update-session';
 
 type Shift = {session: Session; startsAt: Date; durationMin: number};
+
+const hasNewStart = ({session, startsAt}: Shift) =>
+  startsAt.getTime() !== session.startsAt.getTime();
 
 /** Each session goes as many days on as the first, to the new wall-clock time. */
 const planShifts = (
@@ -40,31 +49,46 @@ const planShifts = (
       durationMin: move.durationMin ?? session.durationMin,
     }))
     .filter(
-      ({session, startsAt, durationMin}) =>
-        startsAt.getTime() !== session.startsAt.getTime() ||
-        durationMin !== session.durationMin,
+      shift =>
+        hasNewStart(shift) || shift.durationMin !== shift.session.durationMin,
     );
 };
 
-const applyShift = async (
-  work: Work,
-  {session, startsAt, durationMin}: Shift,
-) => {
+const applyShift = async (work: Work, shift: Shift) => {
+  const {session, startsAt, durationMin} = shift;
   await updateSession(work, session, {
     startsAt,
     durationMin,
-    scheduledAt: work.now,
     revision: session.revision + 1,
-    doneDuties: [],
-    runAnyway: false,
+    ...(hasNewStart(shift) && {
+      scheduledAt: work.now,
+      doneDuties: [],
+      runAnyway: false,
+    }),
   });
-  await work.db
-    .updateTable('attendance')
-    .set({skippedAt: null})
-    .where('sessionId', '=', session.id)
-    .execute();
+  if (hasNewStart(shift)) {
+    await work.db
+      .updateTable('attendance')
+      .set({skippedAt: null})
+      .where('sessionId', '=', session.id)
+      .execute();
+  }
   await allowFreeSkip(work, session);
   await logSessionChange(work, session, {kind: 'moved', newStartsAt: startsAt});
+};
+
+const tellPlayers = async (work: Work, state: TableState, shifts: Shift[]) => {
+  const moved = shifts.filter(hasNewStart);
+  const first = moved[0] ?? shifts[0];
+  if (first) {
+    const kind = moved[0] ? 'session_moved' : 'duration_changed';
+    await tell(work, playerIds(state), kind, {
+      ...aboutSession(first.session),
+      startsAt: first.startsAt,
+      dueAt: endOf(first),
+      count: moved.length || shifts.length,
+    });
+  }
 };
 
 export const moveSession = (
@@ -99,12 +123,6 @@ export const moveSession = (
       for (const shift of shifts) {
         await applyShift(work, shift);
       }
-      if (shifts[0]) {
-        await tell(work, playerIds(state), 'session_moved', {
-          ...aboutSession(shifts[0].session),
-          startsAt: shifts[0].startsAt,
-          count: shifts.length,
-        });
-      }
+      await tellPlayers(work, state, shifts);
     },
   );

@@ -4,7 +4,7 @@ import {refundPayments} from '../../money/hold';
 import {cancelPending} from '../../money/payment-status';
 import {aboutSession, tell} from '../../notices/tell';
 import {graceAfterSkip, whenPlayerBacksOut} from '../../rules/refunds';
-import {memberOf} from '../../rules/table-state';
+import {attendanceOf, memberOf} from '../../rules/table-state';
 import {actOnSession} from '../../steps/sessions/act-on-session';
 import {setAttendance} from '../../steps/sessions/update-session';
 
@@ -20,10 +20,13 @@ export const skipSession = (ctx: Context, userId: string, sessionId: string) =>
         work,
         session.payments.filter(payment => payment.userId === userId),
       );
-      await tell(work, [state.table.gmId], 'player_skipped', {
-        ...aboutSession(session),
-        actorId: userId,
-      });
+      // Skipping again only claims the refund that a change has since allowed.
+      if (!attendanceOf(session, userId)?.skippedAt) {
+        await tell(work, [state.table.gmId], 'player_skipped', {
+          ...aboutSession(session),
+          actorId: userId,
+        });
+      }
 
       const member = memberOf(state, userId);
       const graceUntil = member && graceAfterSkip(state, member, plan);

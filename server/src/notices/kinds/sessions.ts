@@ -49,6 +49,18 @@ export const SESSION_NOTICES = {
       `“${f.table}” now plays on ${f.when}${f.count > 1 ? ', and the sessions after it moved too' : ''}. If you cannot come, skip it, even if you had skipped the old date.`,
     ],
   },
+  duration_changed: {
+    topic: 'sessions',
+    screen: 'table',
+    pt: f => [
+      'A duração mudou',
+      `A sessão de “${f.table}” de ${f.when} agora termina ${f.due}${f.count > 1 ? ', e as seguintes têm a mesma duração' : ''}.`,
+    ],
+    en: f => [
+      'The length changed',
+      `“${f.table}” on ${f.when} now ends on ${f.due}${f.count > 1 ? ', and the sessions after it are as long' : ''}.`,
+    ],
+  },
   session_cancelled: {
     topic: 'sessions',
     screen: 'table',

@@ -44,17 +44,16 @@ const MoveSessionForm = ({table, session}: Props) => {
   });
   const {date, time, durationMin, scope} = form.values;
   const dates = shiftedDates(session, movingWith(scope), date);
+  const keepsStart =
+    date === old.date && time === old.time && scope === old.scope;
+  const keepsLength = durationMin === old.durationMin;
+  const onlyLengthChanges = keepsStart && !keepsLength;
 
   return (
     <FormPage
       form={form}
       submitLabel={t('move.submit', {count: dates.length})}
-      disabled={
-        date === old.date &&
-        time === old.time &&
-        durationMin === old.durationMin &&
-        scope === old.scope
-      }>
+      disabled={keepsStart && keepsLength}>
       <Card>
         <TableName
           table={table}
@@ -63,7 +62,7 @@ const MoveSessionForm = ({table, session}: Props) => {
           })}
         />
       </Card>
-      {table.openSeats < table.seats && (
+      {table.openSeats < table.seats && !onlyLengthChanges && (
         <Banner
           text={t(table.priceCents > 0 ? 'move.effectPaid' : 'move.effect')}
         />
