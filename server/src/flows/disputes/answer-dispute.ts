@@ -1,7 +1,8 @@
 import type {Context} from '../../context';
 import {notFound, paymentById} from '../../db/find';
 import {aboutPayment, tell} from '../../notices/tell';
-import {NOT_FOUND, NOT_THE_GM, reason, refuseIf} from '../../rules/refusal';
+import {whyNotItsGm} from '../../rules/gm-payments';
+import {reason, refuseIf} from '../../rules/refusal';
 import {changeTable} from '../../steps/tables/change-table';
 
 const DISPUTE_DECIDED = reason(
@@ -25,9 +26,7 @@ export const answerDispute = async (
   answer: string,
 ) => {
   const payment = await paymentById(ctx.db, paymentId);
-  refuseIf(
-    payment.gmId !== gmId && (payment.userId === gmId ? NOT_THE_GM : NOT_FOUND),
-  );
+  refuseIf(whyNotItsGm(payment, gmId));
   await changeTable(ctx, payment.tableId, async work => {
     const dispute = await work.db
       .selectFrom('disputes')

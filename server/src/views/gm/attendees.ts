@@ -1,6 +1,7 @@
 import type {Attendee} from '@vairolar/core/api/gm';
 import type {Context} from '../../context';
 import type {Db} from '../../db/connection';
+import {whyNotFavour} from '../../rules/gm-payments';
 import {whyNot} from '../../rules/session-actions';
 import {
   attendanceOf,
@@ -81,7 +82,7 @@ const attendeeOf = (state: TableState, session: Session, userId: string) => {
   ) {
     actions.push('mark_attendance');
   }
-  if (held && held.disputeStatus !== 'open') {
+  if (held && !whyNotFavour(held)) {
     actions.push('refund');
   }
   return {
