@@ -1,3 +1,4 @@
+import {addSeconds} from 'date-fns/addSeconds';
 import type {Updateable} from 'kysely';
 import type {Row} from '../db/connection';
 import type {Payments} from '../db/schema';
@@ -5,6 +6,9 @@ import type {Work} from '../db/transaction';
 import {userRoom} from '../notices/rooms';
 
 export type Payment = Row<'payments'>;
+
+/** When the scheduler asks again about a charge that is being watched. */
+export const nextCheckAt = (lastCheckAt: Date) => addSeconds(lastCheckAt, 30);
 
 /** Moves a payment on from the status it was read in, and tells the payer's open screens. */
 export const setPaymentStatus = async (

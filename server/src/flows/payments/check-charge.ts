@@ -1,14 +1,20 @@
 import {addMinutes} from 'date-fns/addMinutes';
+import {subSeconds} from 'date-fns/subSeconds';
 import type {Context} from '../../context';
 import {paymentById} from '../../db/find';
 import type {Work} from '../../db/transaction';
 import {recordChargeback} from '../../money/arrivals';
-import {failPayment, type Payment} from '../../money/payment-status';
+import {
+  failPayment,
+  nextCheckAt,
+  type Payment,
+} from '../../money/payment-status';
 import {askProvider} from '../../money/provider';
 import type {Charge} from '../../ports/payments';
-import {nextCheckAt} from '../../steps/payments/next-check';
 import {takeArrival} from '../../steps/payments/take-arrival';
 import {changeSession} from '../../steps/sessions/act-on-session';
+
+const POLL_PAUSE_SECONDS = 4;
 
 // A charge that the provider has not heard of may be on its way there, so it counts as unpaid.
 const NOT_ISSUED: Charge = {status: 'open', arrivals: []};
@@ -78,5 +84,28 @@ export const checkCharge = async (ctx: Context, paymentId: string) => {
     charge.status === 'open'
   ) {
     await askProvider(ctx, ({payments}) => payments.cancelCharge(providerRef));
+  }
+};
+
+/** A payer who is waiting earns a look-up every few seconds, however often they poll. */
+export const pollCharge = async (
+  ctx: Context,
+  userId: string,
+  paymentId: string,
+) => {
+  const now = ctx.clock.now();
+  const claimed =
+    ctx.payments &&
+    (await ctx.db
+      .updateTable('payments')
+      .set({checkAt: nextCheckAt(now)})
+      .where('id', '=', paymentId)
+      .where('userId', '=', userId)
+      .where('status', '=', 'pending')
+      .where('checkAt', '<=', nextCheckAt(subSeconds(now, POLL_PAUSE_SECONDS)))
+      .returning('id')
+      .executeTakeFirst());
+  if (claimed) {
+    await checkCharge(ctx, paymentId);
   }
 };

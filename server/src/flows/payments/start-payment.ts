@@ -3,7 +3,11 @@ import type {PaymentOrder} from '@vairolar/core/api/payments';
 import {formatCents} from '@vairolar/core/rules/money';
 import type {Context} from '../../context';
 import {paymentById} from '../../db/find';
-import {failPayment, type Payment} from '../../money/payment-status';
+import {
+  failPayment,
+  nextCheckAt,
+  type Payment,
+} from '../../money/payment-status';
 import {
   askProvider,
   newProviderRef,
@@ -15,7 +19,6 @@ import {whyNot} from '../../rules/session-actions';
 import {NOT_ACCEPTED} from '../../rules/session-reasons';
 import {memberOf} from '../../rules/table-state';
 import {newToken} from '../../steps/accounts/tokens';
-import {nextCheckAt} from '../../steps/payments/next-check';
 import {changeSession} from '../../steps/sessions/act-on-session';
 
 const CHARGE_LIFE_MIN = 30;

@@ -3,8 +3,7 @@ import * as v from 'valibot';
 import {checkInput, type FieldProblems} from '@vairolar/core/check-input';
 import {cardForm} from '@vairolar/core/fields/card';
 import {formatCents} from '@vairolar/core/rules/money';
-import {checkCharge} from '../../flows/payments/check-charge';
-import {claimEarlyCheck} from '../../flows/payments/claim-early-check';
+import {checkCharge, pollCharge} from '../../flows/payments/check-charge';
 import {sendCard} from '../../flows/payments/send-card';
 import {spendRate} from '../../routes/http/rate-limit';
 import {BANKING_ZONE} from '../../rules/banking-days';
@@ -92,11 +91,8 @@ export const cardPage = async (app: FastifyInstance) => {
 
   app.get('/card/:link', ROUTE, async (request, reply) => {
     const payment = await paymentOf(request);
-    if (
-      payment.awaitedUntil &&
-      (await claimEarlyCheck(ctx, payment.userId, payment.id))
-    ) {
-      await checkCharge(ctx, payment.id);
+    if (payment.awaitedUntil) {
+      await pollCharge(ctx, payment.userId, payment.id);
       return showStage(reply, await paymentOf(request));
     }
     return showStage(reply, payment);

@@ -1,7 +1,6 @@
 import type {FastifyInstance} from 'fastify';
 import * as api from '@vairolar/core/api/payments';
-import {checkCharge} from '../../flows/payments/check-charge';
-import {claimEarlyCheck} from '../../flows/payments/claim-early-check';
+import {pollCharge} from '../../flows/payments/check-charge';
 import {refundAsFavour} from '../../flows/payments/refund-as-favour';
 import {startPayment} from '../../flows/payments/start-payment';
 import {readPayment, toPayment} from '../../views/payments/payment';
@@ -23,9 +22,7 @@ export const paymentRoutes = async (app: FastifyInstance) => {
   );
 
   serve(app, api.getPayment, async ({ctx, viewer, params}) => {
-    if (await claimEarlyCheck(ctx, viewer.id, params.id)) {
-      await checkCharge(ctx, params.id);
-    }
+    await pollCharge(ctx, viewer.id, params.id);
     return readPayment(ctx, viewer.id, params.id);
   });
 
