@@ -174,3 +174,31 @@ test('the wallet says what held money waits on, and when it is expected', async 
     nextRelease: {waitsOn: 'dispute', expectedAt: null},
   });
 });
+
+test('a disputed payment of a cancelled session waits on its dispute, not on the GM', async () => {
+  const gm = await world.signUp();
+  const {session, player, payment} = await sellSeat(world, gm, 5000);
+  await world.goTo(session.startsAt, 4 * HOUR);
+  await player.post('/disputes', {paymentId: payment.id, reason: 'Não rolou.'});
+  await gm.post(`/sessions/${session.id}/cancel`);
+
+  expect(await gm.get('/wallet')).toMatchObject({
+    unconfirmedCents: 0,
+    disputedCents: 4500,
+    nextRelease: {waitsOn: 'dispute', expectedAt: null},
+  });
+});
+
+test('a chargeback of held money is told to the GM, and promises the payer no refund', async () => {
+  const gm = await world.signUp();
+  const {player, payment} = await sellSeat(world, gm, 5000);
+  const {arrivals} = await world.provider.bank.readCharge(payment.providerRef);
+  await world.provider.bank.chargeBack(arrivals[0].endToEndId);
+  await world.sendWebhook(payment.providerRef);
+
+  expect((await gm.get('/wallet')).heldCents).toBe(0);
+  expect(await gm.notices('charged_back')).toMatchObject([
+    {body: expect.stringContaining('R$50.00')},
+  ]);
+  expect(await player.notices('refund_started')).toEqual([]);
+});

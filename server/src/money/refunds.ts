@@ -6,7 +6,7 @@ import {transfer} from './ledger';
 import type {Payment} from './payment-status';
 import {newProviderRef} from './provider';
 
-/** Starts tracking money that is already in `refunds_due`, and tells the payer. */
+/** Starts tracking money that is already in `refunds_due`. The payer is told, or of a chargeback the GM. */
 export const oweRefund = async (
   work: Work,
   payment: Payment,
@@ -25,11 +25,17 @@ export const oweRefund = async (
       checkAt: work.now,
     })
     .execute();
-  const kind = reason === 'bought_nothing' ? 'refund_unused' : 'refund_started';
-  await tell(work, [payment.userId], kind, {
-    ...aboutPayment(payment),
-    amountCents,
-  });
+  const about = {...aboutPayment(payment), amountCents};
+  if (reason === 'chargeback') {
+    await tell(work, [payment.gmId], 'charged_back', {
+      ...about,
+      actorId: payment.userId,
+    });
+  } else {
+    const kind =
+      reason === 'bought_nothing' ? 'refund_unused' : 'refund_started';
+    await tell(work, [payment.userId], kind, about);
+  }
   work.afterCommit(ctx => ctx.wake('refunds'));
 };
 

@@ -70,4 +70,16 @@ export const PAYMENT_NOTICES = {
       `A payment of ${f.amount} for “${f.table}” came late, twice or in the wrong amount. We are returning all of it.`,
     ],
   },
+  charged_back: {
+    topic: 'payments',
+    screen: 'manage_session',
+    pt: f => [
+      'Pagamento estornado',
+      `O banco de ${f.actor} estornou ${f.amount} de “${f.table}”. Esse pagamento saiu do seu saldo retido.`,
+    ],
+    en: f => [
+      'Payment charged back',
+      `${f.actor}’s bank took back ${f.amount} for “${f.table}”. That payment has left your held balance.`,
+    ],
+  },
 } satisfies NoticeKinds;

@@ -6,7 +6,8 @@ import {releaseAtOf} from '../../rules/confirmation';
 import {endOf} from '../../rules/table-state';
 
 const waitOf = (session: Row<'sessions'>, now: Date) => {
-  if (session.status === 'disputed') {
+  // A cancellation refunds everything but what is in dispute.
+  if (session.status === 'disputed' || session.status === 'cancelled') {
     return {waitsOn: 'dispute', expectedAt: null} as const;
   }
   if (session.gmConfirmedAt) {
