@@ -15,11 +15,13 @@ export const lockWallet = async (work: Work, gmId: string) => {
     .selectFrom('wallets')
     .innerJoin('users', 'users.id', 'wallets.gmId')
     .selectAll('wallets')
-    .select('users.suspendedAt')
+    .select(['users.suspendedAt', 'users.deletedAt'])
     .where('gmId', '=', gmId)
     .forNoKeyUpdate('wallets')
     .executeTakeFirstOrThrow();
 };
+
+export type LockedWallet = Awaited<ReturnType<typeof lockWallet>>;
 
 /** Takes an amount out of a locked wallet's available balance, to be sent after the commit. */
 export const queuePayout = async (
@@ -58,7 +60,8 @@ export type PayoutEnding =
 /** Both endings use the same key, so the ledger itself refuses a second one. */
 export const settlePayout = async (
   work: Work,
-  {id, gmId, providerRef, amountCents}: Payout,
+  {gmId, deletedAt}: LockedWallet,
+  {id, providerRef, amountCents}: Payout,
   ending: PayoutEnding,
 ) => {
   await work.db
@@ -73,5 +76,8 @@ export const settlePayout = async (
     cents: amountCents,
     gmId,
   });
-  await tell(work, [gmId], `payout_${ending.status}`, {amountCents});
+  const failed = deletedAt ? 'last_payout_failed' : 'payout_failed';
+  await tell(work, [gmId], ending.status === 'sent' ? 'payout_sent' : failed, {
+    amountCents,
+  });
 };

@@ -1,20 +1,15 @@
-import {addHours} from 'date-fns/addHours';
-import {max} from 'date-fns/max';
 import type {WalletChange} from '@vairolar/core/api/wallet';
 import type {Language} from '@vairolar/core/language';
 import type {Context} from '../../context';
 import type {Row} from '../../db/connection';
-import {transact, type Work} from '../../db/transaction';
-import {DESTINATION_FIELDS, destinationOf} from '../../money/destination';
+import {transact} from '../../db/transaction';
 import {lockWallet} from '../../money/payouts';
-import {tell} from '../../notices/tell';
 import {CODE_EXPIRED} from '../../rules/code-reasons';
-import {reason, Refusal, refuseIf} from '../../rules/refusal';
+import {reason, Refusal} from '../../rules/refusal';
 import {sendCode, spendCode} from '../../steps/accounts/emailed-codes';
+import {changeWallet, redirects} from '../../steps/payouts/change-wallet';
 
 type Gm = Pick<Row<'users'>, 'id' | 'email'>;
-
-const DELAY_HOURS = 24;
 
 const CODE_NEEDED = reason(
   403,
@@ -22,20 +17,6 @@ const CODE_NEEDED = reason(
   'Para mudar o destino dos saques, peça um código por e-mail e digite-o aqui.',
   'To change where payouts go, ask for an e-mailed code and type it here.',
   'code',
-);
-const KEY_NEEDED = reason(
-  400,
-  'invalid_input',
-  'Digite a chave PIX.',
-  'Type the PIX key.',
-  'pixKey',
-);
-const ADDRESS_NEEDED = reason(
-  400,
-  'invalid_input',
-  'Digite o endereço da carteira.',
-  'Type the wallet address.',
-  'usdtAddress',
 );
 
 export const requestDestinationCode = (
@@ -58,29 +39,6 @@ const proveMailbox = async (ctx: Context, email: string, code: string) => {
   }
 };
 
-const delayPayouts = async (work: Work, wallet: Row<'wallets'>) => {
-  const {gmId} = wallet;
-  const {shown} = destinationOf(wallet);
-  const delayedUntil = addHours(work.now, DELAY_HOURS);
-  await work.db
-    .updateTable('wallets')
-    .set({delayedUntil, autoAt: max([wallet.autoAt, delayedUntil])})
-    .where('gmId', '=', gmId)
-    .execute();
-  // Waiting payouts follow the wallet, so an owner who undoes a thief's change gets them.
-  await work.db
-    .updateTable('payouts')
-    .set(shown)
-    .where('gmId', '=', gmId)
-    .where('settledAt', 'is', null)
-    .where('orderedAt', 'is', null)
-    .execute();
-  await tell(work, [gmId], 'destination_changed', {
-    dueAt: delayedUntil,
-    note: `${shown.method.toUpperCase()} ${shown.destinationHint}`,
-  });
-};
-
 /** Answers false, having changed nothing, when the change takes a code that was not checked. */
 const applyChange = (
   ctx: Context,
@@ -90,34 +48,10 @@ const applyChange = (
 ) =>
   transact(ctx, async work => {
     const wallet = await lockWallet(work, gmId);
-    const next = {
-      pixKeyKind: change.pixKeyKind ?? wallet.pixKeyKind,
-      pixKey: change.pixKey ?? wallet.pixKey,
-      usdtAddress: change.usdtAddress ?? wallet.usdtAddress,
-      payoutMethod: change.payoutMethod ?? wallet.payoutMethod,
-      autoWithdraw: change.autoWithdraw ?? wallet.autoWithdraw,
-    };
-    if (next.pixKey || next.usdtAddress) {
-      next.payoutMethod ??= next.pixKey ? 'pix' : 'usdt';
-    }
-    refuseIf(next.payoutMethod === 'pix' && !next.pixKey && KEY_NEEDED);
-    refuseIf(
-      next.payoutMethod === 'usdt' && !next.usdtAddress && ADDRESS_NEEDED,
-    );
-    const redirects =
-      wallet.payoutMethod &&
-      DESTINATION_FIELDS.some(field => next[field] !== wallet[field]);
-    if (redirects && !codeChecked) {
+    if (!codeChecked && redirects(wallet, change)) {
       return false;
     }
-    await work.db
-      .updateTable('wallets')
-      .set(next)
-      .where('gmId', '=', gmId)
-      .execute();
-    if (redirects) {
-      await delayPayouts(work, {...wallet, ...next});
-    }
+    await changeWallet(work, wallet, change);
     return true;
   });
 

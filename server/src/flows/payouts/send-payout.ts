@@ -6,12 +6,11 @@ import {orderOf, usdtFor} from '../../money/payout-order';
 import {
   lockWallet,
   settlePayout,
+  type LockedWallet,
   type Payout,
   type PayoutEnding,
 } from '../../money/payouts';
 import {askProvider} from '../../money/provider';
-
-type LockedWallet = Awaited<ReturnType<typeof lockWallet>>;
 
 const findQueued = (db: Db, id: string) =>
   db
@@ -34,7 +33,9 @@ const whileQueued = <Result>(
   });
 
 const settle = (ctx: Context, seen: Payout, ending: PayoutEnding) =>
-  whileQueued(ctx, seen, (work, payout) => settlePayout(work, payout, ending));
+  whileQueued(ctx, seen, (work, payout, wallet) =>
+    settlePayout(work, wallet, payout, ending),
+  );
 
 const isDelayed = ({now}: Work, {delayedUntil}: LockedWallet) =>
   delayedUntil !== null && delayedUntil > now;
@@ -58,7 +59,7 @@ const commitOrder = async (ctx: Context, seen: Payout) => {
       return payout;
     }
     if (quote.outcome === 'rejected') {
-      await settlePayout(work, payout, {
+      await settlePayout(work, wallet, payout, {
         status: 'failed',
         failure: quote.reason,
       });

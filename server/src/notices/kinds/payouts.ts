@@ -34,4 +34,28 @@ export const PAYOUT_NOTICES = {
       `Your payouts now go to ${note}. For safety, nothing is sent until ${due}. If this was not you, sign out everywhere, sign in again and correct the destination before then.`,
     ],
   },
+  last_payout_failed: {
+    topic: null,
+    screen: 'payouts',
+    pt: ({amount}) => [
+      'Seu último saque foi recusado',
+      `O saque de ${amount} foi recusado depois que você excluiu a conta. O dinheiro continua seu: escreva deste e-mail para o contato abaixo com uma chave PIX ou carteira USDT, e enviamos de novo.`,
+    ],
+    en: ({amount}) => [
+      'Your last payout was refused',
+      `The payout of ${amount} was refused after you deleted your account. The money is still yours: write from this address to the contact below with a PIX key or USDT wallet, and we will send it again.`,
+    ],
+  },
+  last_payout_redirected: {
+    topic: null,
+    screen: 'payouts',
+    pt: ({note, due}) => [
+      'Seu último saque tem um novo destino',
+      `Nossa equipe vai enviar seu saldo para ${note}. Por segurança, nada sai até ${due}. Se você não pediu isso, avise antes pelo contato abaixo.`,
+    ],
+    en: ({note, due}) => [
+      'Your last payout has a new destination',
+      `Our team will send your balance to ${note}. For safety, nothing is sent until ${due}. If you did not ask for this, tell the contact below before then.`,
+    ],
+  },
 } satisfies NoticeKinds;

@@ -2,6 +2,7 @@ import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import * as v from 'valibot';
 import {reasonText} from '@vairolar/core/api/disputes';
 import {afterNumber, uuid} from '@vairolar/core/fields/common';
+import type {Language} from '@vairolar/core/language';
 import {cleanInput} from '../../routes/http/serve';
 import type {Warrant} from '../../steps/operator/log-action';
 import {readQueueCounts} from '../../views/operator/queues';
@@ -22,6 +23,12 @@ const decision = v.object({
 
 type Decision = v.InferOutput<typeof decision> & Record<string, unknown>;
 
+/** By the value of the button that was pressed. */
+export type Actions = Record<
+  string,
+  (warrant: Warrant, form: Decision, language: Language) => Promise<unknown>
+>;
+
 type Page = {
   path: string;
   template: string;
@@ -31,11 +38,7 @@ type Page = {
     query: v.InferOutput<typeof pageQuery>,
     request: FastifyRequest,
   ) => Promise<object>;
-  /** By the value of the button that was pressed. */
-  actions?: Record<
-    string,
-    (warrant: Warrant, form: Decision) => Promise<unknown>
-  >;
+  actions?: Actions;
 };
 
 /** A page whose forms post back to it. A refused form comes back on the page as it now stands. */
@@ -73,7 +76,11 @@ export const addPage = (
   app.post(`/operator${path}`, async ({body, language, operator}, reply) => {
     try {
       const form = cleanInput(schema, body, language);
-      await actions[form.action]?.({operator, reason: form.reason}, form);
+      await actions[form.action]?.(
+        {operator, reason: form.reason},
+        form,
+        language,
+      );
     } catch (error) {
       return show(reply, refusedForm(reply, error));
     }

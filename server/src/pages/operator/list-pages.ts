@@ -1,16 +1,42 @@
 import type {FastifyInstance} from 'fastify';
+import {walletChange} from '@vairolar/core/api/wallet';
 import {checkInput} from '@vairolar/core/check-input';
 import {line} from '@vairolar/core/fields/text';
+import {resendPayout} from '../../flows/operator/resend-payout';
 import {retryRefund} from '../../flows/operator/retry-refund';
+import {cleanInput} from '../../routes/http/serve';
 import {readActions} from '../../views/operator/actions';
 import {QUEUE_NAMES, readQueue} from '../../views/operator/queues';
 import {findUsers} from '../../views/operator/users';
-import {addPage} from './add-page';
+import {addPage, type Actions} from './add-page';
 
 const searchText = line(0, 300);
 
+/** With both fields left empty, the destination stays as it is. */
+const correctionIn = ({kind, destination}: Record<string, unknown>) => {
+  if (kind === 'usdt') {
+    return {payoutMethod: 'usdt', usdtAddress: destination};
+  }
+  return kind || destination
+    ? {payoutMethod: 'pix', pixKeyKind: kind || null, pixKey: destination}
+    : {};
+};
+
 export const listPages = async (app: FastifyInstance) => {
   const {ctx} = app;
+
+  const actions: Record<string, Actions> = {
+    refunds: {retry_refund: (warrant, {id}) => retryRefund(ctx, warrant, id)},
+    returned: {
+      resend_payout: (warrant, form, language) =>
+        resendPayout(
+          ctx,
+          warrant,
+          form.id,
+          cleanInput(walletChange, correctionIn(form), language),
+        ),
+    },
+  };
 
   for (const queue of QUEUE_NAMES) {
     addPage(app, {
@@ -18,10 +44,7 @@ export const listPages = async (app: FastifyInstance) => {
       template: `queues/${queue}`,
       section: queue,
       read: ({after}) => readQueue(ctx, queue, after),
-      actions:
-        queue === 'refunds'
-          ? {retry_refund: (warrant, {id}) => retryRefund(ctx, warrant, id)}
-          : undefined,
+      actions: actions[queue],
     });
   }
 

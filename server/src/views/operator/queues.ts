@@ -93,6 +93,29 @@ const QUEUES = {
       .orderBy('p.createdAt')
       .orderBy('p.id'),
 
+  returned: ({db}: Context) =>
+    db
+      .selectFrom('users as u')
+      .innerJoin('wallets as w', 'w.gmId', 'u.id')
+      .innerJoinLateral(
+        eb =>
+          eb
+            .selectFrom('payouts')
+            .select(['method', 'destinationHint', 'failure', 'settledAt'])
+            .whereRef('payouts.gmId', '=', 'u.id')
+            .where('status', '=', 'failed')
+            .orderBy('settledAt', 'desc')
+            .limit(1)
+            .as('p'),
+        join => join.onTrue(),
+      )
+      .selectAll('p')
+      .select(['u.id', 'u.email', 'u.suspendedAt', 'w.availableCents'])
+      .where('u.eraseAt', 'is not', null)
+      .where('w.availableCents', '>', 0)
+      .orderBy('p.settledAt')
+      .orderBy('u.id'),
+
   differences: ({db}: Context) =>
     db
       .selectFrom('statementDifferences')
