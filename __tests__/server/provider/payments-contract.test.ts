@@ -131,7 +131,7 @@ test('a refund is missing until ordered, and is made once for its id', async () 
   });
 });
 
-test('the statement lists an arrival from its start up to, but not at, its end', async () => {
+test('the statement keeps to its window: from its start up to, but not at, its end', async () => {
   const {chargeId, endToEndId} = await paidCharge();
   const [line] = await eventually(async () => {
     const lines = await statementLines(sandbox, endToEndId);
@@ -139,16 +139,17 @@ test('the statement lists an arrival from its start up to, but not at, its end',
     return lines;
   });
 
-  const before = await sandbox.payments.listMovements(
-    minutesFromNow(-10),
-    line.at,
-  );
-  const since = await sandbox.payments.listMovements(
-    line.at,
-    minutesFromNow(10),
-  );
-  expect(before.movements).not.toContainEqual(line);
-  expect(since.movements).toContainEqual(line);
+  const justAfter = new Date(line.at.getTime() + 1);
+  const windows = [
+    {from: minutesFromNow(-10), to: line.at, listed: []},
+    {from: line.at, to: justAfter, listed: [line]},
+    {from: justAfter, to: minutesFromNow(10), listed: []},
+  ];
+  for (const {from, to, listed} of windows) {
+    const {movements} = await sandbox.payments.listMovements(from, to);
+    expect(movements.filter(({id}) => id === endToEndId)).toEqual(listed);
+    expect(movements.filter(({at}) => at < from || at >= to)).toEqual([]);
+  }
 });
 
 test('a genuine webhook names its charge, and one without its proof is null', async () => {

@@ -63,11 +63,17 @@ test.each([
   );
 });
 
-test('a refused payout says why, stays refused and moves no money', async () => {
+test('a refused payout says why, stays refused for its id and moves no money', async () => {
   const order = pixOrder(sandbox.pixKeys.refused);
   await sandbox.payouts.send(order);
 
   expect((await untilItIs('rejected', order)).reason).toMatch(/\S/);
-  expect((await sandbox.payouts.send(order)).outcome).toBe('rejected');
+  // The money is back in the GM's balance, so not even an order that could be paid may use the id.
+  for (const pixKey of Object.values(sandbox.pixKeys)) {
+    expect((await sandbox.payouts.send({...order, pixKey})).outcome).toBe(
+      'rejected',
+    );
+  }
+  expect((await sandbox.payouts.get(order.payoutId)).outcome).toBe('rejected');
   expect(await statementLines(sandbox, order.payoutId)).toEqual([]);
 });
