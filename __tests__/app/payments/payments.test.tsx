@@ -1,6 +1,7 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {renderApp} from '../../support/app/render-app';
+import {type} from '../shell/steps';
 
 const inHours = hours => new Date(Date.now() + hours * 3_600_000).toISOString();
 
@@ -99,7 +100,7 @@ test('with payments unavailable, it says so and offers no way to pay', async () 
   expect(screen.queryByRole('button', {name: /Pagar/})).toBeNull();
 });
 
-test("the history shows a refund's progress, a dispute, and where a problem can be reported", async () => {
+const openHistory = language => {
   const listed = {
     ...pix,
     table,
@@ -121,17 +122,39 @@ test("the history shows a refund's progress, a dispute, and where a problem can 
     {...listed, id: 'p2', disputeStatus: 'open'},
     {...listed, id: 'p3', actions: ['dispute']},
   ];
-  await renderApp({
+  return renderApp({
     screen: 'PaymentHistory',
-    language: 'en',
+    language,
     routes: {'GET /payments': {items, next: null}},
   });
+};
 
+test("the history shows a refund's progress, and leads to the case of a disputed payment", async () => {
+  const {calls} = await openHistory('en');
   expect(await screen.findByText(/Refund of R\$50.00 under way/)).toBeTruthy();
-  expect(
-    await screen.findByRole('button', {name: 'Follow the dispute'}),
-  ).toBeTruthy();
-  expect(
-    await screen.findByRole('button', {name: 'Report a problem'}),
-  ).toBeTruthy();
+
+  await press('Follow the dispute');
+
+  await waitFor(() =>
+    expect(calls.map(({route}) => route)).toContain('GET /payments/p2/dispute'),
+  );
+});
+
+test('a problem reported from the history disputes that payment', async () => {
+  const {calls} = await openHistory('pt');
+
+  await press(/problema/);
+  fireEvent.press(
+    await screen.findByRole('radio', {name: 'Acabou muito antes'}),
+  );
+  await type('Conte o que aconteceu', 'Durou meia hora');
+  await press('Contestar pagamento');
+
+  await waitFor(() =>
+    expect(calls.find(({route}) => route === 'POST /disputes').body).toEqual({
+      paymentId: 'p3',
+      kind: 'cut_short',
+      reason: 'Durou meia hora',
+    }),
+  );
 });
