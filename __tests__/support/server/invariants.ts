@@ -9,7 +9,9 @@ const gmBalance = account =>
 
 /** Each query finds what breaks its rule. */
 const INVARIANTS = {
-  'all accounts sum to zero': `select from entries having sum(cents) <> 0`,
+  'all accounts sum to zero': `
+    select from entries where account not in ('held', 'available', 'sending')
+    having sum(cents) + (select coalesce(sum(held_cents + available_cents + sending_cents), 0) from wallets) <> 0`,
   'no GM account is negative': `
     select from entries where account in ('held', 'available', 'sending')
     group by gm_id, account having sum(cents) < 0`,
@@ -71,11 +73,13 @@ const INVARIANTS = {
     group by gm_id, (created_at at time zone 'America/Sao_Paulo')::date having count(*) > 1`,
 };
 
-const CHECK = `with entries as (${ENTRIES}) ${Object.entries(INVARIANTS)
-  .map(
-    ([rule, breaches]) => `select '${rule}' as rule where exists (${breaches})`,
-  )
-  .join(' union all ')}`;
+/** One query that names each rule whose own query finds something. */
+export const breachesOf = rules =>
+  Object.entries(rules)
+    .map(([rule, found]) => `select '${rule}' as rule where exists (${found})`)
+    .join(' union all ');
+
+const CHECK = `with entries as (${ENTRIES}) ${breachesOf(INVARIANTS)}`;
 
 /** The money and seat rules that do not hold. They must hold at every commit. */
 export const brokenInvariants = async pool =>

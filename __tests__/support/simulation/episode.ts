@@ -7,6 +7,7 @@ import {DAY, HOUR} from '../server/world';
 import {diceFrom} from './dice';
 import {Crash, rollFault} from './faults';
 import {MONEY_MOVES, MONEY_SWEEPS, WARRANT} from './money-moves';
+import {brokenRulings} from './rulings';
 import {makeRepeatable, snapshotOf} from './snapshot';
 import {TABLE_MOVES} from './table-moves';
 
@@ -65,7 +66,7 @@ const quieten = async ({world, ctx}) => {
     }
   }
   const {rows: inFlight} = await world.store.query(`
-    select 'payment' from payments where status in ('pending', 'held')
+    select 'payment' as unsettled from payments where status in ('pending', 'held')
     union all select 'refund' from refunds where status <> 'done'
     union all select 'payout' from payouts where status = 'queued'
     union all select key from statement_differences`);
@@ -86,7 +87,14 @@ export const playEpisode = async ({world, setFault, errors, tally}, seed) => {
     ...(await castOf(world)),
   };
   const check = async () =>
-    assert.deepEqual([...errors, ...(await brokenInvariants(world.store))], []);
+    assert.deepEqual(
+      [
+        ...errors,
+        ...(await brokenInvariants(world.store)),
+        ...(await brokenRulings(world)),
+      ],
+      [],
+    );
 
   let at = 'the start';
   try {

@@ -21,6 +21,9 @@ const always = () => true;
 const anyGm = ({dice, gms}) => dice.pick(gms);
 const verdict = dice => dice.pick(['release', 'refund']);
 
+const disputed = one('payments', payment => payment.dispute === 'open');
+const favour = ({ctx}, {gm_id, id}) => refundAsFavour(ctx, gm_id, id);
+
 const charge = fits => play =>
   play.dice.favour(
     play.payments.filter(payment => payment.at_provider),
@@ -50,6 +53,11 @@ const arrive = async (play, {provider_ref: chargeId, amount_cents: cents}) => {
     play.dice.chance(0.05) ? cents + 1 : cents,
   );
   announce(play, chargeId);
+};
+
+const chargeBack = async (play, arrival) => {
+  await play.world.provider.bank.chargeBack(arrival.id);
+  announce(play, arrival.charge_id);
 };
 
 const takeFrom = (queue, most) => play => {
@@ -129,19 +137,10 @@ export const MONEY_MOVES = {
     ({world}, chargeIds) => world.sendWebhook(...chargeIds),
     ['getCharge'],
   ],
-  chargeBack: [
-    3,
-    one('arrivals', always),
-    async (play, arrival) => {
-      await play.world.provider.bank.chargeBack(arrival.id);
-      announce(play, arrival.charge_id);
-    },
-  ],
-  favour: [
-    2,
-    one('payments', is('held')),
-    ({ctx}, payment) => refundAsFavour(ctx, payment.gm_id, payment.id),
-  ],
+  chargeBack: [3, one('arrivals', always), chargeBack],
+  chargeBackHeld: [6, one('arrivals', is('held')), chargeBack],
+  favour: [2, one('payments', is('held')), favour],
+  favourInDispute: [20, disputed, favour],
   dispute: [
     40,
     play =>
@@ -160,7 +159,7 @@ export const MONEY_MOVES = {
   ],
   decide: [
     20,
-    one('payments', payment => payment.dispute === 'open'),
+    disputed,
     ({ctx, dice}, {id}) => decideDispute(ctx, WARRANT, id, verdict(dice)),
   ],
   rule: [
@@ -180,7 +179,7 @@ export const MONEY_MOVES = {
     ['getRefund'],
   ],
   withdraw: [
-    20,
+    40,
     one('wallets', wallet => wallet.available_cents >= 2000),
     ({ctx, dice}, wallet) =>
       withdraw(ctx, wallet.gm_id, {

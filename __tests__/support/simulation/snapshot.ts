@@ -10,7 +10,8 @@ const SNAPSHOT = `select
   ${list(`select p.id, session_id, user_id, gm_id, p.status, method, provider_ref, amount_cents, d.status as dispute,
             (select status from dev.charges where id = provider_ref) as at_provider
           from payments p left join disputes d on d.payment_id = p.id order by p.id`)} as payments,
-  ${list(`select id, charge_id from dev.movements where kind = 'arrival' order by number`)} as arrivals,
+  ${list(`select m.id, charge_id, p.status from dev.movements m join payments p on p.provider_ref = charge_id
+          where kind = 'arrival' order by m.number`)} as arrivals,
   ${list(`select gm_id, available_cents from wallets order by gm_id`)} as wallets,
   ${list(`select id, status from refunds order by id`)} as refunds`;
 

@@ -71,13 +71,21 @@ export const one = (kind, fits) => play => play.dice.favour(play[kind], fits);
 const liveTable = one('tables', is('open', 'full'));
 const ended = is('awaiting_confirmation', 'disputed');
 
+const requestAt = status => play =>
+  play.dice.favour(play.memberships.filter(is('requested')), row =>
+    play.tables.filter(is(status)).some(({id}) => id === row.table_id),
+  );
+const accept = ({ctx}, row) => acceptRequest(ctx, row.gm_id, row.id);
+
 /** Each move is [weight, what it acts on, what it does]. With nothing to act on it is not made. */
 export const TABLE_MOVES = {
   create: [
     60,
-    play =>
-      play.tables.filter(is('open', 'full')).length < 2 &&
-      play.dice.pick(play.gms),
+    // A table for each GM, so that every story has both fees and both payout methods.
+    ({gms, tables}) =>
+      gms.find(gm =>
+        tables.filter(is('open', 'full')).every(({gm_id}) => gm_id !== gm.id),
+      ),
     (play, gm) => createTable(play.ctx, gm, rollForm(play)),
   ],
   edit: [
@@ -109,16 +117,8 @@ export const TABLE_MOVES = {
     ({ctx, dice, players}, table) =>
       joinWaitlist(ctx, dice.pick(players).id, table.id),
   ],
-  accept: [
-    200,
-    play =>
-      play.dice.favour(play.memberships.filter(is('requested')), row =>
-        play.tables.some(
-          ({id, status}) => id === row.table_id && status === 'open',
-        ),
-      ),
-    ({ctx}, row) => acceptRequest(ctx, row.gm_id, row.id),
-  ],
+  accept: [200, requestAt('open'), accept],
+  acceptWhenFull: [15, requestAt('full'), accept],
   decline: [
     10,
     one('memberships', is('requested')),
@@ -138,6 +138,11 @@ export const TABLE_MOVES = {
     7,
     seatedAt(is('scheduled')),
     ({ctx}, {userId, sessionId}) => skipSession(ctx, userId, sessionId),
+  ],
+  skipWhenPaid: [
+    12,
+    one('payments', is('held')),
+    ({ctx}, payment) => skipSession(ctx, payment.user_id, payment.session_id),
   ],
   move: [
     4,
@@ -161,6 +166,11 @@ export const TABLE_MOVES = {
         session.id,
         dice.pick(['one', 'one', 'following']),
       ),
+  ],
+  cancelInDispute: [
+    8,
+    one('sessions', is('disputed')),
+    ({ctx}, session) => cancelSession(ctx, session.gm_id, session.id, 'one'),
   ],
   runAnyway: [
     4,
