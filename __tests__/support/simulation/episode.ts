@@ -105,8 +105,9 @@ export const playEpisode = async ({world, setFault, errors, tally}, seed) => {
         const [name, choose, act, calls = []] = dice.pick(MOVES);
         const subject = choose(play);
         if (subject) {
-          at = `step ${step} (${name}, ${JSON.stringify(setFault(rollFault(dice, calls)))})`;
-          outcome = await attempt(() => act(play, subject));
+          const fault = setFault(rollFault(dice, calls));
+          at = `step ${step} (${name}, ${JSON.stringify(fault)})`;
+          outcome = await attempt(() => act(play, subject, fault));
           setFault();
           tally(name, outcome);
         }

@@ -1,5 +1,7 @@
 export class Crash extends Error {}
 
+export const hasDied = fault => fault.statementsLeft <= 0;
+
 /**
  * Stands between the server and both its provider and its database. While a
  * fault is set, calls are lost, or succeed but time out, or the process dies:
@@ -12,12 +14,11 @@ export const injectFaults = ({ctx, provider}) => {
     diesAfter?: string;
     statementsLeft?: number;
   } = {};
-  const isDead = () => fault.statementsLeft <= 0;
 
   for (const port of [provider.payments, provider.payouts]) {
     for (const [name, call] of Object.entries(port)) {
       port[name] = async (...args) => {
-        if (isDead() || fault.lost === name) {
+        if (hasDied(fault) || fault.lost === name) {
           throw new Error('lost');
         }
         const answer = await call(...args);
@@ -31,7 +32,7 @@ export const injectFaults = ({ctx, provider}) => {
 
   ctx.db = ctx.db.withPlugin({
     transformQuery: ({node}) => {
-      if (isDead()) {
+      if (hasDied(fault)) {
         throw new Crash();
       }
       return node;

@@ -10,6 +10,7 @@ import {saveWallet} from '../../../server/src/flows/payouts/save-wallet';
 import {withdraw} from '../../../server/src/flows/payouts/withdraw';
 import {TEST_CARDS} from '../../../dev/server/provider/fake-provider';
 import {HOUR, MINUTE} from '../server/world';
+import {Crash, hasDied} from './faults';
 import {is, one, seatedAt} from './table-moves';
 
 export const WARRANT = {
@@ -58,6 +59,14 @@ const arrive = async (play, {provider_ref: chargeId, amount_cents: cents}) => {
 const chargeBack = async (play, arrival) => {
   await play.world.provider.bank.chargeBack(arrival.id);
   announce(play, arrival.charge_id);
+};
+
+// The route turns any error into a reply, a crash too.
+const deliver = async ({world}, chargeIds, fault) => {
+  const {statusCode, body} = await world.sendWebhook(...chargeIds);
+  if (statusCode !== 200) {
+    throw hasDied(fault) ? new Crash() : new Error(body);
+  }
 };
 
 const takeFrom = (queue, most) => play => {
@@ -131,12 +140,7 @@ export const MONEY_MOVES = {
     arrive,
   ],
   moneyArrivesLateOrTwice: [6, charge(is('failed', 'held')), arrive],
-  webhook: [
-    300,
-    takeFrom('webhooks', 2),
-    ({world}, chargeIds) => world.sendWebhook(...chargeIds),
-    ['getCharge'],
-  ],
+  webhook: [300, takeFrom('webhooks', 2), deliver, ['getCharge']],
   chargeBack: [3, one('arrivals', always), chargeBack],
   chargeBackHeld: [6, one('arrivals', is('held')), chargeBack],
   favour: [2, one('payments', is('held')), favour],
