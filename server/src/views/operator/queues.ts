@@ -8,18 +8,30 @@ const MAX_COUNT = 999;
 
 const slowSince = ({clock}: Context) => subHours(clock.now(), SLOW_AFTER_HOURS);
 
+// Subselects and left joins: PostgreSQL skips both when it only counts the rows.
+const nameOf = (userId: string) =>
+  sql`(select display_name from users where id = ${sql.ref(userId)})`;
+
+const titleOf = (tableId: string) =>
+  sql`(select title from game_tables where id = ${sql.ref(tableId)})`;
+
+const startOf = (sessionId: string) =>
+  sql`(select starts_at from sessions where id = ${sql.ref(sessionId)})`;
+
 const paymentsBySession = ({db}: Context) =>
   db
-    .selectFrom('sessions as s')
-    .innerJoin('gameTables as t', 't.id', 's.tableId')
-    .innerJoin('users as gm', 'gm.id', 't.gmId')
-    .innerJoin('payments as p', 'p.sessionId', 's.id')
-    .select(['s.id', 's.startsAt', 't.title', 'gm.displayName as gmName'])
+    .selectFrom('payments as p')
+    .select([
+      'p.sessionId as id',
+      startOf('p.sessionId').as('startsAt'),
+      titleOf('p.tableId').as('title'),
+      nameOf('p.gmId').as('gmName'),
+    ])
     .select(({fn}) => [
       fn.countAll<number>().as('count'),
       fn.sum<number>('p.amountCents').as('amountCents'),
     ])
-    .groupBy(['s.id', 't.id', 'gm.id']);
+    .groupBy(['p.sessionId', 'p.tableId', 'p.gmId']);
 
 /** Everything that waits for an operator, oldest first. Each starts from a partial index. */
 const QUEUES = {
@@ -32,14 +44,16 @@ const QUEUES = {
       ])
       .where('d.status', '=', 'open')
       .orderBy('since')
-      .orderBy('s.id'),
+      .orderBy('p.sessionId'),
 
   reports: ({db}: Context) =>
     db
       .selectFrom('reports as r')
-      .innerJoin('users as u', 'u.id', 'r.accusedId')
-      .leftJoin('gameTables as t', 't.id', 'r.tableId')
-      .select(['r.subject', 'u.displayName', 't.title'])
+      .select([
+        'r.subject',
+        nameOf('r.accusedId').as('displayName'),
+        titleOf('r.tableId').as('title'),
+      ])
       .select(({fn}) => [
         sql<string>`(array_agg(r.id order by r.number))[1]`.as('id'),
         sql<string[]>`array_agg(distinct r.kind::text)`.as('kinds'),
@@ -47,12 +61,14 @@ const QUEUES = {
         fn.min('r.createdAt').as('since'),
       ])
       .where('r.status', '=', 'open')
-      .groupBy(['r.subject', 'r.subjectId', 'u.id', 't.id'])
+      .groupBy(['r.subject', 'r.subjectId', 'r.accusedId', 'r.tableId'])
       .orderBy(({fn}) => fn.min('r.number')),
 
   unconfirmed: (ctx: Context) =>
     paymentsBySession(ctx)
+      .innerJoin('sessions as s', 's.id', 'p.sessionId')
       .select('s.overdueAt as since')
+      .groupBy('s.id')
       .where('s.overdueAt', 'is not', null)
       .where('s.settledAt', 'is', null)
       .where('s.status', '=', 'awaiting_confirmation')
@@ -63,9 +79,9 @@ const QUEUES = {
   refunds: (ctx: Context) =>
     ctx.db
       .selectFrom('refunds as r')
-      .innerJoin('payments as p', 'p.id', 'r.paymentId')
-      .innerJoin('users as u', 'u.id', 'p.userId')
-      .innerJoin('gameTables as t', 't.id', 'p.tableId')
+      .leftJoin('payments as p', 'p.id', 'r.paymentId')
+      .leftJoin('users as u', 'u.id', 'p.userId')
+      .leftJoin('gameTables as t', 't.id', 'p.tableId')
       .selectAll('r')
       .select([
         'p.userId',
@@ -84,7 +100,7 @@ const QUEUES = {
   payouts: (ctx: Context) =>
     ctx.db
       .selectFrom('payouts as p')
-      .innerJoin('users as u', 'u.id', 'p.gmId')
+      .leftJoin('users as u', 'u.id', 'p.gmId')
       .select(['p.gmId', 'p.amountCents', 'p.method', 'p.destinationHint'])
       .select(['p.providerRef', 'p.createdAt', 'p.orderedAt'])
       .select(['u.displayName', 'u.suspendedAt'])
