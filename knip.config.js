@@ -6,6 +6,7 @@ module.exports = {
     '.': {
       entry: [
         'dev/phone/index.js',
+        'dev/server/provider/adapter.ts',
         'dev/web/main.tsx',
         'scripts/*.ts',
         '__tests__/**/*.test.{ts,tsx}',

@@ -17,7 +17,7 @@ const noticeScreen = v.picklist([
 ]);
 export type NoticeScreen = v.InferOutput<typeof noticeScreen>;
 
-export const notice = v.object({
+const notice = v.object({
   id: v.string(),
   kind: v.string(),
   /** Null for notices that cannot be muted. */

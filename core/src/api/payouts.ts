@@ -85,7 +85,6 @@ const statement = v.object({
   lines: v.array(statementLine),
   totals: statementAmounts,
 });
-export type Statement = v.InferOutput<typeof statement>;
 
 const byMonth = v.object({
   month: v.optional(

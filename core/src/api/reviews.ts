@@ -52,7 +52,6 @@ export const rateGm = endpoint({
 export type NewReview = v.InferOutput<typeof rateGm.body>;
 
 const gmToRate = v.object({tableId: v.string(), gm: person, playedAt: instant});
-export type GmToRate = v.InferOutput<typeof gmToRate>;
 
 export const listGmsToRate = endpoint({
   method: 'GET',

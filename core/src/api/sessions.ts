@@ -18,7 +18,7 @@ const sessionAction = v.picklist([
 export type SessionAction = v.InferOutput<typeof sessionAction>;
 
 /** Where a player stands for one session. `free` covers a GM's refund as a favour. */
-export const standing = v.picklist(['free', 'paid', 'unpaid', 'skipping']);
+const standing = v.picklist(['free', 'paid', 'unpaid', 'skipping']);
 export type Standing = v.InferOutput<typeof standing>;
 
 export const session = v.object({

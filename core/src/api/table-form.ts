@@ -22,7 +22,6 @@ export const place = v.object({
   lat: latitude,
   lng: longitude,
 });
-export type Place = v.InferOutput<typeof place>;
 
 const facts = {
   title: line(3, 60),

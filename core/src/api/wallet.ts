@@ -7,7 +7,6 @@ import {usdtAddress} from '../fields/usdt-address';
 import {problem} from '../language';
 
 export const PAYOUT_METHODS = ['pix', 'usdt'] as const;
-export type PayoutMethod = (typeof PAYOUT_METHODS)[number];
 
 /** The held money of one session. */
 const release = v.object({
@@ -20,7 +19,7 @@ const release = v.object({
   expectedAt: v.nullable(instant),
 });
 
-export const wallet = v.object({
+const wallet = v.object({
   heldCents: v.number(),
   availableCents: v.number(),
   sendingCents: v.number(),

@@ -8,7 +8,7 @@ import {setDate} from 'date-fns/setDate';
 import type {Day} from 'date-fns';
 
 export const REPEATS = ['none', 'weekly', 'fortnightly', 'monthly'] as const;
-export type Repeat = (typeof REPEATS)[number];
+type Repeat = (typeof REPEATS)[number];
 
 /** "Second Saturday" stays the second Saturday; a fifth becomes the month's last. */
 const sameWeekdayMonthsLater = (first: Date, months: number) => {

@@ -27,11 +27,7 @@ const nextSince = (state: TableState, session: Session) => {
 };
 
 /** A day before the start, but never with less than a day's notice, nor after the start. */
-export const sessionDueAt = (
-  state: TableState,
-  session: Session,
-  member: Member,
-) =>
+const sessionDueAt = (state: TableState, session: Session, member: Member) =>
   min([
     session.startsAt,
     max([

@@ -3,7 +3,7 @@ import type {NoticeScreen} from '@vairolar/core/api/notices';
 import type {Bilingual} from '@vairolar/core/language';
 
 /** A notice's facts as text, in the reader's language and zone. */
-export type Facts = {
+type Facts = {
   table: string;
   actor: string;
   when: string;
