@@ -2,7 +2,7 @@ import {useStore} from '@nanostores/react';
 import {useEffect} from 'react';
 import {useAgenda, useEndedSeats} from '~/api/agenda-api';
 import {$socket, useSocketEvent} from '~/api/socket';
-import {forgetSecrets} from '~/store/query-cache';
+import {forgetTable} from '~/store/query-cache';
 import {savedAtom} from '~/store/saved-atom';
 
 /** The ended seats whose secrets this phone has already dropped. */
@@ -34,11 +34,7 @@ const SeatWatcher = () => {
       ({id}) => !$forgottenSeatIds.get().includes(id),
     );
     if (missed.length > 0) {
-      // All at once, since each order to forget makes the open screens load again.
-      forgetSecrets((...entry) => {
-        const text = JSON.stringify(entry);
-        return missed.some(({tableId}) => text.includes(tableId));
-      });
+      forgetTable(...missed.map(seat => seat.tableId));
       $forgottenSeatIds.set(seats.map(({id}) => id));
     }
   }, [ended]);

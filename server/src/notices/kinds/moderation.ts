@@ -121,7 +121,7 @@ export const MODERATION_NOTICES = {
     topic: null,
     screen: 'payouts',
     pt: () => [
-      'Você é membro fundador',
+      'Você é mestre fundador',
       'Nos próximos pagamentos não há taxa de serviço: o valor da mesa é todo seu.',
     ],
     en: () => [
@@ -134,7 +134,7 @@ export const MODERATION_NOTICES = {
     screen: 'payouts',
     pt: () => [
       'Sua taxa mudou',
-      'Você deixou de ser membro fundador. Os próximos pagamentos têm a taxa de serviço de 10%.',
+      'Você deixou de ser mestre fundador. Os próximos pagamentos têm a taxa de serviço de 10%.',
     ],
     en: () => [
       'Your fee has changed',

@@ -62,7 +62,7 @@ export const PAYMENT_NOTICES = {
     topic: 'payments',
     screen: 'payments',
     pt: f => [
-      'Pagamento devolvido',
+      'Pagamento reembolsado',
       `Um pagamento de ${f.amount} para “${f.table}” chegou fora do prazo, repetido ou com outro valor. Estamos devolvendo tudo.`,
     ],
     en: f => [
