@@ -16,9 +16,12 @@ CREATE TABLE notices (
   read         boolean NOT NULL DEFAULT false,
   created_at   timestamptz NOT NULL,
   -- Null once it has been e-mailed, or need not be.
-  mail_at      timestamptz
+  mail_at      timestamptz,
+  -- Takes its place for alerts, which come by the thousand and wait for all other mail.
+  bulk_mail_at timestamptz
 );
 CREATE INDEX ON notices (user_id, number);
 CREATE INDEX ON notices (user_id) WHERE NOT read;
 CREATE INDEX ON notices (mail_at) WHERE mail_at IS NOT NULL;
+CREATE INDEX ON notices (bulk_mail_at) WHERE bulk_mail_at IS NOT NULL;
 CREATE INDEX ON notices (created_at);

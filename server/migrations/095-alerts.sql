@@ -10,7 +10,7 @@ CREATE TABLE alerts (
   beginners_welcome boolean NOT NULL DEFAULT false,
   public_venue      boolean NOT NULL DEFAULT false,
   max_km            float8,
-  -- Only with max_km: its centre, to about a kilometre, and the town that it is named after.
+  -- Only with max_km: its centre, to between 100 m and a kilometre, and the town that it is named after.
   lat               float8,
   lng               float8,
   city_id           text,

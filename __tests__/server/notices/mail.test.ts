@@ -1,3 +1,5 @@
+import {transact} from '../../../server/src/db/transaction';
+import {tell} from '../../../server/src/notices/tell';
 import {CITIES} from '../../support/server/forms';
 import {DAY, HOUR, MINUTE, worldPerTest} from '../../support/server/world';
 import {gather} from '../chat/group';
@@ -48,6 +50,24 @@ test('a muted topic reaches the inbox but is not e-mailed', async () => {
 
   expect(await ana.notices('reminder_24h')).toHaveLength(1);
   expect(subjectsFor(ana)).toEqual(['Request accepted!']);
+});
+
+test('other mail goes before alerts that were written earlier', async () => {
+  const {gm, ana, table} = await gather(world);
+  await world.advance(MINUTE);
+  await transact(world.ctx, work =>
+    tell(work, [ana.id], 'table_alert', {tableId: table.id}),
+  );
+  world.clock.set(world.clock.now().getTime() + MINUTE);
+  await gm.post(`/sessions/${table.sessions[0].id}/cancel`);
+
+  await world.advance(HOUR);
+  await world.advance(HOUR);
+
+  expect(subjectsFor(ana).slice(1)).toEqual([
+    'Session cancelled',
+    'A table opened for you',
+  ]);
 });
 
 test('a letter waits while mail is down, and goes once when it is back', async () => {

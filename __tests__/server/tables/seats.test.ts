@@ -1,3 +1,5 @@
+import {transact} from '../../../server/src/db/transaction';
+import {setSuspended} from '../../../server/src/steps/operator/suspension';
 import {campaign, statusOf} from '../../support/server/scenes';
 import {DAY, HOUR, MINUTE, worldPerTest} from '../../support/server/world';
 
@@ -102,6 +104,32 @@ test('leaving reopens a full table, and refunds only sessions a day or more away
   expect(await seenBy(gm)).toMatchObject({status: 'open', openSeats: 1});
 });
 
+test('a late leaver is refunded when that session then moves', async () => {
+  const {gm, player, sessions} = await campaign(world, {
+    priceCents: 5000,
+    paid: true,
+  });
+  await world.goTo(sessions[0].startsAt, -HOUR);
+  await player.post(`/memberships/${player.membership.id}/leave`);
+  await gm.post(`/sessions/${sessions[0].id}/move`, {
+    date: '2027-01-17',
+    time: '19:00',
+  });
+
+  expect(await statusOf(player, player.payment)).toBe('refunded');
+});
+
+test('a suspended player loses their seat, and the GM hears that it is free', async () => {
+  const {gm, player, seenBy} = await campaign(world, {seats: 1});
+  const warrant = {operator: 'operador@example.com', reason: 'Threats'};
+  await transact(world.ctx, work =>
+    setSuspended(work, warrant, player.id, true),
+  );
+
+  expect(await seenBy(gm)).toMatchObject({status: 'open'});
+  expect(await gm.notices('player_left')).toHaveLength(1);
+});
+
 test('removing a player refunds every session that has not started', async () => {
   const {gm, player, sessions} = await campaign(world, {
     priceCents: 5000,
@@ -162,6 +190,16 @@ describe('the waiting list', () => {
       (await offerTo(line[1])).status,
     ]).toEqual(['left', 'requested']);
     expect(await gm.notices('request_received')).toHaveLength(3);
+  });
+
+  test('is not held up by an offer whose seat went to someone else', async () => {
+    const {gm, player, table, line, offerTo} = await queue({});
+    await player.post(`/memberships/${player.membership.id}/leave`);
+    const newcomer = await world.signUp();
+    const seat = await world.seat(gm, table, newcomer);
+    await newcomer.post(`/memberships/${seat.id}/leave`);
+
+    expect(await offerTo(line[1])).toMatchObject({status: 'requested'});
   });
 
   test('moves on when an offer is declined or lapses unpaid', async () => {

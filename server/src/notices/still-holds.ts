@@ -39,13 +39,16 @@ const CHECKS: Partial<Record<Kind, Check>> = {
   payment_due: isStillOwed,
 };
 
-/** A notice about a session to come can turn false while it waits for the mail server. */
+/** A notice about an open seat or a session to come can turn false while it waits for the mail server. */
 export const stillHolds = async (db: Db, now: Date, notice: Notice) => {
   const check = CHECKS[notice.kind as Kind];
-  if (!check || !notice.tableId) {
+  if (!notice.tableId || (!check && notice.kind !== 'table_alert')) {
     return true;
   }
   const state = await loadTableState(db, now, notice.tableId);
+  if (!check) {
+    return state.table.listed;
+  }
   const session = openSessions(state).find(({id}) => id === notice.sessionId);
   return session !== undefined && check(state, session, notice);
 };

@@ -68,7 +68,7 @@ export const tell = async (
         userId,
         kind,
         createdAt: now,
-        mailAt: now,
+        ...(kind === 'table_alert' ? {bulkMailAt: now} : {mailAt: now}),
       })),
     )
     .returning('id')

@@ -29,6 +29,11 @@ const announceTables: Sweep = async ctx =>
   (await startAnnouncements(ctx)) +
   (await eachDue('announcements', 'resumeAt', announceTable, 'tableId')(ctx));
 
+// A batch of alerts goes only when no other mail is due.
+const mailNotices: Sweep = async ctx =>
+  (await eachDue('notices', 'mailAt', mailNotice)(ctx)) ||
+  eachDue('notices', 'bulkMailAt', mailNotice)(ctx);
+
 /** Everything that happens because time passed. Each runs every minute. */
 export const SWEEPS: Record<string, Sweep> = {
   movements: withProvider(fetchDueMovements),
@@ -41,6 +46,6 @@ export const SWEEPS: Record<string, Sweep> = {
   alerts: announceTables,
   pauses: dropEndedPauses,
   tallies: dropOldTallies,
-  mail: eachDue('notices', 'mailAt', mailNotice),
+  mail: mailNotices,
   erasures: eachDue('users', 'eraseAt', finishErasure),
 };

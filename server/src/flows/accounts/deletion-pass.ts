@@ -5,7 +5,8 @@ import type {Context} from '../../context';
 import {CODE_EXPIRED} from '../../rules/code-reasons';
 import {refuseIf} from '../../rules/refusal';
 import {sendCode, spendCode} from '../../steps/accounts/emailed-codes';
-import {hashToken, keyedHash} from '../../steps/accounts/tokens';
+import {keyedHash} from '../../db/keyed-hash';
+import {hashToken} from '../../steps/accounts/tokens';
 
 const PASS_MIN = 30;
 

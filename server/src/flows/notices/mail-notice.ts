@@ -28,7 +28,7 @@ export const mailNotice = async (
   }
   await db
     .updateTable('notices')
-    .set({mailAt: null})
+    .set({mailAt: null, bulkMailAt: null})
     .where('id', '=', id)
     .execute();
 };

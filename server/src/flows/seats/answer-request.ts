@@ -37,6 +37,16 @@ export const acceptRequest = membershipFlow(
         await setAttendance(work, session, userId, {skippedAt: null});
       }
     }
+    // With the last seat gone, an unanswered offer must not hold up the waiting list's next turn.
+    if (openSeats(state) === 1) {
+      await db
+        .updateTable('memberships')
+        .set({fromWaitlist: false})
+        .where('tableId', '=', tableId)
+        .where('status', '=', 'requested')
+        .where('id', '<>', id)
+        .execute();
+    }
     const mustPay =
       priceCents > 0 && !securedAt && openSessions(state).length > 0;
     await tell(work, [userId], 'request_accepted', {

@@ -73,7 +73,6 @@ const applyShift = async (work: Work, shift: Shift) => {
       .where('sessionId', '=', session.id)
       .execute();
   }
-  await allowFreeSkip(work, session);
   await logSessionChange(work, session, {kind: 'moved', newStartsAt: startsAt});
 };
 
@@ -122,6 +121,7 @@ export const moveSession = (
 
       for (const shift of shifts) {
         await applyShift(work, shift);
+        await allowFreeSkip(work, state, shift.session);
       }
       await tellPlayers(work, state, shifts);
     },

@@ -52,7 +52,7 @@ const changePlace = async (work: Work, state: TableState, form: TableForm) => {
     return;
   }
   for (const session of sessionsToCome(state)) {
-    await allowFreeSkip(work, session);
+    await allowFreeSkip(work, state, session);
     await logSessionChange(work, session, {kind: 'place_changed'});
   }
   await tell(work, playerIds(state), 'place_changed', {tableId});

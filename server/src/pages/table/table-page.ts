@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import {uuid} from '@vairolar/core/fields/common';
 import type {Context} from '../../context';
 import {notFound} from '../../db/find';
+import {networkOf} from '../../routes/http/network';
 import {languageIn} from '../../routes/http/language';
 import {spendRate} from '../../routes/http/rate-limit';
 import {readPublicTable} from '../../views/tables/public-table';
@@ -82,7 +83,7 @@ export const tablePage = async (app: FastifyInstance) => {
       throw notFound();
     }
     const words = wordTable(table, languageIn(request.query.language));
-    const picture = await pictureOf(previewOf(words), request.ip);
+    const picture = await pictureOf(previewOf(words), networkOf(request.ip));
     return reply
       .type('image/png')
       .headers({

@@ -37,7 +37,16 @@ const FAILED = reason(
   'Something went wrong on our side. Try again.',
 );
 
+const ACCOUNT_DELETED = reason(
+  401,
+  'signed_out',
+  'Esta conta foi excluída.',
+  'This account has been deleted.',
+);
+
 const LOCK_TIMED_OUT = '55P03';
+// Raised for a write that lost the race with its account's deletion.
+const ACCOUNT_IS_GONE = '28000';
 const USUAL_WAIT_SECONDS = 60;
 
 const asRefusal = (error: unknown, log: FastifyBaseLogger) => {
@@ -48,6 +57,9 @@ const asRefusal = (error: unknown, log: FastifyBaseLogger) => {
     statusCode?: number;
     code?: string;
   };
+  if (code === ACCOUNT_IS_GONE) {
+    return new Refusal(ACCOUNT_DELETED);
+  }
   if (statusCode < 500) {
     return new Refusal(
       statusCode === 413 ? TOO_LARGE : {...UNREADABLE, status: statusCode},

@@ -17,12 +17,8 @@ export const seatRoutes = async (app: FastifyInstance) => {
     undoPass(ctx, viewer.id, params.id),
   );
 
-  serve(
-    app,
-    api.requestSeat,
-    ({ctx, viewer, body}) =>
-      requestSeat(ctx, viewer.id, body.tableId, body.message),
-    {times: 120, perSeconds: 3600},
+  serve(app, api.requestSeat, ({ctx, viewer, body}) =>
+    requestSeat(ctx, viewer.id, body.tableId, body.message),
   );
 
   serve(app, api.acceptRequest, ({ctx, viewer, params}) =>

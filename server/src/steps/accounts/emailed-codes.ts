@@ -9,7 +9,7 @@ import {transact, type Work} from '../../db/transaction';
 import {codeLetter} from '../../notices/code-letter';
 import * as no from '../../rules/code-reasons';
 import {Refusal, refuseIf} from '../../rules/refusal';
-import {keyedHash} from './tokens';
+import {keyedHash} from '../../db/keyed-hash';
 
 const LIFE_MIN = 10;
 const MAX_WRONG_TRIES = 5;

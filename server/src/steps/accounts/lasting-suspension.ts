@@ -1,13 +1,10 @@
 import {addYears} from 'date-fns/addYears';
 import type {Context} from '../../context';
 import type {Work} from '../../db/transaction';
-import {keyedHash} from './tokens';
+import {hashOfEmail} from '../../db/keyed-hash';
 
 // The privacy notice and the deletion page state this.
 const KEPT_YEARS = 2;
-
-const hashOfEmail = (ctx: Context, email: string) =>
-  keyedHash(ctx, `suspended ${email}`);
 
 /** Keeps the hash of a deleted user's e-mail while their suspension lasts, and answers whether it is kept. */
 export const keepSuspension = async (

@@ -36,12 +36,17 @@ export const lockTablesOf = ({db}: Work, userId: string) =>
     .forNoKeyUpdate()
     .execute();
 
-export const leaveAllTables = async (work: Work, userId: string) => {
+/** Ends a user's seats, requests and waits. `atOwnTable` says what becomes of the tables they run. */
+export const leaveAllTables = async (
+  work: Work,
+  userId: string,
+  atOwnTable: typeof shutTable = shutTable,
+) => {
   for (const {id} of await lockTablesOf(work, userId)) {
     await stopWaiting(work.db, id, userId);
     await withTable(work, id, async (_, state) => {
       if (state.table.gmId === userId) {
-        return shutTable(work, state);
+        return atOwnTable(work, state);
       }
       const membership = await latestMembership(work.db, id, userId);
       if (membership && isLive(membership)) {

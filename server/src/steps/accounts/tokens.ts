@@ -1,5 +1,4 @@
-import {createHash, createHmac, randomBytes} from 'node:crypto';
-import type {Context} from '../../context';
+import {createHash, randomBytes} from 'node:crypto';
 import type {Work} from '../../db/transaction';
 import {userRoom} from '../../notices/rooms';
 
@@ -7,10 +6,6 @@ export const TOKEN_IDLE_DAYS = 90;
 
 export const hashToken = (token: string) =>
   createHash('sha256').update(token).digest();
-
-/** For codes and e-mail addresses, which are quickly guessed against a plain hash. */
-export const keyedHash = ({settings}: Context, text: string) =>
-  createHmac('sha256', settings.SECRET_KEY).update(text).digest();
 
 export const newToken = () => randomBytes(32).toString('base64url');
 

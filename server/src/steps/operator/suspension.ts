@@ -1,11 +1,10 @@
-import {latestMembership, stopWaiting} from '../../db/seats';
 import type {Work} from '../../db/transaction';
 import {tell} from '../../notices/tell';
 import {graceFrom} from '../../rules/dues';
 import {Refusal} from '../../rules/refusal';
 import {playerIds, sessionsToCome} from '../../rules/table-state';
+import {leaveAllTables} from '../accounts/leave-all-tables';
 import {endAllTokens} from '../accounts/tokens';
-import {endMembership} from '../seats/end-membership';
 import {lockTable, withTable} from '../tables/change-table';
 import {refuseIfParty} from './impartiality';
 import {logAction, type Warrant} from './log-action';
@@ -55,29 +54,6 @@ const visitOwnTables = async (
   }
 };
 
-const endRequestsAndWaits = async (work: Work, userId: string) => {
-  const {db} = work;
-  const tables = await db
-    .selectFrom('memberships')
-    .select('tableId')
-    .where('userId', '=', userId)
-    .where('status', '=', 'requested')
-    .union(
-      db.selectFrom('waitlist').select('tableId').where('userId', '=', userId),
-    )
-    .orderBy('tableId')
-    .execute();
-  for (const {tableId} of tables) {
-    await withTable(work, tableId, async (_, state) => {
-      await stopWaiting(db, tableId, userId);
-      const membership = await latestMembership(db, tableId, userId);
-      if (membership?.status === 'requested') {
-        await endMembership(work, state, membership, 'withdrawn');
-      }
-    });
-  }
-};
-
 /** Payouts need no step here: they wait for as long as `suspendedAt` is set. */
 export const setSuspended = async (
   work: Work,
@@ -95,7 +71,7 @@ export const setSuspended = async (
     .executeTakeFirstOrThrow(() => new Refusal(CASE_CHANGED));
   if (suspends) {
     await endAllTokens(work, userId);
-    await endRequestsAndWaits(work, userId);
+    await leaveAllTables(work, userId, async () => {});
   }
   const change = suspends ? 'suspended' : 'reinstated';
   await visitOwnTables(work, userId, `gm_${change}`);

@@ -1,11 +1,27 @@
 import type {Work} from '../../db/transaction';
-import type {Session} from '../../rules/table-state';
+import {refundPayments} from '../../money/hold';
+import {
+  heldPayments,
+  memberOf,
+  type Session,
+  type TableState,
+} from '../../rules/table-state';
 
 /** Whoever paid, or is paying, for the session as it was may back out until it starts. */
-export const allowFreeSkip = ({db}: Work, session: Session) =>
-  db
+export const allowFreeSkip = async (
+  work: Work,
+  state: TableState,
+  session: Session,
+) => {
+  await work.db
     .updateTable('payments')
     .set({freeSkip: true})
     .where('sessionId', '=', session.id)
     .where('status', 'in', ['pending', 'held'])
     .execute();
+  // Someone who left too late for a refund has backed out already, and has no skip to press.
+  const ofLeavers = heldPayments(session).filter(
+    ({userId}) => !memberOf(state, userId),
+  );
+  await refundPayments(work, ofLeavers, 'unseated');
+};

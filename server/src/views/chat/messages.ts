@@ -1,5 +1,6 @@
 import {MAX_UNREAD} from '@vairolar/core/api/chat';
 import type {Context} from '../../context';
+import {blockedBy} from '../../db/blocks';
 import {enterChat, lastNumberAt} from '../../db/chat';
 import type {Db, Row} from '../../db/connection';
 import {tablesOf} from '../../db/tables-of';
@@ -18,9 +19,6 @@ export const toMessage = (
   ...row,
   author: toPerson(ctx, {...author, id: row.userId}),
 });
-
-const blockedBy = (db: Db, readerId: string) =>
-  db.selectFrom('blocks').select('blockedId').where('blockerId', '=', readerId);
 
 const messagesSeenBy = (db: Db, readerId: string) =>
   db

@@ -4,6 +4,7 @@ import {email} from '@vairolar/core/fields/email';
 import {cityById} from '../../catalog/cities';
 import type {Context} from '../../context';
 import {notFound} from '../../db/find';
+import {hashOfEmail} from '../../db/keyed-hash';
 import {PAGE_SIZE, pageOf} from '../page';
 import {readActions} from './actions';
 
@@ -11,16 +12,20 @@ const FOLDED_NAME = sql`folded(display_name) collate "C"`;
 const LAST_CHARACTER = '\u{10ffff}';
 
 /** By a whole e-mail address, or by how a name begins. */
-export const findUsers = async ({db}: Context, typed: string, skipped = 0) => {
-  const users = db
+export const findUsers = async (ctx: Context, typed: string, skipped = 0) => {
+  const users = ctx.db
     .selectFrom('users')
     .select(['id', 'displayName', 'email', 'isFounder', 'suspendedAt'])
-    .where('deletedAt', 'is', null)
     .offset(skipped)
     .limit(PAGE_SIZE + 1);
   const address = v.safeParse(email, typed);
   const found = address.success
-    ? users.where('email', '=', address.output)
+    ? users.where(eb =>
+        eb.or([
+          eb('email', '=', address.output).and('deletedAt', 'is', null),
+          eb('emailHash', '=', hashOfEmail(ctx, address.output)),
+        ]),
+      )
     : users
         .where(FOLDED_NAME, '>=', sql`folded(${typed})`)
         .where(FOLDED_NAME, '<', sql`folded(${typed + LAST_CHARACTER})`)
