@@ -52,8 +52,17 @@ test('a muted topic reaches the inbox but is not e-mailed', async () => {
   expect(subjectsFor(ana)).toEqual(['Request accepted!']);
 });
 
-test('other mail goes before alerts that were written earlier', async () => {
-  const {gm, ana, table} = await gather(world);
+test.each([
+  [
+    'goes after other mail that was written later',
+    2,
+    ['A table opened for you'],
+  ],
+  ['is dropped once its table has no dates', 1, []],
+])('an alert %s', async (_, count, alerts) => {
+  const {gm, ana, table} = await gather(world, {
+    schedule: {repeat: 'weekly', count},
+  });
   await world.advance(MINUTE);
   await transact(world.ctx, work =>
     tell(work, [ana.id], 'table_alert', {tableId: table.id}),
@@ -64,10 +73,7 @@ test('other mail goes before alerts that were written earlier', async () => {
   await world.advance(HOUR);
   await world.advance(HOUR);
 
-  expect(subjectsFor(ana).slice(1)).toEqual([
-    'Session cancelled',
-    'A table opened for you',
-  ]);
+  expect(subjectsFor(ana).slice(1)).toEqual(['Session cancelled', ...alerts]);
 });
 
 test('a letter waits while mail is down, and goes once when it is back', async () => {
