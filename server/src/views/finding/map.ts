@@ -16,8 +16,6 @@ const AROUND = {
   count: 'int',
 } as const;
 
-type Viewpoint = Point & {userId: string};
-
 const pin = () => sql`point(t.pin_lng, t.pin_lat)`;
 
 const pinnedFor = (db: Db, userId: Expression<string>) =>
@@ -26,8 +24,8 @@ const pinnedFor = (db: Db, userId: Expression<string>) =>
     .where(sql<boolean>`t.listed and t.format = 'in_person'`)
     .where(hasNoBlockWith(userId));
 
-/** A radius that holds the nearest `count`. The index measures in degrees, so its own nearest only give a bound. */
-const findRadius = prepared(AROUND, (input, db) =>
+/** Radii that hold the nearest one and the nearest `count`. The index measures in degrees, so its own nearest only give bounds. */
+const findRadii = prepared(AROUND, (input, db) =>
   db
     .selectFrom(
       pinnedFor(db, input.userId)
@@ -36,12 +34,22 @@ const findRadius = prepared(AROUND, (input, db) =>
         .limit(input.count)
         .as('near'),
     )
-    .select(eb => eb.fn.max<number | null>('km').as('km')),
+    .select(({fn}) => [
+      fn.min<number | null>('km').as('forOne'),
+      fn.max<number | null>('km').as('forAll'),
+    ]),
 );
 
-const findInBox = prepared(
-  {...AROUND, south: 'float8', north: 'float8', west: 'float8', east: 'float8'},
-  ({south, north, west, east, count, userId, ...centre}, db) => {
+const findWithin = prepared(
+  {
+    ...AROUND,
+    south: 'float8',
+    north: 'float8',
+    west: 'float8',
+    east: 'float8',
+    reach: 'float8',
+  },
+  ({south, north, west, east, reach, count, userId, ...centre}, db) => {
     const nearest = pinnedFor(db, userId)
       .select([
         't.id',
@@ -73,40 +81,53 @@ const findInBox = prepared(
       .innerJoin('gameSystems as s', 's.id', 't.systemId')
       .selectAll('t')
       .select('s.name as systemName')
+      .where('t.distanceKm', '<=', reach)
       .orderBy('t.distanceKm')
       .orderBy('t.id');
   },
 );
 
-const nearestTables = async (
-  database: Database,
-  centre: Viewpoint,
-  count: number,
-  maxKm = Infinity,
-) => {
-  const [bound] = await findRadius(database, {...centre, count});
-  const box = boxAround(centre, Math.min(maxKm, bound?.km ?? 0));
-  const rows = await findInBox(database, {...centre, ...box, count});
-  return rows
-    .filter(row => row.distanceKm <= maxKm)
-    .map(row =>
-      Object.assign(row, {
-        system: {id: row.systemId, name: row.systemName},
-        city: cityById(row.cityId ?? '') ?? null,
-        openSeats: row.seats - row.seatsTaken,
-        utcOffsetMin: utcOffsetAt(row.timeZone, row.nextSessionAt),
-      }),
-    );
-};
+type PinRow = Awaited<ReturnType<typeof findWithin>>[number];
+
+const toMapTable = (row: PinRow) => ({
+  id: row.id,
+  title: row.title,
+  systemId: row.systemId,
+  system: {id: row.systemId, name: row.systemName},
+  format: row.format,
+  district: row.district,
+  city: cityById(row.cityId ?? '') ?? null,
+  lat: row.lat,
+  lng: row.lng,
+  distanceKm: row.distanceKm,
+  seats: row.seats,
+  openSeats: row.seats - row.seatsTaken,
+  priceCents: row.priceCents,
+  status: row.status,
+  repeat: row.repeat,
+  nextSessionAt: row.nextSessionAt,
+  utcOffsetMin: utcOffsetAt(row.timeZone, row.nextSessionAt),
+});
 
 export const readMap = async (
   database: Database,
-  {radius, ...centre}: Viewpoint & {radius: number},
+  {radius, ...viewpoint}: Point & {userId: string; radius: number},
 ) => {
-  const tables = await nearestTables(database, centre, MAX_PINS + 1, radius);
-  const [nearest] = tables.length
-    ? []
-    : await nearestTables(database, centre, 1);
+  const around = {...viewpoint, count: MAX_PINS + 1};
+  const [radii] = await findRadii(database, around);
+  // Past the radius only when it takes that to reach any table.
+  const reach = Math.max(
+    radii?.forOne ?? 0,
+    Math.min(radius, radii?.forAll ?? 0),
+  );
+  const rows = await findWithin(database, {
+    ...around,
+    ...boxAround(around, reach),
+    reach,
+  });
+  const found = rows.map(toMapTable);
+  const tables = found.filter(table => table.distanceKm <= radius);
+  const [nearest] = tables.length ? [] : found;
   return {
     items: tables.slice(0, MAX_PINS),
     next: null,

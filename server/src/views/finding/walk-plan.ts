@@ -7,7 +7,8 @@ import {tiersFor, type Tier} from './tiers';
 
 const ANY_DISTANCE_KM = 30_000;
 const MOST_OF_BRAZIL_KM = 2400;
-const RING_EDGES_KM = [20, 120, 400, 900];
+const FIRST_RING_KM = 5;
+const RING_EDGES_KM = [25, 120, 400, 900];
 const BEFORE_ANY_TABLE = {createdAt: '-infinity', id: '0'.repeat(32)};
 
 /** For a score, about how far out the player has swiped its tables. */
@@ -15,7 +16,7 @@ export type SwipedKm = Partial<Record<number, number>>;
 
 /** The first ring clears what the player has swiped, since each further ring reads all that again. */
 const edgesPast = (swipedKm = 0) => {
-  const first = 3 + Math.min(1.15 * swipedKm, swipedKm + 100);
+  const first = FIRST_RING_KM + Math.min(1.15 * swipedKm, swipedKm + 100);
   const further = RING_EDGES_KM.filter(edge => edge > 1.3 * first);
   return first > MOST_OF_BRAZIL_KM
     ? [ANY_DISTANCE_KM]
