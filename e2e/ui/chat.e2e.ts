@@ -74,6 +74,9 @@ test('two people chat live, through a cut network, until a seat ends', async ({
   });
 
   await test.step('sending offline is refused and keeps the text', async () => {
+    await expect(
+      page.getByText('Você está offline').filter({visible: true}),
+    ).toBeVisible();
     await send(page, 'Caiu aqui');
     await expect(page.getByText('Seu texto está guardado')).toBeVisible();
     await expect(field(page)).toHaveValue('Caiu aqui');

@@ -3,6 +3,7 @@ import type {ServerEvents} from '@vairolar/core/api/events';
 import {atom} from 'nanostores';
 import {useEffect} from 'react';
 import {io, type Socket} from 'socket.io-client';
+import {probeServer} from '~/api/watch-connection';
 import {$online, $revision, refreshQueries} from '~/store/connection';
 import {$language} from '~/store/language';
 import {forgetTable} from '~/store/query-cache';
@@ -39,6 +40,9 @@ export const openSocket = (token: string) => {
     // If the server hung up because the token ended, the next call finds out.
     if (reason === 'io server disconnect') {
       refreshQueries();
+    } else if (socket.active) {
+      // A phone can report a network that carries nothing.
+      probeServer();
     }
   });
   // Socket.IO does not try again by itself once the server has turned it away.

@@ -13,6 +13,9 @@ const health = {
   access: 'public',
 } satisfies Endpoint;
 
+/** The call itself records the outcome in `$online`. */
+export const probeServer = () => call(health, {}).catch(() => {});
+
 /** Keeps `$online` true to life, and refreshes screens on reconnect and on foreground. */
 export const watchConnection = () => {
   // Its own probe would call a third party.
@@ -37,8 +40,7 @@ export const watchConnection = () => {
 
   const probe = setInterval(() => {
     if (!$online.get() && AppState.currentState !== 'background') {
-      // The call itself records the outcome in `$online`.
-      call(health, {}).catch(() => {});
+      probeServer();
     }
   }, PROBE_EVERY_MS);
 

@@ -99,6 +99,7 @@ test('a live notice is toasted, and rings unless its topic is muted', async () =
   const {notifier} = await renderWithNotifier([], {mutedTopics: ['payments']});
 
   await serverEmits('notice.new', {...NOTICE, topic: 'payments', body: 'Pago'});
+  expect(await screen.findByText('Pago')).toBeOnTheScreen();
   await serverEmits('notice.new', NOTICE);
 
   expect(await screen.findByText(NOTICE.body)).toBeOnTheScreen();
