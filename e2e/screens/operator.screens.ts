@@ -77,6 +77,8 @@ test("the operator's pages", async ({desk, server, newUser, newTable}) => {
     unconfirmed: '/unconfirmed',
     'empty-queue': '/differences',
     users: '/users?q=ma',
+    refunds: '/refunds',
+    returned: '/returned',
     log: '/log',
   })) {
     await desk.goto(`/operator${path}`);

@@ -1,5 +1,6 @@
 import type {Person} from '@vairolar/core/api/accounts';
 import type {City} from '@vairolar/core/api/catalog';
+import type {MapTable} from '@vairolar/core/api/deck';
 import type {TableCard} from '@vairolar/core/api/tables';
 import {formatCents} from '@vairolar/core/rules/money';
 import i18next, {t} from 'i18next';
@@ -14,13 +15,14 @@ export const formatPrice = (cents: number) =>
 export const formatDistance = (km: number) =>
   `${Math.max(km, 0.1).toLocaleString(i18next.language, {maximumFractionDigits: km < 10 ? 1 : 0})}\u00a0km`;
 
-export const cityName = ({name, state}: City) => `${name}, ${state}`;
+export const cityName = ({name, state}: Pick<City, 'name' | 'state'>) =>
+  `${name}, ${state}`;
 
 export const personName = ({displayName}: Pick<Person, 'displayName'>) =>
   displayName ?? t('deletedUser');
 
 export const tableWhere = (
-  table: Pick<TableCard, 'format' | 'district' | 'city'>,
+  table: Pick<MapTable, 'format' | 'district' | 'city'>,
 ) =>
   table.format === 'online'
     ? t('formats.online')
@@ -33,3 +35,7 @@ export const tableSeats = ({
   status === 'open'
     ? t('openSeats', {count: openSeats})
     : t(`tableStatuses.${status}`);
+
+/** An amount as it stands in a field, with no currency sign. */
+export const moneyAsTyped = (cents?: number) =>
+  cents === undefined ? '' : formatMoney(cents).replace(/^\D+/, '');

@@ -81,7 +81,6 @@ const mapTable = v.object({
     'system',
     'format',
     'district',
-    'city',
     'distanceKm',
     'seats',
     'openSeats',
@@ -91,6 +90,7 @@ const mapTable = v.object({
     'nextSessionAt',
     'utcOffsetMin',
   ]).entries,
+  city: v.nullable(v.pick(city, ['name', 'state'])),
   lat: v.number(),
   lng: v.number(),
 });

@@ -17,12 +17,10 @@ import Sheet from '~/component/Sheets/Sheet';
 import DelayBanner from '~/screens/Payouts/DelayBanner';
 import {destinationRow} from '~/screens/Payouts/payout-labels';
 import {haptic} from '~/utils/haptics';
-import {formatMoney} from '~/utils/labels';
+import {formatMoney, moneyAsTyped} from '~/utils/labels';
 import {toast} from '~/utils/toast';
 
 const withdrawal = v.object({amountCents: v.pipe(typedAmount, payoutCents)});
-
-const asTyped = (cents: number) => formatMoney(cents).replace(/^\D+/, '');
 
 type Props = {wallet: Wallet; open: boolean; onClose: () => void};
 
@@ -49,13 +47,13 @@ const WithdrawSheet = ({wallet, open, onClose}: Props) => {
         label={t('withdraw.amount')}
         hint={t('withdraw.minimum', {minimum: formatMoney(MIN_PAYOUT_CENTS)})}
         prefix="R$"
-        placeholder={asTyped(0)}
+        placeholder={moneyAsTyped(0)}
         inputMode="decimal"
       />
       <Chip
         label={t('withdraw.all', {amount: formatMoney(wallet.availableCents)})}
         onPress={() =>
-          form.change({amountCents: asTyped(wallet.availableCents)})
+          form.change({amountCents: moneyAsTyped(wallet.availableCents)})
         }
       />
       <RowGroup>

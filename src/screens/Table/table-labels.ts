@@ -1,12 +1,11 @@
+import type {MapTable} from '@vairolar/core/api/deck';
 import type {TableDetail} from '@vairolar/core/api/tables';
 import {t} from 'i18next';
 import {formatInstant} from '~/utils/dates';
 import {cityName} from '~/utils/labels';
 
-export type Located = Pick<
-  TableDetail,
-  'format' | 'city' | 'place' | 'linkNote'
->;
+export type Located = Pick<TableDetail, 'place' | 'linkNote'> &
+  Pick<MapTable, 'format' | 'city'>;
 
 /** The whole address, as a maps app takes it, or the link note. Empty for an outsider. */
 export const whereaboutsOf = ({place, city, linkNote = ''}: Located) =>

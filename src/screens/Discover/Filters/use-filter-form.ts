@@ -5,7 +5,7 @@ import {t} from 'i18next';
 import * as v from 'valibot';
 import {useForm} from '~/api/use-form';
 import {$filters, $filterSystem, chooseFilters} from '~/store/filters';
-import {formatMoney} from '~/utils/labels';
+import {moneyAsTyped} from '~/utils/labels';
 
 /** The segment that stands for no filter. */
 export const ANY = 'any';
@@ -29,9 +29,6 @@ const filterForm = v.pipe(
   ),
 );
 
-const asTyped = (cents?: number) =>
-  cents === undefined ? '' : formatMoney(cents).replace(/^\D+/, '');
-
 export const useFilterForm = (onDone: () => void) => {
   const filters = $filters.get();
   const format: v.InferInput<typeof filterForm>['format'] =
@@ -41,8 +38,8 @@ export const useFilterForm = (onDone: () => void) => {
     {
       system: $filterSystem.get(),
       format,
-      minPrice: asTyped(filters.minPriceCents),
-      maxPrice: asTyped(filters.maxPriceCents),
+      minPrice: moneyAsTyped(filters.minPriceCents),
+      maxPrice: moneyAsTyped(filters.maxPriceCents),
       maxKm: String(filters.maxKm ?? ANY),
       beginnersWelcome: filters.beginnersWelcome ?? false,
       publicVenue: filters.publicVenue ?? false,
