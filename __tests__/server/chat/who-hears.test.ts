@@ -143,3 +143,14 @@ test("a blocked person's messages are hidden live, in history and in counts", as
   expect((await gm.get(history)).items).toHaveLength(2);
   expect(biaPhone.heard('message.hidden')).toEqual([]);
 });
+
+test('an account is refused a twenty-first socket', async () => {
+  const [url, user] = [await urlOf(world), await world.signUp()];
+  for (let count = 0; count < 20; count++) {
+    await connect(url, user);
+  }
+
+  await expect(connect(url, user)).rejects.toMatchObject({
+    data: {code: 'too_many_requests'},
+  });
+});

@@ -24,6 +24,8 @@ export const openPool = (url: string, size: number, log: Logger) => {
     keepAlive: true,
     keepAliveInitialDelayMillis: 30_000,
     connectionTimeoutMillis: 10_000,
+    // A new connection has to plan every statement again.
+    idleTimeoutMillis: 600_000,
     lock_timeout: 10_000,
     idle_in_transaction_session_timeout: 60_000,
     // Compiling a query takes far longer than any of ours runs.

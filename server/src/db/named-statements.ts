@@ -1,8 +1,9 @@
 import type {PostgresPool, PostgresPoolClient} from 'kysely';
 import type pg from 'pg';
 
-// Inserts of many rows have a text for each count, so the names are bounded.
-const MAX_NAMED = 400;
+const MAX_NAMED = 600;
+// Inserts of many rows have a text for each count, and would use the names up.
+const MAX_VALUES = 40;
 const COLUMNS_HAVE_CHANGED = '0A000';
 
 /** Names statements, so that PostgreSQL parses each once a connection and can keep its plan. */
@@ -23,7 +24,14 @@ export const withNamedStatements = (pool: pg.Pool): PostgresPool => {
       let isStale = false;
       const query = (text: string, values: unknown[]) =>
         client
-          .query({text, values, name: values.length ? nameOf(text) : undefined})
+          .query({
+            text,
+            values,
+            name:
+              values.length > 0 && values.length <= MAX_VALUES
+                ? nameOf(text)
+                : undefined,
+          })
           .catch(error => {
             isStale ||= error.code === COLUMNS_HAVE_CHANGED;
             throw error;

@@ -8,7 +8,7 @@ import {tablesOf} from '../../db/tables-of';
 import {authenticate} from '../../flows/accounts/authenticate';
 import {tableRoom, tokenRoom, userRoom} from '../../notices/rooms';
 import {deliverHere} from '../../notices/table-room';
-import {Refusal} from '../../rules/refusal';
+import {Refusal, refuseIf, TOO_MANY} from '../../rules/refusal';
 import {describeError} from '../http/errors';
 import {languageIn} from '../http/language';
 import {onMessageSend} from './chat-events';
@@ -16,6 +16,7 @@ import {relayThrough} from './relay';
 import {takeTurns} from './take-turns';
 
 const MAX_EVENT_BYTES = 32 * 1024;
+const MAX_SOCKETS_AN_ACCOUNT = 20;
 
 /** Unlike a disconnect or a refusal, this makes the phone come back by itself and fetch what it missed. */
 const dropTransport = ({conn}: Pick<Socket, 'conn'>) => conn.close();
@@ -50,6 +51,8 @@ export const acceptSockets = (ctx: Context) => {
   io.use(async (socket, next) => {
     try {
       const viewer = await viewerOf(ctx, socket);
+      const open = io.sockets.adapter.rooms.get(userRoom(viewer.id))?.size ?? 0;
+      refuseIf(open >= MAX_SOCKETS_AN_ACCOUNT && TOO_MANY);
       const tables = await tablesOf(ctx.db, viewer.id).execute();
       await socket.join([
         userRoom(viewer.id),

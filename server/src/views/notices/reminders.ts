@@ -14,11 +14,17 @@ export const readReminders = async ({db, clock}: Context, viewer: Viewer) => {
     return {items: [], next: null};
   }
   const now = clock.now();
-  const tables = await tablesOf(db, viewer.id).execute();
+  const tables = await db
+    .selectFrom('gameTables')
+    .select('id')
+    .where('id', 'in', tablesOf(db, viewer.id))
+    .orderBy('nextSessionAt')
+    .limit(MAX_REMINDERS)
+    .execute();
   const states = await loadTableStates(
     db,
     now,
-    tables.map(row => row.tableId),
+    tables.map(table => table.id),
   );
   const items = states
     .flatMap(state =>
