@@ -15,8 +15,8 @@ const requireApiUrl = () => {
 };
 
 const config = mergeConfig(defaults, {
-  // Babel writes the address into the code, so a cached file would keep an old one.
-  cacheVersion: `api:${apiUrl}`,
+  // Babel writes the address and this folder into the code, and all checkouts share one cache.
+  cacheVersion: `${apiUrl} ${__dirname}`,
   transformer: {
     babelTransformerPath:
       require.resolve('react-native-svg-transformer/react-native'),
