@@ -30,6 +30,8 @@ type State<T> = {
   error?: ApiError;
 };
 
+const RETRY_MS = 3000;
+
 const isGone = ({status}: ApiError) => status === 403 || status === 404;
 
 /** The loading logic under `useQuery` and `usePagedQuery`. A null key loads nothing. */
@@ -106,6 +108,15 @@ export const useLoader = <T>(
       stopForgetting();
     };
   }, [key, cache, latest, refresh]);
+
+  // One call can be lost while others get through, and then no reconnection comes to retry it.
+  const wasLost = online && state.error?.kind === 'offline' && state.error;
+  useEffect(() => {
+    if (wasLost) {
+      const retry = setTimeout(refresh, RETRY_MS);
+      return () => clearTimeout(retry);
+    }
+  }, [wasLost, refresh]);
 
   useRefreshTriggers(refresh, live);
 
