@@ -21,6 +21,7 @@ test('checkout', async ({signIn, newUser, newTable, server}) => {
 
   await openScreen(page, 'Checkout', {tableId: table.id});
   await shotStates(page, 'checkout', /\/checkout/);
+  await page.getByRole('radio', {name: 'Cartão'}).waitFor();
   await shot(page, 'method');
 
   await page.getByRole('radio', {name: 'Cartão'}).click();

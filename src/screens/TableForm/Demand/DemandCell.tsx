@@ -55,10 +55,10 @@ const DemandCell = ({slot, demand, chosen, onPress}: Props) => {
       aria-label={label}
       aria-checked={chosen}
       onPress={onPress}
-      className="grow flex-row items-center justify-center gap-1 rounded-lg bg-page px-1">
+      className={`grow flex-row items-center justify-center gap-1 rounded-lg px-1 ${isBest ? 'bg-accent' : 'bg-page'}`}>
       <View
         className="absolute inset-0 rounded-lg bg-accent"
-        style={{opacity: isBest ? heat : heat * DEEPEST_TINT}}
+        style={{opacity: heat * DEEPEST_TINT}}
       />
       {chosen && (
         <View className="absolute inset-0 rounded-lg border-2 border-ink" />
