@@ -18,7 +18,7 @@ const ScreenHeader = ({navigation, options}: NativeStackHeaderProps) => {
         role="heading"
         variant="heading"
         numberOfLines={1}
-        className="flex-1">
+        className="flex-1 pr-3">
         {options.title}
       </Text>
       {options.headerRight?.({canGoBack: true})}

@@ -1,4 +1,4 @@
-import DiceOne from '@phosphor-icons/core/assets/regular/dice-one.svg';
+import WarningCircle from '@phosphor-icons/core/assets/regular/warning-circle.svg';
 import WifiSlash from '@phosphor-icons/core/assets/regular/wifi-slash.svg';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -19,7 +19,7 @@ const LoadFailure = ({query: {offline, error, refresh}}: Props) => {
 
   return (
     <EmptyState
-      icon={offline ? WifiSlash : DiceOne}
+      icon={offline ? WifiSlash : WarningCircle}
       title={t(offline ? 'problems.offline' : 'problems.notLoaded')}
       text={offline ? t('problems.offlineHint') : error?.message}>
       <Button

@@ -52,7 +52,7 @@ const RequestAction = ({table, refresh}: Props) => {
       <ConfirmSheet
         open={asking}
         onClose={() => setAsking(false)}
-        title={label}
+        title={t('actions.request')}
         confirmLabel={t('request.send')}
         busy={form.busy}
         onConfirm={form.submit}>

@@ -42,7 +42,6 @@ const PersonSections = ({person}: Props) => {
           )}
         </RowGroup>
       </Section>
-      <SafetyRows person={person} subject="user" subjectId={person.id} />
       {person.tables.length > 0 && (
         <Section title={t('person.tables')}>
           {person.tables.map(table => (
@@ -54,6 +53,7 @@ const PersonSections = ({person}: Props) => {
           ))}
         </Section>
       )}
+      <SafetyRows person={person} subject="user" subjectId={person.id} />
       {person.isGm && <RatingHeading rating={person.rating} />}
       <UnblockSheet
         person={unblocking ? person : undefined}
