@@ -69,6 +69,15 @@ test('only the GM edits a table, and not to fewer seats than are taken', async (
   expect(await edit(gm, 3)).toMatchObject({status: 'open', openSeats: 1});
 });
 
+test('seats can drop by one that has lapsed but was not swept yet', async () => {
+  const {gm, table} = await campaign(world, {players: 2, priceCents: 5000});
+  world.clock.set(after(world.clock.now(), DAY));
+
+  expect(
+    await gm.put(`/tables/${table.id}`, tableForm({seats: 1})),
+  ).toMatchObject({openSeats: 1});
+});
+
 test('a price edit leaves an issued charge alone, and refuses the old price afterwards', async () => {
   const {gm, player, table, sessions} = await campaign(world, {
     priceCents: 5000,
