@@ -28,10 +28,12 @@ const RULINGS = breachesOf({
     where r.status = 'done' and a.charged_back_at is null and o.outcome is distinct from 'done'`,
   'USDT is rounded down to a millionth': `
     select from payouts where usdt_millionths <> div(amount_cents * 1e10, rate_millionths)`,
+  // A session that began while the table was free is not owed.
   // A sweep that died leaves its table claimed for three minutes.
   'a seat that was never paid lapses on time': `
     select from memberships m join game_tables t on t.id = m.table_id, lateral (
       select min(created_at) + interval '24 hours' as offered_until from sessions where table_id = t.id and status = 'scheduled'
+        and not exists (select from attendance where session_id = sessions.id and user_id = m.user_id and expected)
     ) s
     where m.status = 'accepted' and t.price_cents > 0 and offered_until is not null
       and not exists (select from payments where table_id = t.id and user_id = m.user_id and status <> 'failed')
