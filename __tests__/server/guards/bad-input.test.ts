@@ -1,3 +1,4 @@
+import {REFUSED_PIX_KEY} from '../../../dev/server/provider/fake-provider';
 import {inspect} from 'node:util';
 import {
   BAD_BODIES,
@@ -19,6 +20,7 @@ import {
 } from '../../support/walk/secrets';
 import {passedValidation, send, succeeded} from '../../support/walk/send';
 import {takeSnapshot} from '../../support/walk/snapshot';
+import {gmWith} from '../payouts/earnings';
 
 const SEED = Number(process.env.SEED ?? 1);
 
@@ -117,8 +119,19 @@ const findValidCalls = async (route, known) => {
   return attempts.sort((one, other) => reach(other) - reach(one));
 };
 
+// The operator's form for a returned payout shows only when there is one.
+const returnLastPayout = async () => {
+  const gm = await gmWith(world, 5000, {
+    pixKeyKind: 'email',
+    pixKey: REFUSED_PIX_KEY,
+  });
+  await gm.delete('/me');
+  await world.scheduler.runDue();
+};
+
 beforeAll(async () => {
   world = await openWalkedWorld();
+  await returnLastPayout();
   theirs = await buildGroup(world, SECRETS);
   ours = await buildGroup(world, OTHER_SECRETS);
   ({operator} = await openBrowsers(world));

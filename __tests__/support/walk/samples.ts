@@ -27,7 +27,9 @@ const BY_NAME = {
 const TEXT = 'Um texto qualquer';
 const GUESSES = [TEXT, 2, 60, 2000, '2027-03-05', '19:00', '2027-01', '1000'];
 
-export const sampleText = name => BY_NAME[name] ?? TEXT;
+const IN_FORMS = {...BY_NAME, kind: 'cpf', destination: BY_NAME.pixKey};
+
+export const sampleText = name => IN_FORMS[name] ?? TEXT;
 
 /** Every combination of each field's values or, when those are many, every value at least once. */
 export const combine = (fields: Record<string, unknown[]>) => {
