@@ -142,7 +142,7 @@ test("it shares the table's public link, and opens the GM's profile", async () =
   const {device} = await open();
 
   await press('Share table');
-  await press(/^(?!Report).*Mestre Ivo/);
+  await press(/^Mestre Ivo/);
 
   expect(device.shareLink).toHaveBeenCalledWith({
     title: 'A Maldição do Farol',
