@@ -7,7 +7,7 @@ import {
   type JsonSchema,
 } from '@valibot/to-json-schema';
 import type * as v from 'valibot';
-import {saveAvatar} from '@vairolar/core/api/accounts';
+import {saveAvatar} from '@vairolar/core/api/accounts/accounts';
 import type {Endpoint} from '@vairolar/core/endpoint';
 import {version} from '../server/package.json';
 

@@ -1,11 +1,13 @@
 import type {NavigationContainerRef} from '@react-navigation/native';
-import type {Me} from '@vairolar/core/api/accounts';
+import type {Me} from '@vairolar/core/api/accounts/accounts';
 import {SEGMENT_SCREENS} from '~/screens/Home/segments';
 import {$me, $role, $token, type Role} from '~/store/account';
 import {chooseLanguage} from '~/store/language';
 import {removeSaved, savedKeys, VAULTS} from '~/store/vault';
 import type {Routes, Segment} from '~/types/routes';
 import {$dark} from '~/utils/palette';
+import {$toast} from '~/utils/toast';
+import {createTextSizeSetting} from './text-size';
 
 type NavigationRef = {current: NavigationContainerRef<Routes> | null};
 
@@ -15,6 +17,10 @@ export const remoteControl = (
   app: {start: () => void; stop: () => void},
 ) => ({
   chooseLanguage,
+
+  scaleText: createTextSizeSetting(),
+
+  dismissToast: () => $toast.set(null),
 
   isDark: () => $dark.get(),
 

@@ -76,6 +76,19 @@ export const setLanguage = async (page: Page, language: Language) => {
   }
 };
 
+export const setTextScale = (page: Page, scale: number) =>
+  showsApp(page)
+    ? page.evaluate(chosen => remote.scaleText(chosen), scale)
+    : page.evaluate(chosen => {
+        document.documentElement.style.fontSize = `${chosen}em`;
+      }, scale);
+
+export const dismissToast = async (page: Page) => {
+  if (showsApp(page)) {
+    await page.evaluate(() => remote.dismissToast());
+  }
+};
+
 export const restartWithoutCache = (page: Page) =>
   page.evaluate(() => remote.restartWithoutCache());
 

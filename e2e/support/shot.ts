@@ -2,10 +2,12 @@ import path from 'node:path';
 import {expect, test, type Page} from '@playwright/test';
 import {cutCalls, failCalls, holdCalls, type ApiPath} from './network';
 import {
+  dismissToast,
   LARGE_PHONE,
   reopenScreen,
   restartWithoutCache,
   setLanguage,
+  setTextScale,
   setTheme,
   SMALL_PHONE,
 } from './phone';
@@ -35,15 +37,16 @@ const check = (page: Page, name: string) =>
     expect.soft(faults, `${name}, ${theme}`).toEqual([]);
   });
 
-const save = (page: Page, name: string) => {
+const savePicture = async (page: Page, name: string) => {
   const subject = path.basename(test.info().file).split('.')[0];
-  return inEachTheme(page, theme =>
-    page.screenshot({path: `screens/${subject}/${name}.${theme}.png`}),
-  );
+  await page.screenshot({path: `screens/${subject}/${name}.png`});
 };
 
-const saveWholeScroll = async (page: Page, name: string) => {
-  const hidden = await page.evaluate(() =>
+const saveThemes = (page: Page, name: string) =>
+  inEachTheme(page, theme => savePicture(page, `${name}.${theme}`));
+
+const hiddenHeight = (page: Page) =>
+  page.evaluate(() =>
     Math.max(
       document.documentElement.scrollHeight - window.innerHeight,
       ...[...document.body.querySelectorAll('*')]
@@ -53,23 +56,44 @@ const saveWholeScroll = async (page: Page, name: string) => {
         .map(element => element.scrollHeight - element.clientHeight),
     ),
   );
+
+const saveWholeScroll = async (page: Page, name: string) => {
+  const hidden = await hiddenHeight(page);
   if (hidden > 0) {
     await page.setViewportSize({
       ...SMALL_PHONE,
       height: Math.min(SMALL_PHONE.height + hidden, TALLEST),
     });
-    await save(page, `${name}.pt.tall`);
+    await untilStill(page);
+    await savePicture(page, name);
+    await page.setViewportSize(SMALL_PHONE);
   }
 };
 
-const saveEveryVariant = async (page: Page, name: string) => {
-  for (const language of ['en', 'pt'] as const) {
-    await setLanguage(page, language);
-    for (const size of [LARGE_PHONE, SMALL_PHONE]) {
-      await page.setViewportSize(size);
-      await save(page, `${name}.${language}.${size.width}`);
-    }
+const saveLargeText = async (page: Page, name: string) => {
+  await setTextScale(page, 2);
+  await untilStill(page);
+  await savePicture(page, `${name}.large-text`);
+  await saveWholeScroll(page, `${name}.large-text.whole`);
+  await setTextScale(page, 1);
+};
+
+const saveVariants = async (page: Page, name: string) => {
+  const isQuick = process.env.SCREENS === 'quick';
+  await saveThemes(page, `${name}.pt.${SMALL_PHONE.width}`);
+  await saveWholeScroll(page, `${name}.whole`);
+  await saveLargeText(page, name);
+  if (isQuick) {
+    return;
   }
+  await page.setViewportSize(LARGE_PHONE);
+  await saveThemes(page, `${name}.pt.${LARGE_PHONE.width}`);
+  await setLanguage(page, 'en');
+  for (const size of [LARGE_PHONE, SMALL_PHONE]) {
+    await page.setViewportSize(size);
+    await saveThemes(page, `${name}.en.${size.width}`);
+  }
+  await setLanguage(page, 'pt');
 };
 
 /**
@@ -79,23 +103,23 @@ const saveEveryVariant = async (page: Page, name: string) => {
 export const shot = async (
   page: Page,
   name: string,
-  {loading = false} = {},
+  {loading = false, toast = false} = {},
 ) => {
   await page.setViewportSize(SMALL_PHONE);
   await untilStill(page);
   if (!loading) {
     await untilLoaded(page);
   }
+  if (!toast) {
+    await dismissToast(page);
+  }
 
-  if (process.env.SCREENS === 'all') {
-    return saveEveryVariant(page, name);
+  if (process.env.SCREENS) {
+    await saveVariants(page, name);
   }
-  if (process.env.SCREENS === 'quick') {
-    await save(page, `${name}.pt.${SMALL_PHONE.width}`);
-    await saveWholeScroll(page, name);
-    await page.setViewportSize(SMALL_PHONE);
+  if (process.env.SCREENS !== 'all') {
+    await check(page, name);
   }
-  await check(page, name);
 };
 
 /**

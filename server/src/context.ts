@@ -1,7 +1,7 @@
 import type pg from 'pg';
 import type {Logger} from 'pino';
 import type {Server} from 'socket.io';
-import type {Message} from '@vairolar/core/api/chat';
+import type {Message} from '@vairolar/core/api/messages/chat';
 import type {ServerEvents} from '@vairolar/core/api/events';
 import type {Db} from './db/connection';
 import type {Clock} from './ports/clock';

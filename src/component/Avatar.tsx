@@ -1,5 +1,5 @@
 import User from '@phosphor-icons/core/assets/regular/user.svg';
-import type {Person} from '@vairolar/core/api/accounts';
+import type {Person} from '@vairolar/core/api/accounts/accounts';
 import {Image, View} from 'react-native';
 import Icon from '~/component/Icons/Icon';
 import Text from '~/component/Text';

@@ -1,7 +1,7 @@
 import CalendarBlank from '@phosphor-icons/core/assets/regular/calendar-blank.svg';
 import MapPin from '@phosphor-icons/core/assets/regular/map-pin.svg';
 import Monitor from '@phosphor-icons/core/assets/regular/monitor.svg';
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

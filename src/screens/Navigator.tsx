@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/native-stack';
 import type {ComponentType, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAccount} from '~/api/use-account';
+import {useAccount} from '~/api/accounts/use-account';
 import ScreenHeader from '~/component/Layout/ScreenHeader';
 import ScreenBoundary from '~/component/States/ScreenBoundary';
 import SeatWatcher from '~/screens/Agenda/SeatWatcher';

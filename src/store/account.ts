@@ -1,4 +1,4 @@
-import type {Me} from '@vairolar/core/api/accounts';
+import type {Me} from '@vairolar/core/api/accounts/accounts';
 import {loadSavedAtoms, savedAtom} from '~/store/saved-atom';
 import {removeAccountData} from '~/store/vault';
 

@@ -1,7 +1,7 @@
-import type {Person} from '@vairolar/core/api/accounts';
-import type {City} from '@vairolar/core/api/catalog';
-import type {MapTable} from '@vairolar/core/api/deck';
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {Person} from '@vairolar/core/api/accounts/accounts';
+import type {City} from '@vairolar/core/api/finding/catalog';
+import type {MapTable} from '@vairolar/core/api/finding/deck';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {formatCents} from '@vairolar/core/rules/money';
 import i18next, {t} from 'i18next';
 

@@ -2,7 +2,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {$socket} from '~/api/socket';
 import {refreshQueries} from '~/store/connection';
-import {$tallies, unreadIn} from '~/store/unread-messages';
+import {$tallies, unreadIn} from '~/store/messages/unread-messages';
 import {readSaved, savedKeys} from '~/store/vault';
 import {renderApp} from '../../support/app/render-app';
 import {serverEmits} from '../../support/app/server-event';

@@ -8,7 +8,7 @@ import {
   withMessage,
   withNewest,
   withOlder,
-} from '~/store/chat-thread';
+} from '~/store/messages/chat-thread';
 import {testUser} from '../../support/app/test-user';
 import {messageAt, pageOf} from './messages';
 

@@ -1,6 +1,6 @@
-import {getMe} from '@vairolar/core/api/accounts';
-import {addSystem} from '@vairolar/core/api/catalog';
-import {signOut} from '~/api/accounts-api';
+import {getMe} from '@vairolar/core/api/accounts/accounts';
+import {addSystem} from '@vairolar/core/api/finding/catalog';
+import {signOut} from '~/api/accounts/accounts-api';
 import {call} from '~/api/call';
 import {$role, $token} from '~/store/account';
 import {followServerClock, serverNow} from '~/store/clock';

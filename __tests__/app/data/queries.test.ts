@@ -1,8 +1,8 @@
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import {act, renderHook, waitFor} from '@testing-library/react-native';
-import {listNotices} from '@vairolar/core/api/notices';
-import {closeTable, getTable} from '@vairolar/core/api/tables';
+import {listNotices} from '@vairolar/core/api/messages/notices';
+import {closeTable, getTable} from '@vairolar/core/api/tables/tables';
 import {Server} from 'socket.io';
 import {call} from '~/api/call';
 import {openSocket} from '~/api/socket';

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {testUser} from '../../support/app/test-user';
 
 export const cardOf = (title: string, changes: Partial<TableCard> = {}) => ({

@@ -1,8 +1,12 @@
 import {waitFor} from '@testing-library/react-native';
-import {startSendingSwipes, swipeTable} from '~/api/swipes-api';
+import {startSendingSwipes, swipeTable} from '~/api/finding/swipes-api';
 import {forgetAccount} from '~/store/account';
 import {$online} from '~/store/connection';
-import {$lastPass, $queuedCount, MAX_QUEUED_SWIPES} from '~/store/swipes';
+import {
+  $lastPass,
+  $queuedCount,
+  MAX_QUEUED_SWIPES,
+} from '~/store/finding/swipes';
 import {startDataLayer} from '../data/start-data-layer';
 import {cardOf} from './cards';
 

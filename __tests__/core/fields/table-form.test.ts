@@ -1,4 +1,4 @@
-import {newTableForm, tableForm} from '@vairolar/core/api/table-form';
+import {newTableForm, tableForm} from '@vairolar/core/api/tables/table-form';
 import {cleaned, problemsOf} from './checking';
 
 const schedule = {

@@ -1,4 +1,4 @@
-import {walletChange} from '@vairolar/core/api/wallet';
+import {walletChange} from '@vairolar/core/api/money/wallet';
 import {usdtAddress} from '@vairolar/core/fields/usdt-address';
 import {cleaned, problemsOf} from '../fields/checking';
 

@@ -1,4 +1,4 @@
-import {CELL_SESSION} from '@vairolar/core/api/demand';
+import {CELL_SESSION} from '@vairolar/core/api/finding/demand';
 import {CITIES, freeAt, HOME, profileForm} from '../../support/server/forms';
 import {DAY, worldPerTest} from '../../support/server/world';
 import {block, crowd} from './crowd';

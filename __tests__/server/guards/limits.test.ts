@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import * as v from 'valibot';
-import {MAX_AVATAR_MEGABYTES} from '../../../server/src/rules/avatars';
+import {MAX_AVATAR_MEGABYTES} from '../../../server/src/rules/accounts/avatars';
 import {callsTo, PARTS, uploadOf} from '../../support/walk/calls';
 import {isEvent, isRead, openWalkedWorld} from '../../support/walk/routes';
 import {

@@ -1,4 +1,4 @@
-import type {Me} from '@vairolar/core/api/accounts';
+import type {Me} from '@vairolar/core/api/accounts/accounts';
 
 export const testUser: Me = {
   id: '7b0e4c1e-52a4-4f0b-9d57-0c6f3f1f2a01',

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {newTableForm} from '@vairolar/core/api/table-form';
+import {newTableForm} from '@vairolar/core/api/tables/table-form';
 import {
   acceptRequest,
   declineRequest,

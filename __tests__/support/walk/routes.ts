@@ -1,4 +1,4 @@
-import {newMessage} from '@vairolar/core/api/chat';
+import {newMessage} from '@vairolar/core/api/messages/chat';
 import {connect, urlOf} from '../server/socket';
 import {openWorld} from '../server/world';
 

@@ -1,6 +1,6 @@
-import type {Message} from './chat';
-import type {Notice} from './notices';
-import type {Payment} from './payments';
+import type {Message} from './messages/chat';
+import type {Notice} from './messages/notices';
+import type {Payment} from './money/payments';
 
 /** What the server emits over Socket.IO. */
 export type ServerEvents = {

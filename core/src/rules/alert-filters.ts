@@ -1,4 +1,4 @@
-import type {AlertForm} from '../api/alerts';
+import type {AlertForm} from '../api/finding/alerts';
 import type {Point} from './geo';
 
 const WIDE_KM = 10;

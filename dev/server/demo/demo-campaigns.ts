@@ -1,6 +1,6 @@
 import {addDays} from 'date-fns/addDays';
 import {addHours} from 'date-fns/addHours';
-import {confirmSession} from '@vairolar/core/api/sessions';
+import {confirmSession} from '@vairolar/core/api/tables/sessions';
 import type {Cast} from './demo-people';
 import type {Stage} from './demo-stage';
 import {openAdventure, paySession, seatPlayer} from './demo-tables';

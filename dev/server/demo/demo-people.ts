@@ -1,4 +1,4 @@
-import type {ProfileForm} from '@vairolar/core/api/accounts';
+import type {ProfileForm} from '@vairolar/core/api/accounts/accounts';
 import {maskOf} from '@vairolar/core/rules/masks';
 import {availabilityOf} from '@vairolar/core/rules/slots';
 import {stylesOf} from '@vairolar/core/rules/styles';

@@ -4,7 +4,7 @@ import {
   saveProfile,
   verifyCode,
   type ProfileForm,
-} from '@vairolar/core/api/accounts';
+} from '@vairolar/core/api/accounts/accounts';
 import type {Endpoint, ReplyOf, RequestOf} from '@vairolar/core/endpoint';
 import type {Letter} from '../../../server/src/ports/mail';
 import type {Settings} from '../../../server/src/settings';

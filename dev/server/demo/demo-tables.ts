@@ -1,9 +1,9 @@
 import type {Day} from 'date-fns';
 import {lightFormat} from 'date-fns/lightFormat';
 import {nextDay} from 'date-fns/nextDay';
-import {startPayment} from '@vairolar/core/api/payments';
-import {acceptRequest, requestSeat} from '@vairolar/core/api/seats';
-import {createTable, type TableDetail} from '@vairolar/core/api/tables';
+import {startPayment} from '@vairolar/core/api/money/payments';
+import {acceptRequest, requestSeat} from '@vairolar/core/api/tables/seats';
+import {createTable, type TableDetail} from '@vairolar/core/api/tables/tables';
 import type {RequestOf} from '@vairolar/core/endpoint';
 import {movedBy} from '@vairolar/core/rules/geo';
 import type {Style} from '@vairolar/core/rules/styles';

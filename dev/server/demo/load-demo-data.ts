@@ -1,7 +1,10 @@
 import {addDays} from 'date-fns/addDays';
 import type pg from 'pg';
-import {listNotices, markNoticesRead} from '@vairolar/core/api/notices';
-import {requestSeat} from '@vairolar/core/api/seats';
+import {
+  listNotices,
+  markNoticesRead,
+} from '@vairolar/core/api/messages/notices';
+import {requestSeat} from '@vairolar/core/api/tables/seats';
 import type {Settings} from '../../../server/src/settings';
 import {playCampaigns} from './demo-campaigns';
 import {signUpCast, type Cast} from './demo-people';

@@ -1,5 +1,5 @@
 import {readFileSync} from 'node:fs';
-import type {City} from '@vairolar/core/api/catalog';
+import type {City} from '@vairolar/core/api/finding/catalog';
 
 /** A line of towns.json, which scripts/build-towns.ts writes. */
 export type TownRow = [

@@ -1,4 +1,4 @@
-import type {City} from '@vairolar/core/api/catalog';
+import type {City} from '@vairolar/core/api/finding/catalog';
 import {allCities} from './cities';
 import {nameKey, nameWords} from './name-key';
 import {CITY_NICKNAMES, WELL_KNOWN_CITIES} from './well-known-cities';

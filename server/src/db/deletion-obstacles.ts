@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {obstaclesAmong} from '../rules/deletion';
+import {obstaclesAmong} from '../rules/accounts/deletion';
 import type {Db} from './connection';
 
 /** What stands between a user and deleting their account. */

@@ -1,7 +1,7 @@
 import {addHours} from 'date-fns/addHours';
 import {sql} from 'kysely';
 import type {Db, Row} from '../db/connection';
-import {endOfBankingDay, startOfBankingDay} from '../rules/banking-days';
+import {endOfBankingDay, startOfBankingDay} from '../rules/money/banking-days';
 
 export type Difference = Omit<Row<'statementDifferences'>, 'day' | 'createdAt'>;
 

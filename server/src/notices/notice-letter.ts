@@ -1,4 +1,4 @@
-import type {Notice} from '@vairolar/core/api/notices';
+import type {Notice} from '@vairolar/core/api/messages/notices';
 import type {Language} from '@vairolar/core/language';
 import type {Settings} from '../settings';
 

@@ -1,14 +1,14 @@
 import type {Db, Row} from '../db/connection';
-import {loadTableState} from '../db/table-state';
-import {duesOf} from '../rules/dues';
-import {reminderTimes} from '../rules/reminders';
+import {loadTableState} from '../db/tables/table-state';
+import {duesOf} from '../rules/tables/dues';
+import {reminderTimes} from '../rules/tables/reminders';
 import {
   groupOf,
   memberOf,
   openSessions,
   type Session,
   type TableState,
-} from '../rules/table-state';
+} from '../rules/tables/table-state';
 import type {Kind} from './kinds/kinds';
 
 type Notice = Row<'notices'>;

@@ -1,6 +1,6 @@
-import type {Message} from '@vairolar/core/api/chat';
+import type {Message} from '@vairolar/core/api/messages/chat';
 import type {Context, Delivery, Sockets} from '../context';
-import {groupAt} from '../db/chat';
+import {groupAt} from '../db/tables/chat';
 import {tableRoom, tokenRoom} from './rooms';
 
 /** Brings this process's part of the room in line with the database, and then speaks to it. */

@@ -1,4 +1,4 @@
-import type {PaymentMethod} from '@vairolar/core/api/payments';
+import type {PaymentMethod} from '@vairolar/core/api/money/payments';
 import type {Finding, Outcome} from './outcome';
 
 type ChargeOrder = {

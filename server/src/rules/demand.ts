@@ -1,6 +1,9 @@
 import {addHours} from 'date-fns/addHours';
 import {addMinutes} from 'date-fns/addMinutes';
-import {CELL_SESSION, type DemandQuery} from '@vairolar/core/api/demand';
+import {
+  CELL_SESSION,
+  type DemandQuery,
+} from '@vairolar/core/api/finding/demand';
 import {sessionSlotMask} from '@vairolar/core/rules/slots';
 import {utcOffsetAt} from './zones';
 

@@ -1,5 +1,5 @@
 import {reason, type Verdict} from './refusal';
-import {TABLE_CLOSED} from './seats';
+import {TABLE_CLOSED} from './tables/seats';
 
 type Table = {gmId: string; closedAt: Date | null; suspendedAt: Date | null};
 

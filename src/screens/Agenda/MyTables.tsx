@@ -1,6 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {useAgenda, useOwnRequests, usePastSessions} from '~/api/agenda-api';
-import {useGmsToRate} from '~/api/reviews-api';
+import {
+  useAgenda,
+  useOwnRequests,
+  usePastSessions,
+} from '~/api/tables/agenda-api';
+import {useGmsToRate} from '~/api/trust/reviews-api';
 import ListPage from '~/component/Layout/ListPage';
 import Section from '~/component/Layout/Section';
 import RowGroup from '~/component/Rows/RowGroup';

@@ -1,4 +1,4 @@
-import type {PastSession} from '@vairolar/core/api/agenda';
+import type {PastSession} from '@vairolar/core/api/tables/agenda';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Chip from '~/component/Chip';

@@ -1,9 +1,9 @@
 import ChatsCircle from '@phosphor-icons/core/assets/regular/chats-circle.svg';
 import {useNavigation} from '@react-navigation/native';
-import type {SeatedTable} from '@vairolar/core/api/agenda';
+import type {SeatedTable} from '@vairolar/core/api/tables/agenda';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useUnreadMessages} from '~/api/chat-api';
+import {useUnreadMessages} from '~/api/messages/chat-api';
 import IconButton from '~/component/Button/IconButton';
 import LinkRow from '~/component/Rows/LinkRow';
 import Row from '~/component/Rows/Row';

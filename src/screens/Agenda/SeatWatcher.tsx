@@ -1,6 +1,6 @@
 import {useStore} from '@nanostores/react';
 import {useEffect} from 'react';
-import {useAgenda, useEndedSeats} from '~/api/agenda-api';
+import {useAgenda, useEndedSeats} from '~/api/tables/agenda-api';
 import {$socket, useSocketEvent} from '~/api/socket';
 import {forgetTable} from '~/store/query-cache';
 import {savedAtom} from '~/store/saved-atom';

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {PastSession} from '@vairolar/core/api/agenda';
+import type {PastSession} from '@vairolar/core/api/tables/agenda';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import Touchable from '~/component/Button/Touchable';

@@ -1,7 +1,7 @@
-import type {Agenda} from '@vairolar/core/api/agenda';
+import type {Agenda} from '@vairolar/core/api/tables/agenda';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {useOwnRequests} from '~/api/agenda-api';
+import type {useOwnRequests} from '~/api/tables/agenda-api';
 import RowGroup from '~/component/Rows/RowGroup';
 import TableLink from '~/screens/Agenda/TableLink';
 import MoreRow from '~/screens/Table/MoreRow';

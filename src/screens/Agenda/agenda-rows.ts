@@ -1,4 +1,8 @@
-import type {Agenda, PastSession, SeatedTable} from '@vairolar/core/api/agenda';
+import type {
+  Agenda,
+  PastSession,
+  SeatedTable,
+} from '@vairolar/core/api/tables/agenda';
 import {pressingPayment} from '~/screens/Table/Seat/main-action';
 
 type Heading = 'needsYou' | 'upcoming' | 'waiting' | 'past';

@@ -1,7 +1,7 @@
 import BellRinging from '@phosphor-icons/core/assets/regular/bell-ringing.svg';
 import MapPin from '@phosphor-icons/core/assets/regular/map-pin.svg';
 import Trash from '@phosphor-icons/core/assets/regular/trash.svg';
-import type {Alert} from '@vairolar/core/api/alerts';
+import type {Alert} from '@vairolar/core/api/finding/alerts';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import IconButton from '~/component/Button/IconButton';

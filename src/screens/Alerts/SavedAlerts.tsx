@@ -1,7 +1,7 @@
 import BellRinging from '@phosphor-icons/core/assets/regular/bell-ringing.svg';
-import {LEAST_ALERT_SCORE, MAX_ALERTS} from '@vairolar/core/api/alerts';
+import {LEAST_ALERT_SCORE, MAX_ALERTS} from '@vairolar/core/api/finding/alerts';
 import {useTranslation} from 'react-i18next';
-import {removeAlert, useAlerts} from '~/api/alerts-api';
+import {removeAlert, useAlerts} from '~/api/finding/alerts-api';
 import {useAction} from '~/api/use-action';
 import Button from '~/component/Button/Button';
 import ListPage from '~/component/Layout/ListPage';

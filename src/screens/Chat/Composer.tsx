@@ -1,5 +1,5 @@
 import PaperPlane from '@phosphor-icons/core/assets/fill/paper-plane-right-fill.svg';
-import {MAX_MESSAGE_LENGTH, newMessage} from '@vairolar/core/api/chat';
+import {MAX_MESSAGE_LENGTH, newMessage} from '@vairolar/core/api/messages/chat';
 import {checkInput} from '@vairolar/core/check-input';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,7 +11,7 @@ import MessageInput from '~/screens/Chat/MessageInput';
 import {$online} from '~/store/connection';
 import {readDraft, removeDraft, saveDraft} from '~/store/drafts';
 import {$language} from '~/store/language';
-import {chatDraftName} from '~/store/outbox';
+import {chatDraftName} from '~/store/messages/outbox';
 import {toast} from '~/utils/toast';
 
 const COUNT_FROM = MAX_MESSAGE_LENGTH - 200;

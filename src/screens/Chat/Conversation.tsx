@@ -3,7 +3,7 @@ import {useLayoutEffect, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useThread} from '~/api/use-thread';
+import {useThread} from '~/api/messages/use-thread';
 import StaleBanner from '~/component/States/StaleBanner';
 import {chatRows, type ChatRow} from '~/screens/Chat/chat-rows';
 import Composer from '~/screens/Chat/Composer';

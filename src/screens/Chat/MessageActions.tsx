@@ -14,7 +14,7 @@ import Text from '~/component/Text';
 import type {ChatRow} from '~/screens/Chat/chat-rows';
 import {linksIn} from '~/screens/Chat/links';
 import SafetyRows from '~/screens/Trust/Safety/SafetyRows';
-import {removeFromOutbox, type Unsent} from '~/store/outbox';
+import {removeFromOutbox, type Unsent} from '~/store/messages/outbox';
 import {copyText} from '~/utils/copy-text';
 import {personName} from '~/utils/labels';
 

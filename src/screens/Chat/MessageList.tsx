@@ -3,13 +3,13 @@ import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type NativeScrollEvent} from 'react-native';
-import {useReadMark, useUnreadMessages} from '~/api/chat-api';
+import {useReadMark, useUnreadMessages} from '~/api/messages/chat-api';
 import Button from '~/component/Button/Button';
 import IconButton from '~/component/Button/IconButton';
 import type {ChatRow} from '~/screens/Chat/chat-rows';
 import MessageRow from '~/screens/Chat/MessageRow';
-import type {Thread} from '~/store/chat-thread';
-import type {Unsent} from '~/store/outbox';
+import type {Thread} from '~/store/messages/chat-thread';
+import type {Unsent} from '~/store/messages/outbox';
 import {useIsInSight} from '~/utils/use-is-in-sight';
 
 /** Within this share of a screen from the end, the list follows new messages. */

@@ -6,7 +6,7 @@ import IconButton from '~/component/Button/IconButton';
 import Bubble from '~/screens/Chat/Bubble';
 import type {ChatRow} from '~/screens/Chat/chat-rows';
 import DayDivider from '~/screens/Chat/DayDivider';
-import type {Unsent} from '~/store/outbox';
+import type {Unsent} from '~/store/messages/outbox';
 
 type Props = {
   row: ChatRow;

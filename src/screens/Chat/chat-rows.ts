@@ -1,5 +1,5 @@
-import type {Me} from '@vairolar/core/api/accounts';
-import type {Unsent} from '~/store/outbox';
+import type {Me} from '@vairolar/core/api/accounts/accounts';
+import type {Unsent} from '~/store/messages/outbox';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;

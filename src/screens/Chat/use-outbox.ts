@@ -1,9 +1,9 @@
 import {useStore} from '@nanostores/react';
-import type {Message} from '@vairolar/core/api/chat';
+import type {Message} from '@vairolar/core/api/messages/chat';
 import {t} from 'i18next';
 import {useCallback, useMemo} from 'react';
 import {toApiError} from '~/api/api-error';
-import {sendMessage} from '~/api/chat-api';
+import {sendMessage} from '~/api/messages/chat-api';
 import type {ShownMessage} from '~/screens/Chat/chat-rows';
 import {$me} from '~/store/account';
 import {serverNow} from '~/store/clock';
@@ -14,7 +14,7 @@ import {
   addToOutbox,
   removeFromOutbox,
   type Unsent,
-} from '~/store/outbox';
+} from '~/store/messages/outbox';
 import {runtime} from '~/store/runtime';
 import {toast} from '~/utils/toast';
 

@@ -9,7 +9,7 @@ import Button from '~/component/Button/Button';
 import IconButton from '~/component/Button/IconButton';
 import Touchable from '~/component/Button/Touchable';
 import Icon from '~/component/Icons/Icon';
-import type {Direction} from '~/store/swipes';
+import type {Direction} from '~/store/finding/swipes';
 
 type Props = {
   canDecide: boolean;

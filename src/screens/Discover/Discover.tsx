@@ -2,15 +2,15 @@ import {useStore} from '@nanostores/react';
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {View} from 'react-native';
-import {useDeck} from '~/api/deck-api';
+import {useDeck} from '~/api/finding/deck-api';
 import CardStack from '~/screens/Discover/Card/CardStack';
 import DeckActions from '~/screens/Discover/DeckActions';
 import DeckGround from '~/screens/Discover/DeckGround';
 import FilterSheet from '~/screens/Discover/Filters/FilterSheet';
 import StaleStrip from '~/screens/Discover/StaleStrip';
 import {useDecisions} from '~/screens/Discover/use-decisions';
-import {$filters, countFilters} from '~/store/filters';
-import {locate} from '~/store/position';
+import {$filters, countFilters} from '~/store/finding/filters';
+import {locate} from '~/store/finding/position';
 
 const Discover = () => {
   const navigation = useNavigation();

@@ -4,8 +4,8 @@ import Button from '~/component/Button/Button';
 import EmptyState from '~/component/States/EmptyState';
 import AlertButton from '~/screens/Alerts/AlertButton';
 import Widenings from '~/screens/Discover/Filters/Widenings';
-import {$filters} from '~/store/filters';
-import {$position} from '~/store/position';
+import {$filters} from '~/store/finding/filters';
+import {$position} from '~/store/finding/position';
 
 type Props = {onFilter: () => void};
 

@@ -4,7 +4,7 @@ import WifiSlash from '@phosphor-icons/core/assets/regular/wifi-slash.svg';
 import {useTranslation} from 'react-i18next';
 import StatusStrip from '~/screens/Discover/StatusStrip';
 import {useNow} from '~/store/clock';
-import {$queuedCount} from '~/store/swipes';
+import {$queuedCount} from '~/store/finding/swipes';
 import type {Query} from '~/types/query';
 import {formatRelative} from '~/utils/dates';
 

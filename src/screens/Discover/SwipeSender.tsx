@@ -1,6 +1,6 @@
 import {t} from 'i18next';
 import {useEffect} from 'react';
-import {startSendingSwipes, type SwipeOutcome} from '~/api/swipes-api';
+import {startSendingSwipes, type SwipeOutcome} from '~/api/finding/swipes-api';
 import {$toast, toast} from '~/utils/toast';
 
 /** One toast for the lot, and good news never pushes a refusal off the screen. */

@@ -1,11 +1,11 @@
 import {useStore} from '@nanostores/react';
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
-import type {useDeck} from '~/api/deck-api';
-import {swipeTable} from '~/api/swipes-api';
-import {$lastPass, $queuedCount, type Direction} from '~/store/swipes';
+import type {useDeck} from '~/api/finding/deck-api';
+import {swipeTable} from '~/api/finding/swipes-api';
+import {$lastPass, $queuedCount, type Direction} from '~/store/finding/swipes';
 import {haptic} from '~/utils/haptics';
 import {toast} from '~/utils/toast';
 

@@ -1,5 +1,5 @@
 import Scales from '@phosphor-icons/core/assets/regular/scales.svg';
-import type {Dispute} from '@vairolar/core/api/disputes';
+import type {Dispute} from '@vairolar/core/api/money/disputes';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Avatar from '~/component/Avatar';

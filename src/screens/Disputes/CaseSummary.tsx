@@ -1,4 +1,4 @@
-import type {Dispute} from '@vairolar/core/api/disputes';
+import type {Dispute} from '@vairolar/core/api/money/disputes';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Chip from '~/component/Chip';

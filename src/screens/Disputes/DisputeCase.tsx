@@ -1,7 +1,7 @@
 import PaperPlane from '@phosphor-icons/core/assets/regular/paper-plane-tilt.svg';
-import * as disputes from '@vairolar/core/api/disputes';
+import * as disputes from '@vairolar/core/api/money/disputes';
 import {useTranslation} from 'react-i18next';
-import {answerDispute, useDispute} from '~/api/disputes-api';
+import {answerDispute, useDispute} from '~/api/money/disputes-api';
 import {useForm} from '~/api/use-form';
 import FloatingAction from '~/component/Button/FloatingAction';
 import Page from '~/component/Layout/Page';

@@ -1,4 +1,4 @@
-import {MAX_REASON_LENGTH} from '@vairolar/core/api/disputes';
+import {MAX_REASON_LENGTH} from '@vairolar/core/api/money/disputes';
 import type {ComponentProps} from 'react';
 import TextField from '~/component/Inputs/TextField';
 

@@ -1,8 +1,8 @@
 import Plus from '@phosphor-icons/core/assets/regular/plus.svg';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useGmTables, useGmTasks} from '~/api/gm-api';
-import {useWallet} from '~/api/payouts-api';
+import {useGmTables, useGmTasks} from '~/api/tables/gm-api';
+import {useWallet} from '~/api/money/payouts-api';
 import FloatingAction from '~/component/Button/FloatingAction';
 import Page from '~/component/Layout/Page';
 import Section from '~/component/Layout/Section';

@@ -1,4 +1,4 @@
-import {useAttendance, useRequests} from '~/api/gm-api';
+import {useAttendance, useRequests} from '~/api/tables/gm-api';
 import Page from '~/component/Layout/Page';
 import QueryView from '~/component/States/QueryView';
 import Requests from '~/screens/Gm/Requests/Requests';

@@ -1,4 +1,8 @@
-import {useManagedTable, useRequests, useSettledSessions} from '~/api/gm-api';
+import {
+  useManagedTable,
+  useRequests,
+  useSettledSessions,
+} from '~/api/tables/gm-api';
 import Page from '~/component/Layout/Page';
 import QueryView from '~/component/States/QueryView';
 import Requests from '~/screens/Gm/Requests/Requests';

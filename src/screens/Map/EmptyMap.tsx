@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {MapSearch, MapTables} from '~/api/map-api';
+import type {MapSearch, MapTables} from '~/api/finding/map-api';
 import Button from '~/component/Button/Button';
 import Text from '~/component/Text';
 import AlertButton from '~/screens/Alerts/AlertButton';

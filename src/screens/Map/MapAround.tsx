@@ -1,9 +1,9 @@
-import type {City} from '@vairolar/core/api/catalog';
+import type {City} from '@vairolar/core/api/finding/catalog';
 import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useMapTables} from '~/api/map-api';
+import {useMapTables} from '~/api/finding/map-api';
 import {systemLook} from '~/data/system-looks';
 import {isInside, searchFor} from '~/screens/Map/map-area';
 import MapBanners from '~/screens/Map/MapBanners';

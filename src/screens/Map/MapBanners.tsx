@@ -1,6 +1,6 @@
 import GpsSlash from '@phosphor-icons/core/assets/regular/gps-slash.svg';
 import MapTrifold from '@phosphor-icons/core/assets/regular/map-trifold.svg';
-import type {City} from '@vairolar/core/api/catalog';
+import type {City} from '@vairolar/core/api/finding/catalog';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -1,10 +1,10 @@
 import {useBottomSheetScrollableCreator} from '@gorhom/bottom-sheet';
 import {FlashList} from '@shopify/flash-list';
-import type {MapTable} from '@vairolar/core/api/deck';
+import type {MapTable} from '@vairolar/core/api/finding/deck';
 import type {Point} from '@vairolar/core/rules/geo';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import type {MapSearch, useMapTables} from '~/api/map-api';
+import type {MapSearch, useMapTables} from '~/api/finding/map-api';
 import RowsSkeleton from '~/component/Skeletons/RowsSkeleton';
 import Banner from '~/component/States/Banner';
 import {useTranslation} from 'react-i18next';

@@ -1,4 +1,4 @@
-import type {MapTable} from '@vairolar/core/api/deck';
+import type {MapTable} from '@vairolar/core/api/finding/deck';
 import {distanceKm, type Point} from '@vairolar/core/rules/geo';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

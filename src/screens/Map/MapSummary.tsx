@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {useMapTables} from '~/api/map-api';
+import type {useMapTables} from '~/api/finding/map-api';
 import Text from '~/component/Text';
 
 type Props = {query: ReturnType<typeof useMapTables>; count?: number};

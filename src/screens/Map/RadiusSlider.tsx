@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import {MAX_MAP_RADIUS_KM} from '@vairolar/core/api/deck';
+import {MAX_MAP_RADIUS_KM} from '@vairolar/core/api/finding/deck';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Text from '~/component/Text';

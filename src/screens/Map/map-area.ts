@@ -1,6 +1,6 @@
-import {MAX_MAP_RADIUS_KM} from '@vairolar/core/api/deck';
+import {MAX_MAP_RADIUS_KM} from '@vairolar/core/api/finding/deck';
 import {distanceKm, type Point} from '@vairolar/core/rules/geo';
-import type {MapSearch} from '~/api/map-api';
+import type {MapSearch} from '~/api/finding/map-api';
 import type {MapArea} from '~/types/device';
 
 /** How much of the view's shorter side the circle takes. */

@@ -1,10 +1,10 @@
 import {useStore} from '@nanostores/react';
-import type {City} from '@vairolar/core/api/catalog';
+import type {City} from '@vairolar/core/api/finding/catalog';
 import {distanceKm} from '@vairolar/core/rules/geo';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {AppState} from 'react-native';
-import {lastMapSearch, type MapSearch} from '~/api/map-api';
-import {$locationAsked, $position, locate} from '~/store/position';
+import {lastMapSearch, type MapSearch} from '~/api/finding/map-api';
+import {$locationAsked, $position, locate} from '~/store/finding/position';
 import type {LocationAnswer, MapArea} from '~/types/device';
 import {useLatest} from '~/utils/use-latest';
 

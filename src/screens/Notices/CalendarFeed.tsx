@@ -5,7 +5,7 @@ import GoogleLogo from '@phosphor-icons/core/assets/regular/google-logo.svg';
 import OutlookLogo from '@phosphor-icons/core/assets/regular/microsoft-outlook-logo.svg';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useFeedLink} from '~/api/notices-api';
+import {useFeedLink} from '~/api/messages/notices-api';
 import FloatingAction from '~/component/Button/FloatingAction';
 import Icon from '~/component/Icons/Icon';
 import Card from '~/component/Layout/Card';

@@ -1,7 +1,7 @@
 import Bird from '@phosphor-icons/core/assets/regular/bird.svg';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {markRead, useInbox} from '~/api/notices-api';
+import {markRead, useInbox} from '~/api/messages/notices-api';
 import Button from '~/component/Button/Button';
 import ListPage from '~/component/Layout/ListPage';
 import EmptyState from '~/component/States/EmptyState';

@@ -3,7 +3,7 @@ import {
   StackActions,
   type NavigationAction,
 } from '@react-navigation/native';
-import type {Notice, NoticeScreen} from '@vairolar/core/api/notices';
+import type {Notice, NoticeScreen} from '@vairolar/core/api/messages/notices';
 import type {Routes, Segment} from '~/types/routes';
 
 const push = <Name extends keyof Routes>(name: Name, params?: Routes[Name]) =>

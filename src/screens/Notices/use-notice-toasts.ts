@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {Notice} from '@vairolar/core/api/notices';
+import type {Notice} from '@vairolar/core/api/messages/notices';
 import {t} from 'i18next';
 import {useEffect, useRef} from 'react';
 import {NOTICE_BURST_MS, useSocketEvent} from '~/api/socket';

@@ -4,7 +4,7 @@ import Trash from '@phosphor-icons/core/assets/regular/trash.svg';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {removeAvatar, saveAvatar} from '~/api/accounts-api';
+import {removeAvatar, saveAvatar} from '~/api/accounts/accounts-api';
 import {useAction} from '~/api/use-action';
 import Avatar from '~/component/Avatar';
 import Button from '~/component/Button/Button';

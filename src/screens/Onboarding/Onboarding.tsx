@@ -3,7 +3,7 @@ import ArrowLeft from '@phosphor-icons/core/assets/regular/arrow-left.svg';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {signOut} from '~/api/accounts-api';
+import {signOut} from '~/api/accounts/accounts-api';
 import {useAction} from '~/api/use-action';
 import FloatingAction from '~/component/Button/FloatingAction';
 import IconButton from '~/component/Button/IconButton';

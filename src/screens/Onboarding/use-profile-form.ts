@@ -1,6 +1,6 @@
-import {profileForm, type Me} from '@vairolar/core/api/accounts';
+import {profileForm, type Me} from '@vairolar/core/api/accounts/accounts';
 import {availabilityOf, slotMaskOf} from '@vairolar/core/rules/slots';
-import {saveProfile} from '~/api/accounts-api';
+import {saveProfile} from '~/api/accounts/accounts-api';
 import {useForm, type Form} from '~/api/use-form';
 import {$me} from '~/store/account';
 

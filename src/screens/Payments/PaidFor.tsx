@@ -1,4 +1,4 @@
-import type {ListedPayment} from '@vairolar/core/api/payments';
+import type {ListedPayment} from '@vairolar/core/api/money/payments';
 import {View} from 'react-native';
 import SystemEmblem from '~/component/Icons/SystemEmblem';
 import Text from '~/component/Text';

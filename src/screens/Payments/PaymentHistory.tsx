@@ -1,6 +1,6 @@
 import Coins from '@phosphor-icons/core/assets/regular/coins.svg';
 import {useTranslation} from 'react-i18next';
-import {usePaymentHistory} from '~/api/payments-api';
+import {usePaymentHistory} from '~/api/money/payments-api';
 import Button from '~/component/Button/Button';
 import ListPage from '~/component/Layout/ListPage';
 import EmptyState from '~/component/States/EmptyState';

@@ -2,7 +2,7 @@ import CalendarCheck from '@phosphor-icons/core/assets/regular/calendar-check.sv
 import Hourglass from '@phosphor-icons/core/assets/regular/hourglass.svg';
 import PaperPlaneTilt from '@phosphor-icons/core/assets/regular/paper-plane-tilt.svg';
 import Scales from '@phosphor-icons/core/assets/regular/scales.svg';
-import type {Wallet} from '@vairolar/core/api/wallet';
+import type {Wallet} from '@vairolar/core/api/money/wallet';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Card from '~/component/Layout/Card';

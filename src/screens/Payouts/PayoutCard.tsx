@@ -2,7 +2,7 @@ import ArrowsLeftRight from '@phosphor-icons/core/assets/regular/arrows-left-rig
 import CheckCircle from '@phosphor-icons/core/assets/regular/check-circle.svg';
 import Clock from '@phosphor-icons/core/assets/regular/clock.svg';
 import WarningCircle from '@phosphor-icons/core/assets/regular/warning-circle.svg';
-import type {Payout} from '@vairolar/core/api/payouts';
+import type {Payout} from '@vairolar/core/api/money/payouts';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Chip from '~/component/Chip';

@@ -1,6 +1,6 @@
 import {useStore} from '@nanostores/react';
 import {useTranslation} from 'react-i18next';
-import {useWallet} from '~/api/payouts-api';
+import {useWallet} from '~/api/money/payouts-api';
 import Page from '~/component/Layout/Page';
 import LinesSkeleton from '~/component/Skeletons/LinesSkeleton';
 import QueryView from '~/component/States/QueryView';

@@ -1,10 +1,10 @@
 import ArrowsClockwise from '@phosphor-icons/core/assets/regular/arrows-clockwise.svg';
 import Receipt from '@phosphor-icons/core/assets/regular/receipt.svg';
 import {useNavigation} from '@react-navigation/native';
-import type {Wallet} from '@vairolar/core/api/wallet';
+import type {Wallet} from '@vairolar/core/api/money/wallet';
 import {MIN_PAYOUT_CENTS} from '@vairolar/core/rules/payouts';
 import {useTranslation} from 'react-i18next';
-import {saveWallet} from '~/api/payouts-api';
+import {saveWallet} from '~/api/money/payouts-api';
 import {useAction} from '~/api/use-action';
 import LinkRow from '~/component/Rows/LinkRow';
 import RowGroup from '~/component/Rows/RowGroup';

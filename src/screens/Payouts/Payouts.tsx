@@ -1,6 +1,6 @@
 import TreasureChest from '@phosphor-icons/core/assets/regular/treasure-chest.svg';
 import {useTranslation} from 'react-i18next';
-import {usePayouts, useWallet} from '~/api/payouts-api';
+import {usePayouts, useWallet} from '~/api/money/payouts-api';
 import ListPage from '~/component/Layout/ListPage';
 import Section from '~/component/Layout/Section';
 import LinesSkeleton from '~/component/Skeletons/LinesSkeleton';

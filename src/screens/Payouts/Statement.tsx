@@ -2,7 +2,7 @@ import Campfire from '@phosphor-icons/core/assets/regular/campfire.svg';
 import Export from '@phosphor-icons/core/assets/regular/export.svg';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {shareStatement, useStatement} from '~/api/payouts-api';
+import {shareStatement, useStatement} from '~/api/money/payouts-api';
 import {useAction} from '~/api/use-action';
 import FloatingAction from '~/component/Button/FloatingAction';
 import ListPage from '~/component/Layout/ListPage';

@@ -1,7 +1,7 @@
 import HandCoins from '@phosphor-icons/core/assets/regular/hand-coins.svg';
 import Plus from '@phosphor-icons/core/assets/regular/plus.svg';
 import {useNavigation} from '@react-navigation/native';
-import type {Wallet} from '@vairolar/core/api/wallet';
+import type {Wallet} from '@vairolar/core/api/money/wallet';
 import {MIN_PAYOUT_CENTS} from '@vairolar/core/rules/payouts';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';

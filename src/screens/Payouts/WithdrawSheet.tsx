@@ -1,11 +1,11 @@
 import ArrowsLeftRight from '@phosphor-icons/core/assets/regular/arrows-left-right.svg';
-import {payoutCents} from '@vairolar/core/api/payouts';
-import type {Wallet} from '@vairolar/core/api/wallet';
+import {payoutCents} from '@vairolar/core/api/money/payouts';
+import type {Wallet} from '@vairolar/core/api/money/wallet';
 import {typedAmount} from '@vairolar/core/fields/money';
 import {MIN_PAYOUT_CENTS} from '@vairolar/core/rules/payouts';
 import {useTranslation} from 'react-i18next';
 import * as v from 'valibot';
-import {useWithdraw} from '~/api/payouts-api';
+import {useWithdraw} from '~/api/money/payouts-api';
 import {useForm} from '~/api/use-form';
 import Button from '~/component/Button/Button';
 import Chip from '~/component/Chip';

@@ -2,7 +2,7 @@ import {formatCnpj} from '@brazilian-utils/brazilian-utils/format-cnpj';
 import {formatCpf} from '@brazilian-utils/brazilian-utils/format-cpf';
 import CurrencyCircleDollar from '@phosphor-icons/core/assets/regular/currency-circle-dollar.svg';
 import PixLogo from '@phosphor-icons/core/assets/regular/pix-logo.svg';
-import type {WalletChange} from '@vairolar/core/api/wallet';
+import type {WalletChange} from '@vairolar/core/api/money/wallet';
 import type {PixKeyKind} from '@vairolar/core/fields/pix-key';
 import {networkOf, type UsdtNetwork} from '@vairolar/core/rules/payouts';
 import i18next, {t} from 'i18next';

@@ -1,5 +1,5 @@
 import MapPin from '@phosphor-icons/core/assets/regular/map-pin.svg';
-import type {City} from '@vairolar/core/api/catalog';
+import type {City} from '@vairolar/core/api/finding/catalog';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {FieldProps} from '~/component/Inputs/Field';

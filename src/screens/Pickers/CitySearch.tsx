@@ -1,5 +1,5 @@
 import MapTrifold from '@phosphor-icons/core/assets/regular/map-trifold.svg';
-import {searchCities, type City} from '@vairolar/core/api/catalog';
+import {searchCities, type City} from '@vairolar/core/api/finding/catalog';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useQuery} from '~/api/use-query';

@@ -1,5 +1,5 @@
 import BookOpen from '@phosphor-icons/core/assets/regular/book-open.svg';
-import type {GameSystem} from '@vairolar/core/api/catalog';
+import type {GameSystem} from '@vairolar/core/api/finding/catalog';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {FieldProps} from '~/component/Inputs/Field';

@@ -3,7 +3,7 @@ import {
   addSystem,
   searchSystems,
   type GameSystem,
-} from '@vairolar/core/api/catalog';
+} from '@vairolar/core/api/finding/catalog';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as v from 'valibot';

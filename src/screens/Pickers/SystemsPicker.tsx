@@ -1,5 +1,8 @@
 import MagnifyingGlass from '@phosphor-icons/core/assets/regular/magnifying-glass.svg';
-import {searchSystems, type GameSystem} from '@vairolar/core/api/catalog';
+import {
+  searchSystems,
+  type GameSystem,
+} from '@vairolar/core/api/finding/catalog';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -1,4 +1,4 @@
-import {useDeletionPreview} from '~/api/accounts-api';
+import {useDeletionPreview} from '~/api/accounts/accounts-api';
 import Page from '~/component/Layout/Page';
 import QueryView from '~/component/States/QueryView';
 import Consequences from '~/screens/Settings/Deletion/Consequences';

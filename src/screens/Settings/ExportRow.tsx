@@ -1,6 +1,6 @@
 import DownloadSimple from '@phosphor-icons/core/assets/regular/download-simple.svg';
 import {useTranslation} from 'react-i18next';
-import {shareOwnData} from '~/api/accounts-api';
+import {shareOwnData} from '~/api/accounts/accounts-api';
 import {useAction} from '~/api/use-action';
 import LinkRow from '~/component/Rows/LinkRow';
 

@@ -1,6 +1,6 @@
 import {useStore} from '@nanostores/react';
 import {useTranslation} from 'react-i18next';
-import {savePreferences} from '~/api/accounts-api';
+import {savePreferences} from '~/api/accounts/accounts-api';
 import {useAction} from '~/api/use-action';
 import SegmentedControl from '~/component/Inputs/SegmentedControl';
 import Section from '~/component/Layout/Section';

@@ -2,7 +2,7 @@ import Devices from '@phosphor-icons/core/assets/regular/devices.svg';
 import SignOut from '@phosphor-icons/core/assets/regular/sign-out.svg';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {signOut} from '~/api/accounts-api';
+import {signOut} from '~/api/accounts/accounts-api';
 import {useAction} from '~/api/use-action';
 import LinkRow from '~/component/Rows/LinkRow';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';

@@ -1,8 +1,8 @@
 import {useStore} from '@nanostores/react';
-import type {NoticeTopic} from '@vairolar/core/api/accounts';
+import type {NoticeTopic} from '@vairolar/core/api/accounts/accounts';
 import {atom} from 'nanostores';
 import {useState} from 'react';
-import {savePreferences} from '~/api/accounts-api';
+import {savePreferences} from '~/api/accounts/accounts-api';
 import {useAction} from '~/api/use-action';
 import {$me} from '~/store/account';
 

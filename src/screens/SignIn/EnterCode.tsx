@@ -1,11 +1,11 @@
 import {useStore} from '@nanostores/react';
 import ArrowLeft from '@phosphor-icons/core/assets/regular/arrow-left.svg';
-import {verifyCode} from '@vairolar/core/api/accounts';
+import {verifyCode} from '@vairolar/core/api/accounts/accounts';
 import {emailedCode} from '@vairolar/core/fields/email';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import * as v from 'valibot';
-import {signIn} from '~/api/accounts-api';
+import {signIn} from '~/api/accounts/accounts-api';
 import {useForm} from '~/api/use-form';
 import Button from '~/component/Button/Button';
 import FloatingAction from '~/component/Button/FloatingAction';

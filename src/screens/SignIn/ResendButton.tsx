@@ -1,6 +1,6 @@
 import {useStore} from '@nanostores/react';
 import {useTranslation} from 'react-i18next';
-import {sendCode} from '~/api/accounts-api';
+import {sendCode} from '~/api/accounts/accounts-api';
 import {useAction} from '~/api/use-action';
 import Button from '~/component/Button/Button';
 import {$signIn} from '~/store/account';

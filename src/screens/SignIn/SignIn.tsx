@@ -1,9 +1,9 @@
 import EnvelopeSimple from '@phosphor-icons/core/assets/regular/envelope-simple.svg';
-import {requestCode} from '@vairolar/core/api/accounts';
+import {requestCode} from '@vairolar/core/api/accounts/accounts';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {sendCode} from '~/api/accounts-api';
+import {sendCode} from '~/api/accounts/accounts-api';
 import {useForm} from '~/api/use-form';
 import FloatingAction from '~/component/Button/FloatingAction';
 import TextField from '~/component/Inputs/TextField';

@@ -1,7 +1,7 @@
 import ShareNetwork from '@phosphor-icons/core/assets/regular/share-network.svg';
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
-import {shareTable} from '~/api/tables-api';
+import {shareTable} from '~/api/tables/tables-api';
 import {useAction} from '~/api/use-action';
 import IconButton from '~/component/Button/IconButton';
 

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import type {KnownTable} from '~/api/tables-api';
+import type {KnownTable} from '~/api/tables/tables-api';
 import LinesSkeleton from '~/component/Skeletons/LinesSkeleton';
 import Banner from '~/component/States/Banner';
 import SeatBanner from '~/screens/Table/Seat/SeatBanner';

@@ -1,5 +1,5 @@
-import type {MapTable} from '@vairolar/core/api/deck';
-import type {TableDetail} from '@vairolar/core/api/tables';
+import type {MapTable} from '@vairolar/core/api/finding/deck';
+import type {TableDetail} from '@vairolar/core/api/tables/tables';
 import {t} from 'i18next';
 import {formatInstant} from '~/utils/dates';
 import {cityName} from '~/utils/labels';

@@ -1,5 +1,5 @@
-import type {Me} from '@vairolar/core/api/accounts';
-import type {TableDetail} from '@vairolar/core/api/tables';
+import type {Me} from '@vairolar/core/api/accounts/accounts';
+import type {TableDetail} from '@vairolar/core/api/tables/tables';
 import type {Schedule} from '@vairolar/core/fields/calendar';
 import {typedPrice} from '@vairolar/core/fields/money';
 import * as v from 'valibot';

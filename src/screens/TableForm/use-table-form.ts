@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {typedTableForm} from '@vairolar/core/api/table-form';
-import type {TableDetail} from '@vairolar/core/api/tables';
+import {typedTableForm} from '@vairolar/core/api/tables/table-form';
+import type {TableDetail} from '@vairolar/core/api/tables/tables';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {createTable, editTable} from '~/api/gm-api';
+import {createTable, editTable} from '~/api/tables/gm-api';
 import {useForm, type Form} from '~/api/use-form';
 import {useFinish} from '~/screens/TableForm/Frame/use-finish';
 import {scheduleLike} from '~/screens/TableForm/Schedule/plan-dates';

@@ -1,9 +1,9 @@
 import HandPeace from '@phosphor-icons/core/assets/regular/hand-peace.svg';
-import type {Person} from '@vairolar/core/api/accounts';
+import type {Person} from '@vairolar/core/api/accounts/accounts';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useBlockedPeople} from '~/api/people-api';
+import {useBlockedPeople} from '~/api/trust/people-api';
 import Button from '~/component/Button/Button';
 import ListPage from '~/component/Layout/ListPage';
 import EmptyState from '~/component/States/EmptyState';

@@ -1,10 +1,10 @@
 import EyeSlash from '@phosphor-icons/core/assets/regular/eye-slash.svg';
 import Flag from '@phosphor-icons/core/assets/regular/flag.svg';
-import type {Person} from '@vairolar/core/api/accounts';
-import * as reports from '@vairolar/core/api/reports';
+import type {Person} from '@vairolar/core/api/accounts/accounts';
+import * as reports from '@vairolar/core/api/trust/reports';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {fileReport} from '~/api/reports-api';
+import {fileReport} from '~/api/trust/reports-api';
 import {useForm} from '~/api/use-form';
 import FloatingAction from '~/component/Button/FloatingAction';
 import ChoiceList from '~/component/Inputs/ChoiceList';

@@ -2,7 +2,7 @@ import SealCheck from '@phosphor-icons/core/assets/regular/seal-check.svg';
 import Star from '@phosphor-icons/core/assets/regular/star.svg';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useOwnReview} from '~/api/reviews-api';
+import {useOwnReview} from '~/api/trust/reviews-api';
 import Page from '~/component/Layout/Page';
 import LinesSkeleton from '~/component/Skeletons/LinesSkeleton';
 import EmptyState from '~/component/States/EmptyState';

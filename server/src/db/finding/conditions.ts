@@ -1,5 +1,5 @@
 import {sql, type Expression} from 'kysely';
-import type {DeckFilters} from '@vairolar/core/api/deck';
+import type {DeckFilters} from '@vairolar/core/api/finding/deck';
 import type {Point} from '@vairolar/core/rules/geo';
 import {kmFrom} from './distance';
 

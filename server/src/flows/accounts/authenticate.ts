@@ -3,7 +3,7 @@ import {subHours} from 'date-fns/subHours';
 import type {Context} from '../../context';
 import {prepared} from '../../db/prepared';
 import {reason, Refusal} from '../../rules/refusal';
-import type {Viewer} from '../../rules/viewer';
+import type {Viewer} from '../../rules/tables/viewer';
 import {hashToken, TOKEN_IDLE_DAYS} from '../../steps/accounts/tokens';
 
 const SIGNED_OUT = reason(

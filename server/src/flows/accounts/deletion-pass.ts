@@ -2,7 +2,7 @@ import {timingSafeEqual} from 'node:crypto';
 import {addMinutes} from 'date-fns/addMinutes';
 import type {Language} from '@vairolar/core/language';
 import type {Context} from '../../context';
-import {CODE_EXPIRED} from '../../rules/code-reasons';
+import {CODE_EXPIRED} from '../../rules/accounts/code-reasons';
 import {refuseIf} from '../../rules/refusal';
 import {sendCode, spendCode} from '../../steps/accounts/emailed-codes';
 import {keyedHash} from '../../db/keyed-hash';

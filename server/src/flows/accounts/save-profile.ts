@@ -1,6 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import type {Updateable} from 'kysely';
-import type {NoticeTopic, ProfileForm} from '@vairolar/core/api/accounts';
+import type {
+  NoticeTopic,
+  ProfileForm,
+} from '@vairolar/core/api/accounts/accounts';
 import type {Language} from '@vairolar/core/language';
 import {slotMaskOf} from '@vairolar/core/rules/slots';
 import {styleMaskOf} from '@vairolar/core/rules/styles';

@@ -1,5 +1,5 @@
-import {MAX_ALERTS, type AlertForm} from '@vairolar/core/api/alerts';
-import type {City} from '@vairolar/core/api/catalog';
+import {MAX_ALERTS, type AlertForm} from '@vairolar/core/api/finding/alerts';
+import type {City} from '@vairolar/core/api/finding/catalog';
 import {alertFiltersOf, hasFilters} from '@vairolar/core/rules/alert-filters';
 import {distanceKm, type Point} from '@vairolar/core/rules/geo';
 import {allCities} from '../../catalog/cities';

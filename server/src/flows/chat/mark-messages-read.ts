@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import type {Context} from '../../context';
-import {enterChat, lastNumberAt} from '../../db/chat';
+import {enterChat, lastNumberAt} from '../../db/tables/chat';
 
 /** The mark never goes back, nor past the last message. */
 export const markMessagesRead = async (

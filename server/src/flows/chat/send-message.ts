@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
-import type {NewMessage} from '@vairolar/core/api/chat';
+import type {NewMessage} from '@vairolar/core/api/messages/chat';
 import type {Context} from '../../context';
-import {enterChat, lastNumberAt} from '../../db/chat';
+import {enterChat, lastNumberAt} from '../../db/tables/chat';
 import {lockName} from '../../db/lock-name';
 import {transact} from '../../db/transaction';
 import {ID_TAKEN, Refusal} from '../../rules/refusal';

@@ -1,7 +1,7 @@
 import type {Context} from '../../context';
 import {notFound, paymentById} from '../../db/find';
 import {aboutPayment, tell} from '../../notices/tell';
-import {whyNotItsGm} from '../../rules/gm-payments';
+import {whyNotItsGm} from '../../rules/money/gm-payments';
 import {reason, refuseIf} from '../../rules/refusal';
 import {changeTable} from '../../steps/tables/change-table';
 

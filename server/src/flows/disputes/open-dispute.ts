@@ -1,10 +1,10 @@
-import type {NewDispute} from '@vairolar/core/api/disputes';
+import type {NewDispute} from '@vairolar/core/api/money/disputes';
 import type {Context} from '../../context';
 import {paymentById} from '../../db/find';
 import {aboutPayment, aboutSession, tell} from '../../notices/tell';
 import {NOT_FOUND, refuseIf} from '../../rules/refusal';
-import {whyNot} from '../../rules/session-actions';
-import {NO_HELD_PAYMENT} from '../../rules/session-reasons';
+import {whyNot} from '../../rules/tables/session-actions';
+import {NO_HELD_PAYMENT} from '../../rules/tables/session-reasons';
 import {changeSession} from '../../steps/sessions/act-on-session';
 
 /** Writes the dispute. The session's duties then mark it disputed and stop its release. */

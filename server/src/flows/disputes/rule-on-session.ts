@@ -6,7 +6,7 @@ import {
   heldPayments,
   type Session,
   type TableState,
-} from '../../rules/table-state';
+} from '../../rules/tables/table-state';
 import {settleDispute, type Outcome} from '../../steps/disputes/settle-dispute';
 import {partiesTo, refuseIfParty} from '../../steps/operator/impartiality';
 import {logAction, type Warrant} from '../../steps/operator/log-action';

@@ -9,7 +9,7 @@ import {
   findDifferences,
   type Difference,
 } from '../../money/differences';
-import {bankingDayOf, dayAfter} from '../../rules/banking-days';
+import {bankingDayOf, dayAfter} from '../../rules/money/banking-days';
 
 // A charge that can never be looked up must not hide the day's differences for good.
 const LOOK_UP_PATIENCE_HOURS = 6;

@@ -11,7 +11,7 @@ import {
   bankingDayOf,
   dayAfter,
   startOfBankingDay,
-} from '../../rules/banking-days';
+} from '../../rules/money/banking-days';
 
 const planDay = (db: Db, day: string) =>
   db

@@ -1,4 +1,4 @@
-import type {WalletChange} from '@vairolar/core/api/wallet';
+import type {WalletChange} from '@vairolar/core/api/money/wallet';
 import type {Context} from '../../context';
 import {transact} from '../../db/transaction';
 import {lockWallet} from '../../money/payouts';

@@ -1,7 +1,11 @@
 import type {Context} from '../../context';
 import {paymentById} from '../../db/find';
 import {refundPayments} from '../../money/hold';
-import {NOT_HELD, whyNotFavour, whyNotItsGm} from '../../rules/gm-payments';
+import {
+  NOT_HELD,
+  whyNotFavour,
+  whyNotItsGm,
+} from '../../rules/money/gm-payments';
 import {Refusal, refuseIf} from '../../rules/refusal';
 import {changeSession} from '../../steps/sessions/act-on-session';
 import {setAttendance} from '../../steps/sessions/update-session';

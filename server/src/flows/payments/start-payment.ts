@@ -1,5 +1,5 @@
 import {addMinutes} from 'date-fns/addMinutes';
-import type {PaymentOrder} from '@vairolar/core/api/payments';
+import type {PaymentOrder} from '@vairolar/core/api/money/payments';
 import {formatCents} from '@vairolar/core/rules/money';
 import type {Context} from '../../context';
 import {paymentById} from '../../db/find';
@@ -15,9 +15,9 @@ import {
   providerOf,
 } from '../../money/provider';
 import {ID_TAKEN, reason, Refusal, refuseIf} from '../../rules/refusal';
-import {whyNot} from '../../rules/session-actions';
-import {NOT_ACCEPTED} from '../../rules/session-reasons';
-import {memberOf} from '../../rules/table-state';
+import {whyNot} from '../../rules/tables/session-actions';
+import {NOT_ACCEPTED} from '../../rules/tables/session-reasons';
+import {memberOf} from '../../rules/tables/table-state';
 import {newToken} from '../../steps/accounts/tokens';
 import {changeSession} from '../../steps/sessions/act-on-session';
 

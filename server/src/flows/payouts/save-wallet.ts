@@ -1,10 +1,10 @@
-import type {WalletChange} from '@vairolar/core/api/wallet';
+import type {WalletChange} from '@vairolar/core/api/money/wallet';
 import type {Language} from '@vairolar/core/language';
 import type {Context} from '../../context';
 import type {Row} from '../../db/connection';
 import {transact} from '../../db/transaction';
 import {lockWallet} from '../../money/payouts';
-import {CODE_EXPIRED} from '../../rules/code-reasons';
+import {CODE_EXPIRED} from '../../rules/accounts/code-reasons';
 import {reason, Refusal} from '../../rules/refusal';
 import {sendCode, spendCode} from '../../steps/accounts/emailed-codes';
 import {changeWallet, redirects} from '../../steps/payouts/change-wallet';

@@ -4,7 +4,7 @@ import type {Context} from '../../context';
 import type {Db} from '../../db/connection';
 import {transact, type Work} from '../../db/transaction';
 import {lockWallet, queuePayout} from '../../money/payouts';
-import {bankingDayOf, endOfBankingDay} from '../../rules/banking-days';
+import {bankingDayOf, endOfBankingDay} from '../../rules/money/banking-days';
 
 // The conditions are those of the index on auto_at, so wallets with nothing to send cost nothing.
 const claimWallet = ({db, now}: Work) =>

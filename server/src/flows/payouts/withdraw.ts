@@ -1,4 +1,4 @@
-import type {Withdrawal} from '@vairolar/core/api/payouts';
+import type {Withdrawal} from '@vairolar/core/api/money/payouts';
 import {formatCents} from '@vairolar/core/rules/money';
 import type {Context} from '../../context';
 import {transact} from '../../db/transaction';

@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
-import {MAX_REASON_LENGTH} from '@vairolar/core/api/disputes';
-import type {NewReport} from '@vairolar/core/api/reports';
+import {MAX_REASON_LENGTH} from '@vairolar/core/api/money/disputes';
+import type {NewReport} from '@vairolar/core/api/trust/reports';
 import type {Context} from '../../context';
 import {transact} from '../../db/transaction';
 import {NOT_FOUND, reason, Refusal, refuseIf} from '../../rules/refusal';

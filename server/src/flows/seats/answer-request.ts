@@ -1,16 +1,16 @@
-import {updateMembership} from '../../db/seats';
+import {updateMembership} from '../../db/tables/seats';
 import {tableRoom, userRoom} from '../../notices/rooms';
 import {tell} from '../../notices/tell';
-import {graceFrom} from '../../rules/dues';
+import {graceFrom} from '../../rules/tables/dues';
 import {refuseIf} from '../../rules/refusal';
-import {NOT_A_REQUEST, TABLE_FULL} from '../../rules/seats';
+import {NOT_A_REQUEST, TABLE_FULL} from '../../rules/tables/seats';
 import {
   attendanceOf,
   hasPaidAhead,
   openSeats,
   openSessions,
   sessionsToCome,
-} from '../../rules/table-state';
+} from '../../rules/tables/table-state';
 import {membershipFlow} from '../../steps/seats/membership-flow';
 import {setAttendance} from '../../steps/sessions/update-session';
 

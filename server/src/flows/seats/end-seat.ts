@@ -1,5 +1,5 @@
 import {reason, refuseIf} from '../../rules/refusal';
-import {isLive} from '../../rules/seats';
+import {isLive} from '../../rules/tables/seats';
 import {endMembership} from '../../steps/seats/end-membership';
 import {membershipFlow} from '../../steps/seats/membership-flow';
 

@@ -1,7 +1,7 @@
 import type {Context} from '../../context';
 import type {Db} from '../../db/connection';
 import {notFound} from '../../db/find';
-import {latestMembership} from '../../db/seats';
+import {latestMembership} from '../../db/tables/seats';
 import {fileRequest} from '../../steps/seats/file-request';
 import {changeTable} from '../../steps/tables/change-table';
 

@@ -1,8 +1,12 @@
 import type {Context} from '../../context';
-import {areEstranged} from '../../db/blocks';
-import {latestMembership, stopWaiting, waitlistPosition} from '../../db/seats';
+import {areEstranged} from '../../db/trust/blocks';
+import {
+  latestMembership,
+  stopWaiting,
+  waitlistPosition,
+} from '../../db/tables/seats';
 import {NOT_FOUND, refuseIf} from '../../rules/refusal';
-import {ALREADY_AT_TABLE, isLive, whyNotWait} from '../../rules/seats';
+import {ALREADY_AT_TABLE, isLive, whyNotWait} from '../../rules/tables/seats';
 import {changeTable} from '../../steps/tables/change-table';
 
 /** Answers the player's place in line. Joining again keeps it. */

@@ -2,8 +2,8 @@ import type {Schedule} from '@vairolar/core/fields/calendar';
 import type {Context} from '../../context';
 import {tell} from '../../notices/tell';
 import {refuseIf} from '../../rules/refusal';
-import {TABLE_CLOSED} from '../../rules/seats';
-import {playerIds} from '../../rules/table-state';
+import {TABLE_CLOSED} from '../../rules/tables/seats';
+import {playerIds} from '../../rules/tables/table-state';
 import {scheduleSessions} from '../../steps/sessions/schedule-sessions';
 import {changeOwnTable} from '../../steps/tables/change-table';
 

@@ -1,8 +1,8 @@
-import type {Scope} from '@vairolar/core/api/sessions';
+import type {Scope} from '@vairolar/core/api/tables/sessions';
 import type {Context} from '../../context';
 import {aboutSession, tell} from '../../notices/tell';
-import {sessionsInScope} from '../../rules/refunds';
-import {playerIds} from '../../rules/table-state';
+import {sessionsInScope} from '../../rules/money/refunds';
+import {playerIds} from '../../rules/tables/table-state';
 import {actOnSession} from '../../steps/sessions/act-on-session';
 import {cancelSessions} from '../../steps/sessions/cancel-sessions';
 

@@ -1,8 +1,8 @@
 import type {Context} from '../../context';
 import {aboutSession, tell} from '../../notices/tell';
-import {releaseAtOf} from '../../rules/confirmation';
-import {whyNot} from '../../rules/session-actions';
-import {heldPayments} from '../../rules/table-state';
+import {releaseAtOf} from '../../rules/tables/confirmation';
+import {whyNot} from '../../rules/tables/session-actions';
+import {heldPayments} from '../../rules/tables/table-state';
 import {actOnSession} from '../../steps/sessions/act-on-session';
 import {
   setAttendance,

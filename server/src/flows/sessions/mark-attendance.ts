@@ -1,6 +1,6 @@
 import type {Context} from '../../context';
 import {NOT_FOUND, refuseIf} from '../../rules/refusal';
-import {attendanceOf, memberOf} from '../../rules/table-state';
+import {attendanceOf, memberOf} from '../../rules/tables/table-state';
 import {actOnSession} from '../../steps/sessions/act-on-session';
 import {setAttendance} from '../../steps/sessions/update-session';
 

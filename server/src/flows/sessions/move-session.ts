@@ -1,18 +1,18 @@
 import {addMilliseconds} from 'date-fns/addMilliseconds';
-import type {Move} from '@vairolar/core/api/sessions';
+import type {Move} from '@vairolar/core/api/tables/sessions';
 import type {Context} from '../../context';
 import type {Work} from '../../db/transaction';
 import {aboutSession, tell} from '../../notices/tell';
-import {sessionsInScope} from '../../rules/refunds';
+import {sessionsInScope} from '../../rules/money/refunds';
 import {refuseIf} from '../../rules/refusal';
-import {TIME_TAKEN} from '../../rules/session-reasons';
+import {TIME_TAKEN} from '../../rules/tables/session-reasons';
 import {
   endOf,
   playerIds,
   sessionsToCome,
   type Session,
   type TableState,
-} from '../../rules/table-state';
+} from '../../rules/tables/table-state';
 import {dateIn, instantAt} from '../../rules/zones';
 import {allowFreeSkip} from '../../steps/payments/allow-free-skip';
 import {actOnSession} from '../../steps/sessions/act-on-session';

@@ -1,6 +1,6 @@
 import type {Context} from '../../context';
 import {aboutSession, tell} from '../../notices/tell';
-import {groupOf} from '../../rules/table-state';
+import {groupOf} from '../../rules/tables/table-state';
 import {actOnSession} from '../../steps/sessions/act-on-session';
 import {updateSession} from '../../steps/sessions/update-session';
 

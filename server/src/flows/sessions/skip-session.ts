@@ -1,10 +1,10 @@
 import type {Context} from '../../context';
-import {updateMembership} from '../../db/seats';
+import {updateMembership} from '../../db/tables/seats';
 import {refundPayments} from '../../money/hold';
 import {cancelPending} from '../../money/payment-status';
 import {aboutSession, tell} from '../../notices/tell';
-import {graceAfterSkip, whenPlayerBacksOut} from '../../rules/refunds';
-import {attendanceOf, memberOf} from '../../rules/table-state';
+import {graceAfterSkip, whenPlayerBacksOut} from '../../rules/money/refunds';
+import {attendanceOf, memberOf} from '../../rules/tables/table-state';
 import {actOnSession} from '../../steps/sessions/act-on-session';
 import {setAttendance} from '../../steps/sessions/update-session';
 

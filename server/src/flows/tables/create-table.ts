@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import type {NewTableForm} from '@vairolar/core/api/table-form';
+import type {NewTableForm} from '@vairolar/core/api/tables/table-form';
 import type {Context} from '../../context';
 import {transact} from '../../db/transaction';
 import {ID_TAKEN, PAYMENTS_UNAVAILABLE, refuseIf} from '../../rules/refusal';
-import type {Viewer} from '../../rules/viewer';
+import type {Viewer} from '../../rules/tables/viewer';
 import {scheduleSessions} from '../../steps/sessions/schedule-sessions';
 import {withTable} from '../../steps/tables/change-table';
 import {secretColumns, tableColumns} from '../../steps/tables/table-columns';

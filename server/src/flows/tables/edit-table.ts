@@ -1,19 +1,19 @@
-import type {TableForm} from '@vairolar/core/api/table-form';
+import type {TableForm} from '@vairolar/core/api/tables/table-form';
 import type {Context} from '../../context';
-import {updateMembership} from '../../db/seats';
+import {updateMembership} from '../../db/tables/seats';
 import type {Work} from '../../db/transaction';
 import {cancelPending} from '../../money/payment-status';
 import {tell} from '../../notices/tell';
-import {graceFrom} from '../../rules/dues';
+import {graceFrom} from '../../rules/tables/dues';
 import {PAYMENTS_UNAVAILABLE, reason, refuseIf} from '../../rules/refusal';
-import {TABLE_CLOSED} from '../../rules/seats';
+import {TABLE_CLOSED} from '../../rules/tables/seats';
 import {
   hasPaidAhead,
   playerIds,
   sessionsToCome,
   type TableState,
-} from '../../rules/table-state';
-import type {Viewer} from '../../rules/viewer';
+} from '../../rules/tables/table-state';
+import type {Viewer} from '../../rules/tables/viewer';
 import {allowFreeSkip} from '../../steps/payments/allow-free-skip';
 import {logSessionChange} from '../../steps/sessions/update-session';
 import {changeOwnTable} from '../../steps/tables/change-table';

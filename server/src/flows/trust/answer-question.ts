@@ -1,6 +1,6 @@
-import type {Answer} from '@vairolar/core/api/questions';
+import type {Answer} from '@vairolar/core/api/trust/questions';
 import type {Context} from '../../context';
-import {areEstranged} from '../../db/blocks';
+import {areEstranged} from '../../db/trust/blocks';
 import {notFound} from '../../db/find';
 import {transact} from '../../db/transaction';
 import {tell} from '../../notices/tell';

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import type {NewQuestion} from '@vairolar/core/api/questions';
+import type {NewQuestion} from '@vairolar/core/api/trust/questions';
 import type {Context} from '../../context';
 import {lockName} from '../../db/lock-name';
-import {tableToAskAt} from '../../db/questions';
+import {tableToAskAt} from '../../db/trust/questions';
 import {transact} from '../../db/transaction';
 import {tell} from '../../notices/tell';
 import {whyNotAsk} from '../../rules/questions';

@@ -1,6 +1,6 @@
-import type {NewReview} from '@vairolar/core/api/reviews';
+import type {NewReview} from '@vairolar/core/api/trust/reviews';
 import type {Context} from '../../context';
-import {gmPlayedWith} from '../../db/reviews';
+import {gmPlayedWith} from '../../db/trust/reviews';
 import {reason, Refusal} from '../../rules/refusal';
 
 const ALREADY_RATED = reason(

@@ -1,5 +1,5 @@
-import type {NoticeTopic} from '@vairolar/core/api/accounts';
-import type {NoticeScreen} from '@vairolar/core/api/notices';
+import type {NoticeTopic} from '@vairolar/core/api/accounts/accounts';
+import type {NoticeScreen} from '@vairolar/core/api/messages/notices';
 import type {Bilingual} from '@vairolar/core/language';
 
 /** A notice's facts as text, in the reader's language and zone. */

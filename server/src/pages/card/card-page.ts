@@ -6,7 +6,7 @@ import {formatCents} from '@vairolar/core/rules/money';
 import {checkCharge, pollCharge} from '../../flows/payments/check-charge';
 import {sendCard} from '../../flows/payments/send-card';
 import {spendRate} from '../../routes/http/rate-limit';
-import {BANKING_ZONE} from '../../rules/banking-days';
+import {BANKING_ZONE} from '../../rules/money/banking-days';
 import {NOT_FOUND, Refusal} from '../../rules/refusal';
 import {dateIn} from '../../rules/zones';
 import {readPaymentByCardLink} from '../../views/payments/payment-by-card-link';

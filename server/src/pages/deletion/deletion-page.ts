@@ -1,7 +1,7 @@
 import type {FastifyInstance, FastifyReply} from 'fastify';
 import * as v from 'valibot';
-import {requestCode, verifyCode} from '@vairolar/core/api/accounts';
-import {walletChange} from '@vairolar/core/api/wallet';
+import {requestCode, verifyCode} from '@vairolar/core/api/accounts/accounts';
+import {walletChange} from '@vairolar/core/api/money/wallet';
 import {formatCents} from '@vairolar/core/rules/money';
 import {deleteAccount} from '../../flows/accounts/delete-account';
 import {

@@ -1,6 +1,6 @@
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import * as v from 'valibot';
-import {reasonText} from '@vairolar/core/api/disputes';
+import {reasonText} from '@vairolar/core/api/money/disputes';
 import {afterNumber, uuid} from '@vairolar/core/fields/common';
 import type {Language} from '@vairolar/core/language';
 import {cleanInput} from '../../routes/http/serve';

@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import {walletChange} from '@vairolar/core/api/wallet';
+import {walletChange} from '@vairolar/core/api/money/wallet';
 import {checkInput} from '@vairolar/core/check-input';
 import {line} from '@vairolar/core/fields/text';
 import {resendPayout} from '../../flows/operator/resend-payout';

@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/accounts';
+import * as api from '@vairolar/core/api/accounts/accounts';
 import {savePreferences, saveProfile} from '../../flows/accounts/save-profile';
 import {requestSignInCode, signIn} from '../../flows/accounts/sign-in';
 import {signOutEverywhere, signOutHere} from '../../flows/accounts/sign-out';

@@ -1,7 +1,7 @@
 import multipart from '@fastify/multipart';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import * as v from 'valibot';
-import * as api from '@vairolar/core/api/accounts';
+import * as api from '@vairolar/core/api/accounts/accounts';
 import {byId} from '@vairolar/core/fields/common';
 import {saveAvatar} from '../../flows/accounts/save-profile';
 import {Refusal} from '../../rules/refusal';
@@ -9,7 +9,7 @@ import {
   FILE_TOO_LARGE,
   MAX_AVATAR_MEGABYTES,
   UNREADABLE_IMAGE,
-} from '../../rules/avatars';
+} from '../../rules/accounts/avatars';
 import {readAvatar} from '../../views/accounts/avatar';
 import {readMe} from '../../views/accounts/people';
 import {cleanInput, serve} from '../http/serve';

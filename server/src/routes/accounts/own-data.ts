@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/own-data';
+import * as api from '@vairolar/core/api/accounts/own-data';
 import {deleteAccount} from '../../flows/accounts/delete-account';
 import {readDeletionPreview} from '../../views/accounts/deletion-preview';
 import {readOwnData} from '../../views/accounts/own-data';

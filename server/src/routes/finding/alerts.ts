@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/alerts';
+import * as api from '@vairolar/core/api/finding/alerts';
 import {removeAlert, saveAlert} from '../../flows/alerts/save-alert';
 import {readAlert, readAlerts} from '../../views/alerts/alerts';
 import {serve} from '../http/serve';

@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/catalog';
+import * as api from '@vairolar/core/api/finding/catalog';
 import {searchCities} from '../../catalog/city-search';
 import {addSystem} from '../../flows/tables/add-system';
 import {findSystems} from '../../views/tables/systems';

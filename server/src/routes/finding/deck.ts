@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/deck';
+import * as api from '@vairolar/core/api/finding/deck';
 import {readDeck} from '../../views/finding/deck';
 import {readMap} from '../../views/finding/map';
 import {readWidenings} from '../../views/finding/widenings';

@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/demand';
+import * as api from '@vairolar/core/api/finding/demand';
 import {knownCity} from '../../steps/known-choices';
 import {readDemand, readGroupDemand} from '../../views/demand/demand';
 import {serve} from '../http/serve';

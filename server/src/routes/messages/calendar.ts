@@ -1,6 +1,6 @@
 import type {FastifyInstance} from 'fastify';
 import * as v from 'valibot';
-import * as api from '@vairolar/core/api/calendar';
+import * as api from '@vairolar/core/api/messages/calendar';
 import {uuid} from '@vairolar/core/fields/common';
 import {notFound} from '../../db/find';
 import {resetFeedLink} from '../../flows/calendar/reset-feed-link';

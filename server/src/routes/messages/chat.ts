@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/chat';
+import * as api from '@vairolar/core/api/messages/chat';
 import {markMessagesRead} from '../../flows/chat/mark-messages-read';
 import {readChats, readMessages} from '../../views/chat/messages';
 import {serve} from '../http/serve';

@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/notices';
+import * as api from '@vairolar/core/api/messages/notices';
 import {markRead} from '../../flows/notices/mark-read';
 import {readInbox} from '../../views/notices/inbox';
 import {readReminders} from '../../views/notices/reminders';

@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/disputes';
+import * as api from '@vairolar/core/api/money/disputes';
 import {answerDispute} from '../../flows/disputes/answer-dispute';
 import {openDispute} from '../../flows/disputes/open-dispute';
 import {readDispute} from '../../views/disputes/dispute';

@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/payments';
+import * as api from '@vairolar/core/api/money/payments';
 import {pollCharge} from '../../flows/payments/check-charge';
 import {refundAsFavour} from '../../flows/payments/refund-as-favour';
 import {startPayment} from '../../flows/payments/start-payment';

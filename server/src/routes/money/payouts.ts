@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/payouts';
+import * as api from '@vairolar/core/api/money/payouts';
 import {withdraw} from '../../flows/payouts/withdraw';
 import {readPayouts} from '../../views/payouts/history';
 import {readStatement} from '../../views/payouts/statement';

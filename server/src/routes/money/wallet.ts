@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/wallet';
+import * as api from '@vairolar/core/api/money/wallet';
 import {
   requestDestinationCode,
   saveWallet,

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
-import {message, newMessage} from '@vairolar/core/api/chat';
+import {message, newMessage} from '@vairolar/core/api/messages/chat';
 import type {Language} from '@vairolar/core/language';
 import type {Context} from '../../context';
 import {sendMessage} from '../../flows/chat/send-message';
 import {deliverMessage} from '../../notices/table-room';
-import type {Viewer} from '../../rules/viewer';
+import type {Viewer} from '../../rules/tables/viewer';
 import {toMessage} from '../../views/chat/messages';
 import {spendRate} from '../http/rate-limit';
 import {cleanInput} from '../http/serve';

@@ -4,7 +4,7 @@ import type pg from 'pg';
 import type {Logger} from 'pino';
 import {Server, type Socket} from 'socket.io';
 import type {Context, Sockets} from '../../context';
-import {tablesOf} from '../../db/tables-of';
+import {tablesOf} from '../../db/tables/tables-of';
 import {authenticate} from '../../flows/accounts/authenticate';
 import {tableRoom, tokenRoom, userRoom} from '../../notices/rooms';
 import {deliverHere} from '../../notices/table-room';

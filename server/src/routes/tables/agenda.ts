@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/agenda';
+import * as api from '@vairolar/core/api/tables/agenda';
 import {readPastSessions, readSessionsToConfirm} from '../../views/agenda/past';
 import {readEndedSeats, readSeatedTables} from '../../views/agenda/seats';
 import {readOwnRequests, readWaitlists} from '../../views/agenda/waits';

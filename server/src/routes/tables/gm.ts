@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/gm';
+import * as api from '@vairolar/core/api/tables/gm';
 import {readManagedTable} from '../../views/gm/managed-table';
 import {findOverlaps} from '../../views/gm/overlaps';
 import {readRequests} from '../../views/gm/requests';

@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/seats';
+import * as api from '@vairolar/core/api/tables/seats';
 import {acceptRequest, declineRequest} from '../../flows/seats/answer-request';
 import {leaveTable, removePlayer} from '../../flows/seats/end-seat';
 import {requestSeat} from '../../flows/seats/request-seat';

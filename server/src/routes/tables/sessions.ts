@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/sessions';
+import * as api from '@vairolar/core/api/tables/sessions';
 import {cancelSession} from '../../flows/sessions/cancel-session';
 import {confirmSession} from '../../flows/sessions/confirm-session';
 import {markAttendance} from '../../flows/sessions/mark-attendance';

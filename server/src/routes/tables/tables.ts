@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/tables';
+import * as api from '@vairolar/core/api/tables/tables';
 import {addSessions} from '../../flows/sessions/add-sessions';
 import {closeTable} from '../../flows/tables/close-table';
 import {createTable} from '../../flows/tables/create-table';

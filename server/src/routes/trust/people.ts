@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/people';
+import * as api from '@vairolar/core/api/trust/people';
 import {blockPerson, unblockPerson} from '../../flows/trust/block-person';
 import {previewBlock, readBlocked} from '../../views/trust/blocks';
 import {readPerson} from '../../views/trust/person';

@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/questions';
+import * as api from '@vairolar/core/api/trust/questions';
 import {answerQuestion} from '../../flows/trust/answer-question';
 import {askQuestion} from '../../flows/trust/ask-question';
 import {readQuestions} from '../../views/trust/questions';

@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/reports';
+import * as api from '@vairolar/core/api/trust/reports';
 import {fileReport} from '../../flows/reports/file-report';
 import {readBlockable} from '../../views/trust/blocks';
 import {serve} from '../http/serve';

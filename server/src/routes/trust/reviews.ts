@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import * as api from '@vairolar/core/api/reviews';
+import * as api from '@vairolar/core/api/trust/reviews';
 import {rateGm} from '../../flows/trust/rate-gm';
 import {
   readGmsToRate,

@@ -3,7 +3,7 @@ import {
   MAX_MEGAPIXELS,
   TOO_MANY_PIXELS,
   UNREADABLE_IMAGE,
-} from '../../rules/avatars';
+} from '../../rules/accounts/avatars';
 import {Refusal, refuseIf} from '../../rules/refusal';
 
 const SIDE = 512;

@@ -7,7 +7,7 @@ import {lockName} from '../../db/lock-name';
 import type {CodePurpose} from '../../db/schema';
 import {transact, type Work} from '../../db/transaction';
 import {codeLetter} from '../../notices/code-letter';
-import * as no from '../../rules/code-reasons';
+import * as no from '../../rules/accounts/code-reasons';
 import {Refusal, refuseIf} from '../../rules/refusal';
 import {keyedHash} from '../../db/keyed-hash';
 

@@ -1,6 +1,6 @@
-import {latestMembership, stopWaiting} from '../../db/seats';
+import {latestMembership, stopWaiting} from '../../db/tables/seats';
 import type {Work} from '../../db/transaction';
-import {isLive} from '../../rules/seats';
+import {isLive} from '../../rules/tables/seats';
 import {endMembership} from '../seats/end-membership';
 import {withTable} from '../tables/change-table';
 import {shutTable} from '../tables/shut-table';

@@ -1,6 +1,6 @@
 import {addHours} from 'date-fns/addHours';
 import {sql} from 'kysely';
-import {LEAST_ALERT_SCORE} from '@vairolar/core/api/alerts';
+import {LEAST_ALERT_SCORE} from '@vairolar/core/api/finding/alerts';
 import {matchScore} from '@vairolar/core/rules/score';
 import type {Row} from '../../db/connection';
 import {isNewTo, meetsCriteria} from '../../db/finding/conditions';

@@ -1,7 +1,7 @@
 import type {Work} from '../../db/transaction';
 import {refundPayments, releasePayment} from '../../money/hold';
 import {aboutPayment, tell} from '../../notices/tell';
-import type {SessionPayment} from '../../rules/table-state';
+import type {SessionPayment} from '../../rules/tables/table-state';
 
 export type Outcome = 'release' | 'refund';
 

@@ -5,13 +5,13 @@ import {
   hadPlayers,
   hasOpenDispute,
   releaseAtOf,
-} from '../../rules/confirmation';
+} from '../../rules/tables/confirmation';
 import {
   endOf,
   heldPayments,
   type Session,
   type TableState,
-} from '../../rules/table-state';
+} from '../../rules/tables/table-state';
 import {confirmAndRelease} from '../sessions/confirm-and-release';
 import {updateSession} from '../sessions/update-session';
 import {AT_ONCE, once, type Duties} from './duty';

@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import type {Work} from '../../db/transaction';
-import type {Session} from '../../rules/table-state';
+import type {Session} from '../../rules/tables/table-state';
 
 /** Something a table owes at a time. Running it must make it stop being owed. */
 export type Duty = {at: Date; run: (work: Work) => Promise<unknown>};

@@ -1,7 +1,11 @@
 import {subHours} from 'date-fns/subHours';
 import {aboutSession, tell} from '../../notices/tell';
-import {QUORUM_CUT_OFF, quorumOf} from '../../rules/quorum';
-import {groupOf, openSessions, type TableState} from '../../rules/table-state';
+import {QUORUM_CUT_OFF, quorumOf} from '../../rules/tables/quorum';
+import {
+  groupOf,
+  openSessions,
+  type TableState,
+} from '../../rules/tables/table-state';
 import {cancelSessions} from '../sessions/cancel-sessions';
 import {AT_ONCE, once, type Duties} from './duty';
 

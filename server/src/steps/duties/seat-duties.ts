@@ -1,12 +1,16 @@
 import {addDays} from 'date-fns/addDays';
 import {subHours} from 'date-fns/subHours';
-import {areEstranged} from '../../db/blocks';
-import {stopWaiting, updateMembership} from '../../db/seats';
+import {areEstranged} from '../../db/trust/blocks';
+import {stopWaiting, updateMembership} from '../../db/tables/seats';
 import type {Work} from '../../db/transaction';
 import {tell} from '../../notices/tell';
-import {duesOf, type Due} from '../../rules/dues';
-import {whyNotRequest} from '../../rules/seats';
-import {openSeats, type Member, type TableState} from '../../rules/table-state';
+import {duesOf, type Due} from '../../rules/tables/dues';
+import {whyNotRequest} from '../../rules/tables/seats';
+import {
+  openSeats,
+  type Member,
+  type TableState,
+} from '../../rules/tables/table-state';
 import {endMembership} from '../seats/end-membership';
 import {fileRequest} from '../seats/file-request';
 import {AT_ONCE, type Duties} from './duty';

@@ -1,7 +1,7 @@
 import type {Work} from '../../db/transaction';
 import {cancelPending} from '../../money/payment-status';
 import {aboutSession, tell} from '../../notices/tell';
-import {owedReminders, reminderDutyName} from '../../rules/reminders';
+import {owedReminders, reminderDutyName} from '../../rules/tables/reminders';
 import {
   comingPlayerIds,
   endOf,
@@ -9,7 +9,7 @@ import {
   playerIds,
   type Session,
   type TableState,
-} from '../../rules/table-state';
+} from '../../rules/tables/table-state';
 import {setAttendance, updateSession} from '../sessions/update-session';
 import {markDone, type Duties} from './duty';
 

@@ -1,7 +1,7 @@
 import type {Work} from '../../db/transaction';
 import {tell} from '../../notices/tell';
 import {refuseIf} from '../../rules/refusal';
-import {playerIds} from '../../rules/table-state';
+import {playerIds} from '../../rules/tables/table-state';
 import {withTable} from '../tables/change-table';
 import {shutTable} from '../tables/shut-table';
 import {refuseIfParty} from './impartiality';

@@ -5,7 +5,7 @@ import {
   playerIds,
   type Session,
   type TableState,
-} from '../../rules/table-state';
+} from '../../rules/tables/table-state';
 import type {Warrant} from './log-action';
 
 export const OWN_CASE = reason(

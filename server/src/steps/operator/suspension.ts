@@ -1,8 +1,8 @@
 import type {Work} from '../../db/transaction';
 import {tell} from '../../notices/tell';
-import {graceFrom} from '../../rules/dues';
+import {graceFrom} from '../../rules/tables/dues';
 import {Refusal} from '../../rules/refusal';
-import {playerIds, sessionsToCome} from '../../rules/table-state';
+import {playerIds, sessionsToCome} from '../../rules/tables/table-state';
 import {leaveAllTables} from '../accounts/leave-all-tables';
 import {endAllTokens} from '../accounts/tokens';
 import {lockTable, withTable} from '../tables/change-table';

@@ -5,7 +5,7 @@ import {
   memberOf,
   type Session,
   type TableState,
-} from '../../rules/table-state';
+} from '../../rules/tables/table-state';
 
 /** Whoever paid, or is paying, for the session as it was may back out until it starts. */
 export const allowFreeSkip = async (

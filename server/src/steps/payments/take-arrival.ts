@@ -1,17 +1,17 @@
-import {updateMembership} from '../../db/seats';
+import {updateMembership} from '../../db/tables/seats';
 import type {Work} from '../../db/transaction';
 import {recordArrival, returnArrival} from '../../money/arrivals';
 import {holdPayment} from '../../money/hold';
 import {cancelPending, type Payment} from '../../money/payment-status';
 import {aboutPayment, aboutSession, tell} from '../../notices/tell';
 import type {Arrival} from '../../ports/payments';
-import {whyNot} from '../../rules/session-actions';
+import {whyNot} from '../../rules/tables/session-actions';
 import {
   attendanceOf,
   memberOf,
   type Session,
   type TableState,
-} from '../../rules/table-state';
+} from '../../rules/tables/table-state';
 import {setAttendance} from '../sessions/update-session';
 
 // A charge that we had given up on still buys the session while the seat is there and unpaid.

@@ -1,6 +1,6 @@
 import {addHours} from 'date-fns/addHours';
 import {max} from 'date-fns/max';
-import type {WalletChange} from '@vairolar/core/api/wallet';
+import type {WalletChange} from '@vairolar/core/api/money/wallet';
 import type {Work} from '../../db/transaction';
 import {DESTINATION_FIELDS, destinationOf} from '../../money/destination';
 import type {LockedWallet} from '../../money/payouts';

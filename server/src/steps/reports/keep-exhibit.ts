@@ -1,5 +1,5 @@
 import type {Row} from '../../db/connection';
-import {editableContent} from '../../db/editable-content';
+import {editableContent} from '../../db/trust/editable-content';
 import type {Work} from '../../db/transaction';
 
 /** Copies what was reported, so that no edit hides it from the operator. */

@@ -1,14 +1,14 @@
 import type {Row} from '../../db/connection';
 import type {LeaveReason} from '../../db/schema';
-import {updateMembership} from '../../db/seats';
+import {updateMembership} from '../../db/tables/seats';
 import type {Work} from '../../db/transaction';
 import {refundPayments} from '../../money/hold';
 import {cancelPending} from '../../money/payment-status';
 import type {Kind} from '../../notices/kinds/kinds';
 import {tableRoom, userRoom} from '../../notices/rooms';
 import {tell} from '../../notices/tell';
-import {whenSeatEnds} from '../../rules/refunds';
-import type {TableState} from '../../rules/table-state';
+import {whenSeatEnds} from '../../rules/money/refunds';
+import type {TableState} from '../../rules/tables/table-state';
 
 type Membership = Row<'memberships'>;
 

@@ -1,11 +1,11 @@
 import {subHours} from 'date-fns/subHours';
-import {areEstranged} from '../../db/blocks';
-import {latestMembership, stopWaiting} from '../../db/seats';
+import {areEstranged} from '../../db/trust/blocks';
+import {latestMembership, stopWaiting} from '../../db/tables/seats';
 import type {Work} from '../../db/transaction';
 import {tell} from '../../notices/tell';
 import {NOT_FOUND, refuseIf, TOO_MANY} from '../../rules/refusal';
-import {isLive, whyNotRequest} from '../../rules/seats';
-import type {TableState} from '../../rules/table-state';
+import {isLive, whyNotRequest} from '../../rules/tables/seats';
+import type {TableState} from '../../rules/tables/table-state';
 
 const REQUESTS_AN_HOUR = 120;
 

@@ -3,7 +3,7 @@ import type {Row} from '../../db/connection';
 import {membershipById, tableIdOf} from '../../db/find';
 import type {Work} from '../../db/transaction';
 import {NOT_FOUND, NOT_THE_GM, refuseIf} from '../../rules/refusal';
-import type {TableState} from '../../rules/table-state';
+import type {TableState} from '../../rules/tables/table-state';
 import {changeTable} from '../tables/change-table';
 
 type Membership = Row<'memberships'>;

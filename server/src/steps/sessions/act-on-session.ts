@@ -1,15 +1,15 @@
-import type {SessionAction} from '@vairolar/core/api/sessions';
+import type {SessionAction} from '@vairolar/core/api/tables/sessions';
 import type {Context} from '../../context';
 import {tableIdOf} from '../../db/find';
 import type {Work} from '../../db/transaction';
 import {refuseIf} from '../../rules/refusal';
-import {whyNot} from '../../rules/session-actions';
-import {ALREADY_DONE} from '../../rules/session-reasons';
+import {whyNot} from '../../rules/tables/session-actions';
+import {ALREADY_DONE} from '../../rules/tables/session-reasons';
 import {
   sessionIn,
   type Session,
   type TableState,
-} from '../../rules/table-state';
+} from '../../rules/tables/table-state';
 import {changeTable} from '../tables/change-table';
 
 type Change<Result> = (

@@ -2,8 +2,8 @@ import type {CancelReason} from '../../db/schema';
 import type {Work} from '../../db/transaction';
 import {refundPayments} from '../../money/hold';
 import {cancelPending} from '../../money/payment-status';
-import {whenCancelled} from '../../rules/refunds';
-import type {Session} from '../../rules/table-state';
+import {whenCancelled} from '../../rules/money/refunds';
+import type {Session} from '../../rules/tables/table-state';
 import {logSessionChange, updateSession} from './update-session';
 
 export const cancelSessions = async (

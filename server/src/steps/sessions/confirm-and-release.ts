@@ -5,7 +5,7 @@ import {
   heldPayments,
   type Session,
   type TableState,
-} from '../../rules/table-state';
+} from '../../rules/tables/table-state';
 import {updateSession} from './update-session';
 
 /** For a session with no open dispute. */

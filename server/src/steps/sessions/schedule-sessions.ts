@@ -10,8 +10,8 @@ import {
   startsInThePast,
   startsTooLate,
   TOO_MANY_SESSIONS,
-} from '../../rules/session-reasons';
-import {sessionsToCome, type TableState} from '../../rules/table-state';
+} from '../../rules/tables/session-reasons';
+import {sessionsToCome, type TableState} from '../../rules/tables/table-state';
 import {instantAt} from '../../rules/zones';
 
 export const requireSchedulable = (startsAt: Date, now: Date, field: string) =>

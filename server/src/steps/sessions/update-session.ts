@@ -1,7 +1,7 @@
 import type {Insertable, Updateable} from 'kysely';
 import type {Attendance, SessionChanges, Sessions} from '../../db/schema';
 import type {Work} from '../../db/transaction';
-import type {Session} from '../../rules/table-state';
+import type {Session} from '../../rules/tables/table-state';
 
 export const updateSession = (
   {db}: Work,

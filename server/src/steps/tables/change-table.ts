@@ -1,7 +1,7 @@
 import type {Context} from '../../context';
 import {transact, type Work} from '../../db/transaction';
 import {NOT_THE_GM, refuseIf} from '../../rules/refusal';
-import type {TableState} from '../../rules/table-state';
+import type {TableState} from '../../rules/tables/table-state';
 import {saveDerived} from './save-derived';
 import {settleTable} from './settle-table';
 

@@ -9,7 +9,7 @@ import {
   openSessions,
   sessionsToCome,
   type TableState,
-} from '../../rules/table-state';
+} from '../../rules/tables/table-state';
 
 const statusOf = (state: TableState): TableStatus => {
   if (state.table.closedAt) {

@@ -1,6 +1,6 @@
-import {loadTableState} from '../../db/table-state';
+import {loadTableState} from '../../db/tables/table-state';
 import type {Work} from '../../db/transaction';
-import type {TableState} from '../../rules/table-state';
+import type {TableState} from '../../rules/tables/table-state';
 import {confirmationDuties} from '../duties/confirmation-duties';
 import type {Duty} from '../duties/duty';
 import {quorumDuties} from '../duties/quorum-duties';

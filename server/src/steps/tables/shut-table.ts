@@ -1,6 +1,6 @@
 import type {Work} from '../../db/transaction';
 import {tell} from '../../notices/tell';
-import {sessionsToCome, type TableState} from '../../rules/table-state';
+import {sessionsToCome, type TableState} from '../../rules/tables/table-state';
 import {endMembership} from '../seats/end-membership';
 import {cancelSessions} from '../sessions/cancel-sessions';
 

@@ -1,4 +1,4 @@
-import type {TableForm} from '@vairolar/core/api/table-form';
+import type {TableForm} from '@vairolar/core/api/tables/table-form';
 import {styleMaskOf} from '@vairolar/core/rules/styles';
 import type {Work} from '../../db/transaction';
 import {knownCity, requireKnownSystems} from '../known-choices';

@@ -1,7 +1,7 @@
-import type {NoticeScreen} from '@vairolar/core/api/notices';
+import type {NoticeScreen} from '@vairolar/core/api/messages/notices';
 import {anyOf} from '../../db/any-of';
 import type {Db} from '../../db/connection';
-import {latestMembership, stopWaiting} from '../../db/seats';
+import {latestMembership, stopWaiting} from '../../db/tables/seats';
 import type {Work} from '../../db/transaction';
 import {KINDS} from '../../notices/kinds/kinds';
 import {endMembership} from '../seats/end-membership';

@@ -1,6 +1,6 @@
 import type {Context} from '../../context';
 import {deletionObstacles} from '../../db/deletion-obstacles';
-import {tablesOf} from '../../db/tables-of';
+import {tablesOf} from '../../db/tables/tables-of';
 
 export const readDeletionPreview = async (
   {db, clock}: Context,

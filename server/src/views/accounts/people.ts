@@ -1,5 +1,5 @@
 import {tzOffset} from '@date-fns/tz';
-import type {NoticeTopic} from '@vairolar/core/api/accounts';
+import type {NoticeTopic} from '@vairolar/core/api/accounts/accounts';
 import {availabilityOf} from '@vairolar/core/rules/slots';
 import {stylesOf} from '@vairolar/core/rules/styles';
 import {cityById} from '../../catalog/cities';

@@ -1,10 +1,10 @@
 import {sql, type InferResult} from 'kysely';
 import type {Context} from '../../context';
-import {estrangedFrom} from '../../db/blocks';
+import {estrangedFrom} from '../../db/trust/blocks';
 import type {Db} from '../../db/connection';
-import {loadTableStates} from '../../db/table-state';
-import {sessionIn} from '../../rules/table-state';
-import type {Viewer} from '../../rules/viewer';
+import {loadTableStates} from '../../db/tables/table-state';
+import {sessionIn} from '../../rules/tables/table-state';
+import type {Viewer} from '../../rules/tables/viewer';
 import {pageOf} from '../page';
 import {sessionsAsSeenBy} from '../tables/sessions';
 

@@ -1,8 +1,8 @@
 import type {Context} from '../../context';
-import {estrangedFrom} from '../../db/blocks';
-import {loadTableStates} from '../../db/table-state';
-import {openSessions} from '../../rules/table-state';
-import type {Viewer} from '../../rules/viewer';
+import {estrangedFrom} from '../../db/trust/blocks';
+import {loadTableStates} from '../../db/tables/table-state';
+import {openSessions} from '../../rules/tables/table-state';
+import type {Viewer} from '../../rules/tables/viewer';
 import {readCards} from '../tables/cards';
 import {nextPaymentOf, toWhereabouts} from '../tables/detail';
 import {sessionsAsSeenBy} from '../tables/sessions';

@@ -1,5 +1,5 @@
 import type {Context} from '../../context';
-import {estrangedFrom} from '../../db/blocks';
+import {estrangedFrom} from '../../db/trust/blocks';
 import {PAGE_SIZE, pageOf} from '../page';
 
 const MAX_WAITLISTS_SHOWN = 100;

@@ -2,7 +2,7 @@ import {subDays} from 'date-fns/subDays';
 import {ICalCalendar, ICalEventStatus} from 'ical-generator';
 import type {Context} from '../../context';
 import type {Db, Row} from '../../db/connection';
-import {endOf} from '../../rules/table-state';
+import {endOf} from '../../rules/tables/table-state';
 
 const DAYS_BACK = 90;
 const MAX_SESSIONS = 2000;

@@ -1,9 +1,9 @@
-import {MAX_UNREAD} from '@vairolar/core/api/chat';
+import {MAX_UNREAD} from '@vairolar/core/api/messages/chat';
 import type {Context} from '../../context';
-import {blockedBy} from '../../db/blocks';
-import {enterChat, lastNumberAt} from '../../db/chat';
+import {blockedBy} from '../../db/trust/blocks';
+import {enterChat, lastNumberAt} from '../../db/tables/chat';
 import type {Db, Row} from '../../db/connection';
-import {tablesOf} from '../../db/tables-of';
+import {tablesOf} from '../../db/tables/tables-of';
 import {toPerson} from '../accounts/people';
 import {pageOf} from '../page';
 

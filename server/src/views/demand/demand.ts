@@ -1,12 +1,12 @@
 import {sql} from 'kysely';
-import type {City} from '@vairolar/core/api/catalog';
-import {FEWEST_SHOWN} from '@vairolar/core/api/demand';
+import type {City} from '@vairolar/core/api/finding/catalog';
+import {FEWEST_SHOWN} from '@vairolar/core/api/finding/demand';
 import {maskOf} from '@vairolar/core/rules/masks';
 import {SLOT_COUNT} from '@vairolar/core/rules/slots';
 import type {Context} from '../../context';
 import {prepared} from '../../db/prepared';
 import {activeSince, cellMasks, cellTimes} from '../../rules/demand';
-import type {Viewer} from '../../rules/viewer';
+import type {Viewer} from '../../rules/tables/viewer';
 import {ownCard} from '../gm/own-card';
 
 const eachSlot = <Value>(valueOf: (slot: number) => Value) =>

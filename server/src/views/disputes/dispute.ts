@@ -1,6 +1,6 @@
 import type {Context} from '../../context';
 import {notFound} from '../../db/find';
-import type {Viewer} from '../../rules/viewer';
+import type {Viewer} from '../../rules/tables/viewer';
 import {shownOffsets} from '../../rules/zones';
 import {toPerson} from '../accounts/people';
 

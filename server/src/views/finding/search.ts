@@ -1,4 +1,4 @@
-import type {DeckFilters} from '@vairolar/core/api/deck';
+import type {DeckFilters} from '@vairolar/core/api/finding/deck';
 import type {Point} from '@vairolar/core/rules/geo';
 import {cityById} from '../../catalog/cities';
 import type {Context} from '../../context';

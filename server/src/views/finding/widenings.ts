@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import type {DeckFilters, Widening} from '@vairolar/core/api/deck';
+import type {DeckFilters, Widening} from '@vairolar/core/api/finding/deck';
 import type {Context} from '../../context';
 import {isNewTo, PLAYER_INPUTS} from '../../db/finding/conditions';
 import {prepared} from '../../db/prepared';

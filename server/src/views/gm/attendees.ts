@@ -1,8 +1,8 @@
-import type {Attendee} from '@vairolar/core/api/gm';
+import type {Attendee} from '@vairolar/core/api/tables/gm';
 import type {Context} from '../../context';
 import type {Db} from '../../db/connection';
-import {whyNotFavour} from '../../rules/gm-payments';
-import {whyNot} from '../../rules/session-actions';
+import {whyNotFavour} from '../../rules/money/gm-payments';
+import {whyNot} from '../../rules/tables/session-actions';
 import {
   attendanceOf,
   heldPaymentOf,
@@ -12,7 +12,7 @@ import {
   standingOf,
   type Session,
   type TableState,
-} from '../../rules/table-state';
+} from '../../rules/tables/table-state';
 import {partOf} from '../tables/sessions';
 import {readPlayers} from './players';
 

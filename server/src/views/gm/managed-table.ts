@@ -1,8 +1,8 @@
 import type {Context} from '../../context';
 import {anyOf} from '../../db/any-of';
 import type {Db} from '../../db/connection';
-import {loadTableState} from '../../db/table-state';
-import {duesOf} from '../../rules/dues';
+import {loadTableState} from '../../db/tables/table-state';
+import {duesOf} from '../../rules/tables/dues';
 import {
   attendanceOf,
   hasPaid,
@@ -10,8 +10,8 @@ import {
   playerIds,
   type Member,
   type TableState,
-} from '../../rules/table-state';
-import type {Viewer} from '../../rules/viewer';
+} from '../../rules/tables/table-state';
+import type {Viewer} from '../../rules/tables/viewer';
 import {countUnanswered} from '../trust/questions';
 import {ownCard} from './own-card';
 import {readPlayers} from './players';

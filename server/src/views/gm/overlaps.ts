@@ -1,10 +1,10 @@
 import {tzOffset} from '@date-fns/tz';
 import {max} from 'date-fns/max';
-import type {OverlapQuery} from '@vairolar/core/api/gm';
+import type {OverlapQuery} from '@vairolar/core/api/tables/gm';
 import {cityById} from '../../catalog/cities';
 import type {Context} from '../../context';
-import {endOf} from '../../rules/table-state';
-import type {Viewer} from '../../rules/viewer';
+import {endOf} from '../../rules/tables/table-state';
+import type {Viewer} from '../../rules/tables/viewer';
 import {instantAt} from '../../rules/zones';
 import {ownCard} from './own-card';
 

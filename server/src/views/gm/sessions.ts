@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import type {Context} from '../../context';
-import {loadTableState} from '../../db/table-state';
-import {sessionsInScope} from '../../rules/refunds';
+import {loadTableState} from '../../db/tables/table-state';
+import {sessionsInScope} from '../../rules/money/refunds';
 import {
   playerIds,
   sessionIn,
@@ -9,8 +9,8 @@ import {
   standingOf,
   type Session,
   type TableState,
-} from '../../rules/table-state';
-import type {Viewer} from '../../rules/viewer';
+} from '../../rules/tables/table-state';
+import type {Viewer} from '../../rules/tables/viewer';
 import {pageOf} from '../page';
 import {loadSession, sessionsAsSeenBy} from '../tables/sessions';
 import {readAttendees} from './attendees';

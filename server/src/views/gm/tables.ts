@@ -1,9 +1,9 @@
 import {sql} from 'kysely';
 import type {Context} from '../../context';
 import type {Db} from '../../db/connection';
-import {loadTableStates} from '../../db/table-state';
-import {openSessions} from '../../rules/table-state';
-import type {Viewer} from '../../rules/viewer';
+import {loadTableStates} from '../../db/tables/table-state';
+import {openSessions} from '../../rules/tables/table-state';
+import type {Viewer} from '../../rules/tables/viewer';
 import {PAGE_SIZE, pageOf} from '../page';
 import {readCards} from '../tables/cards';
 import {countRequests} from './requests';

@@ -2,16 +2,16 @@ import {addDays} from 'date-fns/addDays';
 import {compareAsc} from 'date-fns/compareAsc';
 import type {Context} from '../../context';
 import type {Db} from '../../db/connection';
-import {loadTableStates} from '../../db/table-state';
-import {hadPlayers} from '../../rules/confirmation';
-import {quorumOf} from '../../rules/quorum';
-import {whyNot} from '../../rules/session-actions';
+import {loadTableStates} from '../../db/tables/table-state';
+import {hadPlayers} from '../../rules/tables/confirmation';
+import {quorumOf} from '../../rules/tables/quorum';
+import {whyNot} from '../../rules/tables/session-actions';
 import {
   openSessions,
   type Session,
   type TableState,
-} from '../../rules/table-state';
-import type {Viewer} from '../../rules/viewer';
+} from '../../rules/tables/table-state';
+import type {Viewer} from '../../rules/tables/viewer';
 import {countUnanswered} from '../trust/questions';
 import {countRequests} from './requests';
 import {toGmSession} from './sessions';

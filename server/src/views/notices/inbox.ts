@@ -1,4 +1,4 @@
-import {MAX_UNREAD} from '@vairolar/core/api/chat';
+import {MAX_UNREAD} from '@vairolar/core/api/messages/chat';
 import type {Language} from '@vairolar/core/language';
 import type {Context} from '../../context';
 import {noticesToWord, wordNotice} from '../../notices/wording';

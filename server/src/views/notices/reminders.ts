@@ -1,10 +1,10 @@
 import {compareAsc} from 'date-fns/compareAsc';
 import type {Context} from '../../context';
-import {loadTableStates} from '../../db/table-state';
-import {tablesOf} from '../../db/tables-of';
-import {owedReminders} from '../../rules/reminders';
-import {openSessions} from '../../rules/table-state';
-import type {Viewer} from '../../rules/viewer';
+import {loadTableStates} from '../../db/tables/table-state';
+import {tablesOf} from '../../db/tables/tables-of';
+import {owedReminders} from '../../rules/tables/reminders';
+import {openSessions} from '../../rules/tables/table-state';
+import type {Viewer} from '../../rules/tables/viewer';
 
 // An iPhone keeps only 64 scheduled notifications for each app.
 const MAX_REMINDERS = 60;

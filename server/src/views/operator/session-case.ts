@@ -1,8 +1,12 @@
 import type {Context} from '../../context';
 import {anyOf} from '../../db/any-of';
 import {tableIdOf} from '../../db/find';
-import {loadTableState} from '../../db/table-state';
-import {attendanceOf, heldPayments, sessionIn} from '../../rules/table-state';
+import {loadTableState} from '../../db/tables/table-state';
+import {
+  attendanceOf,
+  heldPayments,
+  sessionIn,
+} from '../../rules/tables/table-state';
 import {readActions} from './actions';
 
 const sumOf = (amounts: number[]) => amounts.reduce((sum, one) => sum + one, 0);

@@ -3,20 +3,20 @@ import type {Language} from '@vairolar/core/language';
 import type {Context} from '../../context';
 import type {Row} from '../../db/connection';
 import {notFound} from '../../db/find';
-import {latestMembership} from '../../db/seats';
-import {loadTableState} from '../../db/table-state';
-import {unpaidSessions} from '../../rules/dues';
-import {SKIP_NOTICE_HOURS} from '../../rules/refunds';
+import {latestMembership} from '../../db/tables/seats';
+import {loadTableState} from '../../db/tables/table-state';
+import {unpaidSessions} from '../../rules/tables/dues';
+import {SKIP_NOTICE_HOURS} from '../../rules/money/refunds';
 import {PAYMENTS_UNAVAILABLE, reason} from '../../rules/refusal';
-import {isLive} from '../../rules/seats';
-import {whyNot} from '../../rules/session-actions';
-import {NOTHING_TO_PAY} from '../../rules/session-reasons';
+import {isLive} from '../../rules/tables/seats';
+import {whyNot} from '../../rules/tables/session-actions';
+import {NOTHING_TO_PAY} from '../../rules/tables/session-reasons';
 import {
   sessionIn,
   type Session,
   type TableState,
-} from '../../rules/table-state';
-import type {Viewer} from '../../rules/viewer';
+} from '../../rules/tables/table-state';
+import type {Viewer} from '../../rules/tables/viewer';
 import {shownOffsets} from '../../rules/zones';
 import {partOf} from '../tables/sessions';
 import {toPayment} from './payment';

@@ -1,10 +1,10 @@
 import type {Context} from '../../context';
 import {anyOf} from '../../db/any-of';
 import type {Db, Row} from '../../db/connection';
-import {loadTableStates} from '../../db/table-state';
-import {whyNot} from '../../rules/session-actions';
-import {heldPaymentOf} from '../../rules/table-state';
-import type {Viewer} from '../../rules/viewer';
+import {loadTableStates} from '../../db/tables/table-state';
+import {whyNot} from '../../rules/tables/session-actions';
+import {heldPaymentOf} from '../../rules/tables/table-state';
+import type {Viewer} from '../../rules/tables/viewer';
 import {shownOffsets} from '../../rules/zones';
 import {PAGE_SIZE, pageOf} from '../page';
 import {toPayment} from './payment';

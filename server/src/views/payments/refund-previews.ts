@@ -1,7 +1,7 @@
-import type {Scope} from '@vairolar/core/api/sessions';
+import type {Scope} from '@vairolar/core/api/tables/sessions';
 import type {Context} from '../../context';
 import {membershipById} from '../../db/find';
-import {loadTableState} from '../../db/table-state';
+import {loadTableState} from '../../db/tables/table-state';
 import {
   graceAfterSkip,
   sessionsInScope,
@@ -9,10 +9,10 @@ import {
   whenPlayerBacksOut,
   whenSeatEnds,
   type RefundPlan,
-} from '../../rules/refunds';
+} from '../../rules/money/refunds';
 import {NOT_FOUND, NOT_THE_GM, refuseIf} from '../../rules/refusal';
-import {whyNot} from '../../rules/session-actions';
-import {memberOf, sessionsToCome} from '../../rules/table-state';
+import {whyNot} from '../../rules/tables/session-actions';
+import {memberOf, sessionsToCome} from '../../rules/tables/table-state';
 import {loadSession} from '../tables/sessions';
 
 const sum = (payments: RefundPlan['kept']) =>

@@ -2,8 +2,8 @@ import {max} from 'date-fns/max';
 import {sql} from 'kysely';
 import type {Context} from '../../context';
 import type {Row} from '../../db/connection';
-import {releaseAtOf} from '../../rules/confirmation';
-import {endOf} from '../../rules/table-state';
+import {releaseAtOf} from '../../rules/tables/confirmation';
+import {endOf} from '../../rules/tables/table-state';
 
 const waitOf = (session: Row<'sessions'>, now: Date) => {
   // A cancellation refunds everything but what is in dispute.

@@ -2,7 +2,7 @@ import {TZDate} from '@date-fns/tz';
 import {stringify} from 'csv-stringify/sync';
 import {lightFormat} from 'date-fns/lightFormat';
 import type {Bilingual, Language} from '@vairolar/core/language';
-import {BANKING_ZONE} from '../../rules/banking-days';
+import {BANKING_ZONE} from '../../rules/money/banking-days';
 import type {readStatement} from './statement';
 
 const HEADINGS: Bilingual<string[]> = {

@@ -1,14 +1,14 @@
 import {tz, tzOffset} from '@date-fns/tz';
 import {addMonths} from 'date-fns/addMonths';
 import {sql, type NotNull} from 'kysely';
-import type {StatementAmounts} from '@vairolar/core/api/payouts';
+import type {StatementAmounts} from '@vairolar/core/api/money/payouts';
 import type {Context} from '../../context';
 import type {Db, Row} from '../../db/connection';
 import {
   BANKING_ZONE,
   bankingDayOf,
   startOfBankingDay,
-} from '../../rules/banking-days';
+} from '../../rules/money/banking-days';
 
 const NOTHING: StatementAmounts = {
   grossCents: 0,

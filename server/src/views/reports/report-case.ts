@@ -1,7 +1,7 @@
 import type {Context} from '../../context';
 import {anyOf} from '../../db/any-of';
 import type {Db, Row} from '../../db/connection';
-import {editableContent} from '../../db/editable-content';
+import {editableContent} from '../../db/trust/editable-content';
 import {notFound} from '../../db/find';
 import {readActions} from '../operator/actions';
 import {readAccount} from '../operator/users';

@@ -1,4 +1,4 @@
-import {SAFETY_TOOLS} from '@vairolar/core/api/table-form';
+import {SAFETY_TOOLS} from '@vairolar/core/api/tables/table-form';
 import {distanceKm, type Point} from '@vairolar/core/rules/geo';
 import {indexesOf} from '@vairolar/core/rules/masks';
 import {matchScore} from '@vairolar/core/rules/score';

@@ -1,12 +1,17 @@
-import type {TableAction} from '@vairolar/core/api/tables';
+import type {TableAction} from '@vairolar/core/api/tables/tables';
 import type {Context} from '../../context';
-import {areEstranged} from '../../db/blocks';
+import {areEstranged} from '../../db/trust/blocks';
 import type {Db, Row} from '../../db/connection';
 import {notFound} from '../../db/find';
-import {latestMembership, waitlistPosition} from '../../db/seats';
-import {loadTableState} from '../../db/table-state';
-import {isInGroup, isLive, whyNotRequest, whyNotWait} from '../../rules/seats';
-import type {Viewer} from '../../rules/viewer';
+import {latestMembership, waitlistPosition} from '../../db/tables/seats';
+import {loadTableState} from '../../db/tables/table-state';
+import {
+  isInGroup,
+  isLive,
+  whyNotRequest,
+  whyNotWait,
+} from '../../rules/tables/seats';
+import type {Viewer} from '../../rules/tables/viewer';
 import {readProfile} from '../accounts/people';
 import {readCards} from './cards';
 import {sessionsAsSeenBy} from './sessions';

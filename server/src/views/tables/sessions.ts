@@ -1,10 +1,10 @@
 import type {Context} from '../../context';
 import {tableIdOf} from '../../db/find';
-import {loadTableState} from '../../db/table-state';
-import {releaseAtOf} from '../../rules/confirmation';
-import {duesOf} from '../../rules/dues';
-import {quorumOf} from '../../rules/quorum';
-import {sessionActions} from '../../rules/session-actions';
+import {loadTableState} from '../../db/tables/table-state';
+import {releaseAtOf} from '../../rules/tables/confirmation';
+import {duesOf} from '../../rules/tables/dues';
+import {quorumOf} from '../../rules/tables/quorum';
+import {sessionActions} from '../../rules/tables/session-actions';
 import {
   attendanceOf,
   memberOf,
@@ -12,8 +12,8 @@ import {
   standingOf,
   type Session,
   type TableState,
-} from '../../rules/table-state';
-import type {Viewer} from '../../rules/viewer';
+} from '../../rules/tables/table-state';
+import type {Viewer} from '../../rules/tables/viewer';
 import {shownOffsets} from '../../rules/zones';
 
 /** Where one player stands for each session of a table; null where they have no part in it. */

@@ -1,11 +1,11 @@
 import {sql} from 'kysely';
-import type {SharedTable} from '@vairolar/core/api/people';
+import type {SharedTable} from '@vairolar/core/api/trust/people';
 import type {Context} from '../../context';
-import {blockedBy} from '../../db/blocks';
-import {loadTableStates} from '../../db/table-state';
-import {tablesOf} from '../../db/tables-of';
-import {whenSeatEnds} from '../../rules/refunds';
-import type {SessionPayment, TableState} from '../../rules/table-state';
+import {blockedBy} from '../../db/trust/blocks';
+import {loadTableStates} from '../../db/tables/table-state';
+import {tablesOf} from '../../db/tables/tables-of';
+import {whenSeatEnds} from '../../rules/money/refunds';
+import type {SessionPayment, TableState} from '../../rules/tables/table-state';
 import {toPerson} from '../accounts/people';
 import {PAGE_SIZE, pageOf} from '../page';
 

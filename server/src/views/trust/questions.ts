@@ -1,8 +1,8 @@
 import type {Context} from '../../context';
 import {anyOf} from '../../db/any-of';
-import {blockedBy} from '../../db/blocks';
+import {blockedBy} from '../../db/trust/blocks';
 import type {Db} from '../../db/connection';
-import {tableToAskAt} from '../../db/questions';
+import {tableToAskAt} from '../../db/trust/questions';
 import {whyNotAsk} from '../../rules/questions';
 import {toPerson} from '../accounts/people';
 import {PAGE_SIZE, pageOf} from '../page';

@@ -1,9 +1,9 @@
 import {subDays} from 'date-fns/subDays';
 import {sql} from 'kysely';
 import type {Context} from '../../context';
-import {blockedBy} from '../../db/blocks';
+import {blockedBy} from '../../db/trust/blocks';
 import type {Db} from '../../db/connection';
-import {gmPlayedWith, sessionsPlayedBy} from '../../db/reviews';
+import {gmPlayedWith, sessionsPlayedBy} from '../../db/trust/reviews';
 import {toPerson} from '../accounts/people';
 import {PAGE_SIZE, pageOf} from '../page';
 

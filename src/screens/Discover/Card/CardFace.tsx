@@ -1,4 +1,4 @@
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {memo} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import CardFacts from '~/screens/Discover/Card/CardFacts';

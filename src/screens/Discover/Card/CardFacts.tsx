@@ -5,7 +5,7 @@ import MapPin from '@phosphor-icons/core/assets/regular/map-pin.svg';
 import Monitor from '@phosphor-icons/core/assets/regular/monitor.svg';
 import Storefront from '@phosphor-icons/core/assets/regular/storefront.svg';
 import UsersThree from '@phosphor-icons/core/assets/regular/users-three.svg';
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import CardLine from '~/screens/Discover/Card/CardLine';

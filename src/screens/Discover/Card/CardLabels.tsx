@@ -1,7 +1,7 @@
 import Backpack from '@phosphor-icons/core/assets/regular/backpack.svg';
 import ShieldCheck from '@phosphor-icons/core/assets/regular/shield-check.svg';
 import Warning from '@phosphor-icons/core/assets/regular/warning.svg';
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import CardLine from '~/screens/Discover/Card/CardLine';

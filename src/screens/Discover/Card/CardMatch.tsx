@@ -1,6 +1,6 @@
 import Check from '@phosphor-icons/core/assets/bold/check-bold.svg';
 import Clock from '@phosphor-icons/core/assets/regular/clock.svg';
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Chip from '~/component/Chip';

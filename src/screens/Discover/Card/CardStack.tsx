@@ -1,4 +1,4 @@
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import SwipeCard from '~/screens/Discover/Card/SwipeCard';
 import type {Decisions} from '~/screens/Discover/use-decisions';
 

@@ -7,7 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Text from '~/component/Text';
 import {DECIDING_DISTANCE} from '~/screens/Discover/Card/use-card-motion';
-import type {Direction} from '~/store/swipes';
+import type {Direction} from '~/store/finding/swipes';
 
 type Props = {direction: Direction; x: SharedValue<number>};
 

@@ -1,4 +1,4 @@
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {GestureDetector, ScrollView} from 'react-native-gesture-handler';

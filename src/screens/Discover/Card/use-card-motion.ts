@@ -9,8 +9,8 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {$cardHeld} from '~/store/held-card';
-import type {Direction} from '~/store/swipes';
+import {$cardHeld} from '~/store/finding/held-card';
+import type {Direction} from '~/store/finding/swipes';
 import {useLatest} from '~/utils/use-latest';
 
 export const DECIDING_DISTANCE = 110;

@@ -11,7 +11,7 @@ import RowGroup from '~/component/Rows/RowGroup';
 import SwitchRow from '~/component/Rows/SwitchRow';
 import {ANY, useFilterForm} from '~/screens/Discover/Filters/use-filter-form';
 import SystemPicker from '~/screens/Pickers/SystemPicker';
-import {chooseFilters} from '~/store/filters';
+import {chooseFilters} from '~/store/finding/filters';
 import {formatDistance} from '~/utils/labels';
 
 const DISTANCES_KM = [5, 10, 25, 50];

@@ -1,12 +1,12 @@
 import {useStore} from '@nanostores/react';
-import type {Widening} from '@vairolar/core/api/deck';
+import type {Widening} from '@vairolar/core/api/finding/deck';
 import {useTranslation} from 'react-i18next';
-import {useWidenings} from '~/api/deck-api';
+import {useWidenings} from '~/api/finding/deck-api';
 import LinkRow from '~/component/Rows/LinkRow';
 import RowGroup from '~/component/Rows/RowGroup';
 import LinesSkeleton from '~/component/Skeletons/LinesSkeleton';
-import {$filters, chooseFilters} from '~/store/filters';
-import {$queuedCount} from '~/store/swipes';
+import {$filters, chooseFilters} from '~/store/finding/filters';
+import {$queuedCount} from '~/store/finding/swipes';
 
 const Widenings = () => {
   const {t} = useTranslation('discover');

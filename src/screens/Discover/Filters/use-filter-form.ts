@@ -1,10 +1,10 @@
-import {gameSystem} from '@vairolar/core/api/catalog';
+import {gameSystem} from '@vairolar/core/api/finding/catalog';
 import {typedPrice} from '@vairolar/core/fields/money';
 import {FORMATS} from '@vairolar/core/fields/play';
 import {t} from 'i18next';
 import * as v from 'valibot';
 import {useForm} from '~/api/use-form';
-import {$filters, $filterSystem, chooseFilters} from '~/store/filters';
+import {$filters, $filterSystem, chooseFilters} from '~/store/finding/filters';
 import {moneyAsTyped} from '~/utils/labels';
 
 /** The segment that stands for no filter. */

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useClosedTables} from '~/api/gm-api';
+import {useClosedTables} from '~/api/tables/gm-api';
 import SystemEmblem from '~/component/Icons/SystemEmblem';
 import LinkRow from '~/component/Rows/LinkRow';
 import RowGroup from '~/component/Rows/RowGroup';

@@ -1,7 +1,7 @@
 import HandWaving from '@phosphor-icons/core/assets/regular/hand-waving.svg';
 import ListChecks from '@phosphor-icons/core/assets/regular/list-checks.svg';
 import {useNavigation} from '@react-navigation/native';
-import type {GmTable} from '@vairolar/core/api/gm';
+import type {GmTable} from '@vairolar/core/api/tables/gm';
 import {useTranslation} from 'react-i18next';
 import Chip from '~/component/Chip';
 import Fact from '~/component/Rows/Fact';

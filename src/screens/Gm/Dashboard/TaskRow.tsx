@@ -5,7 +5,7 @@ import Scales from '@phosphor-icons/core/assets/regular/scales.svg';
 import SealCheck from '@phosphor-icons/core/assets/regular/seal-check.svg';
 import UsersThree from '@phosphor-icons/core/assets/regular/users-three.svg';
 import {useNavigation} from '@react-navigation/native';
-import type {GmTask} from '@vairolar/core/api/gm';
+import type {GmTask} from '@vairolar/core/api/tables/gm';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Icon from '~/component/Icons/Icon';

@@ -1,4 +1,4 @@
-import type {GmTask} from '@vairolar/core/api/gm';
+import type {GmTask} from '@vairolar/core/api/tables/gm';
 import {useTranslation} from 'react-i18next';
 import Section from '~/component/Layout/Section';
 import Banner from '~/component/States/Banner';

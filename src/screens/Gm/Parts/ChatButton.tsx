@@ -1,7 +1,7 @@
 import ChatsCircle from '@phosphor-icons/core/assets/regular/chats-circle.svg';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useUnreadMessages} from '~/api/chat-api';
+import {useUnreadMessages} from '~/api/messages/chat-api';
 import Button from '~/component/Button/Button';
 
 type Props = {tableId: string; onlyIfUnread?: boolean};

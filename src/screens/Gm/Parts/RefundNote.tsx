@@ -1,6 +1,6 @@
 import ArrowUUpLeft from '@phosphor-icons/core/assets/regular/arrow-u-up-left.svg';
-import type {RefundPreview} from '@vairolar/core/api/seats';
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {RefundPreview} from '@vairolar/core/api/tables/seats';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
 import Banner from '~/component/States/Banner';
 import {formatMoney} from '~/utils/labels';

@@ -1,6 +1,6 @@
 import LinkSimple from '@phosphor-icons/core/assets/regular/link-simple.svg';
 import Users from '@phosphor-icons/core/assets/regular/users.svg';
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -1,4 +1,4 @@
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {View} from 'react-native';
 import SystemEmblem from '~/component/Icons/SystemEmblem';
 import Text from '~/component/Text';

@@ -1,4 +1,4 @@
-import type {GmSession} from '@vairolar/core/api/gm';
+import type {GmSession} from '@vairolar/core/api/tables/gm';
 import {t} from 'i18next';
 import {formatMoney} from '~/utils/labels';
 import type {Tone} from '~/utils/palette';

@@ -1,7 +1,7 @@
-import type {SeatRequest} from '@vairolar/core/api/gm';
+import type {SeatRequest} from '@vairolar/core/api/tables/gm';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {acceptRequest, declineRequest} from '~/api/gm-api';
+import {acceptRequest, declineRequest} from '~/api/tables/gm-api';
 import {useAction} from '~/api/use-action';
 import Button from '~/component/Button/Button';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';

@@ -3,7 +3,7 @@ import CalendarCheck from '@phosphor-icons/core/assets/regular/calendar-check.sv
 import CalendarX from '@phosphor-icons/core/assets/regular/calendar-x.svg';
 import Hourglass from '@phosphor-icons/core/assets/regular/hourglass.svg';
 import MaskHappy from '@phosphor-icons/core/assets/regular/mask-happy.svg';
-import type {SeatRequest} from '@vairolar/core/api/gm';
+import type {SeatRequest} from '@vairolar/core/api/tables/gm';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Chip from '~/component/Chip';

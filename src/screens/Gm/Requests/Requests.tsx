@@ -1,6 +1,6 @@
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
-import type {useRequests} from '~/api/gm-api';
+import type {useRequests} from '~/api/tables/gm-api';
 import Card from '~/component/Layout/Card';
 import Section from '~/component/Layout/Section';
 import ShowMore from '~/screens/Gm/Parts/ShowMore';

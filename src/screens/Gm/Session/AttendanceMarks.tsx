@@ -1,7 +1,7 @@
-import type {Attendee} from '@vairolar/core/api/gm';
+import type {Attendee} from '@vairolar/core/api/tables/gm';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {markAttendance} from '~/api/gm-api';
+import {markAttendance} from '~/api/tables/gm-api';
 import {useAction} from '~/api/use-action';
 import Chip from '~/component/Chip';
 import {personName} from '~/utils/labels';

@@ -1,6 +1,6 @@
 import Scales from '@phosphor-icons/core/assets/regular/scales.svg';
 import {useNavigation} from '@react-navigation/native';
-import type {Attendee, GmSession} from '@vairolar/core/api/gm';
+import type {Attendee, GmSession} from '@vairolar/core/api/tables/gm';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Button from '~/component/Button/Button';

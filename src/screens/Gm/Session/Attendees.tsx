@@ -1,8 +1,8 @@
 import BeerStein from '@phosphor-icons/core/assets/regular/beer-stein.svg';
 import Checks from '@phosphor-icons/core/assets/regular/checks.svg';
-import type {Attendee, GmSession} from '@vairolar/core/api/gm';
+import type {Attendee, GmSession} from '@vairolar/core/api/tables/gm';
 import {useTranslation} from 'react-i18next';
-import {markAttendance} from '~/api/gm-api';
+import {markAttendance} from '~/api/tables/gm-api';
 import {useAction} from '~/api/use-action';
 import Button from '~/component/Button/Button';
 import Section from '~/component/Layout/Section';

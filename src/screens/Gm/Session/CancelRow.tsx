@@ -1,8 +1,8 @@
 import CalendarSlash from '@phosphor-icons/core/assets/regular/calendar-slash.svg';
 import CalendarX from '@phosphor-icons/core/assets/regular/calendar-x.svg';
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
-import {cancelSession, useCancellationRefund} from '~/api/gm-api';
+import {cancelSession, useCancellationRefund} from '~/api/tables/gm-api';
 import LinkRow from '~/component/Rows/LinkRow';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
 import RefundNote from '~/screens/Gm/Parts/RefundNote';

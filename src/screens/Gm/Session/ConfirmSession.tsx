@@ -1,7 +1,7 @@
 import SealCheck from '@phosphor-icons/core/assets/regular/seal-check.svg';
-import type {GmSession} from '@vairolar/core/api/gm';
+import type {GmSession} from '@vairolar/core/api/tables/gm';
 import {useTranslation} from 'react-i18next';
-import {confirmSession} from '~/api/seats-api';
+import {confirmSession} from '~/api/tables/seats-api';
 import FloatingAction from '~/component/Button/FloatingAction';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
 import {useConfirmation} from '~/screens/Gm/Parts/use-confirmation';

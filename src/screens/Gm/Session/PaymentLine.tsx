@@ -1,7 +1,7 @@
-import type {Attendee} from '@vairolar/core/api/gm';
+import type {Attendee} from '@vairolar/core/api/tables/gm';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {refundAsFavour} from '~/api/gm-api';
+import {refundAsFavour} from '~/api/tables/gm-api';
 import Touchable from '~/component/Button/Touchable';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
 import Text from '~/component/Text';

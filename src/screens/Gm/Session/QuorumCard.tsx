@@ -1,8 +1,8 @@
-import type {GmSession} from '@vairolar/core/api/gm';
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {GmSession} from '@vairolar/core/api/tables/gm';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {runAnyway} from '~/api/gm-api';
+import {runAnyway} from '~/api/tables/gm-api';
 import Button from '~/component/Button/Button';
 import Card from '~/component/Layout/Card';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';

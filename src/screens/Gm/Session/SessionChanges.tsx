@@ -1,7 +1,7 @@
 import CalendarDots from '@phosphor-icons/core/assets/regular/calendar-dots.svg';
 import {useNavigation} from '@react-navigation/native';
-import type {GmSession} from '@vairolar/core/api/gm';
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {GmSession} from '@vairolar/core/api/tables/gm';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
 import Section from '~/component/Layout/Section';
 import LinkRow from '~/component/Rows/LinkRow';

@@ -1,7 +1,7 @@
 import Coins from '@phosphor-icons/core/assets/regular/coins.svg';
 import {useNavigation} from '@react-navigation/native';
-import type {GmSession} from '@vairolar/core/api/gm';
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {GmSession} from '@vairolar/core/api/tables/gm';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {addMinutes} from 'date-fns/addMinutes';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

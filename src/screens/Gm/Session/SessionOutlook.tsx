@@ -1,4 +1,4 @@
-import type {GmSession} from '@vairolar/core/api/gm';
+import type {GmSession} from '@vairolar/core/api/tables/gm';
 import {useTranslation} from 'react-i18next';
 import Banner from '~/component/States/Banner';
 import {formatInstant} from '~/utils/dates';

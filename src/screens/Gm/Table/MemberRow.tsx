@@ -1,11 +1,11 @@
 import Check from '@phosphor-icons/core/assets/regular/check.svg';
 import SkipForward from '@phosphor-icons/core/assets/regular/skip-forward.svg';
 import UserMinus from '@phosphor-icons/core/assets/regular/user-minus.svg';
-import type {Member} from '@vairolar/core/api/gm';
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {Member} from '@vairolar/core/api/tables/gm';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {removePlayer, useRemovalRefund} from '~/api/gm-api';
+import {removePlayer, useRemovalRefund} from '~/api/tables/gm-api';
 import IconButton from '~/component/Button/IconButton';
 import Chip from '~/component/Chip';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';

@@ -1,8 +1,8 @@
 import ShareNetwork from '@phosphor-icons/core/assets/regular/share-network.svg';
 import UsersThree from '@phosphor-icons/core/assets/regular/users-three.svg';
-import type {ManagedTable} from '@vairolar/core/api/gm';
+import type {ManagedTable} from '@vairolar/core/api/tables/gm';
 import {useTranslation} from 'react-i18next';
-import {shareTable} from '~/api/tables-api';
+import {shareTable} from '~/api/tables/tables-api';
 import {useAction} from '~/api/use-action';
 import Button from '~/component/Button/Button';
 import Section from '~/component/Layout/Section';

@@ -1,6 +1,6 @@
 import CaretRight from '@phosphor-icons/core/assets/regular/caret-right.svg';
 import {useNavigation} from '@react-navigation/native';
-import type {GmSession} from '@vairolar/core/api/gm';
+import type {GmSession} from '@vairolar/core/api/tables/gm';
 import {View} from 'react-native';
 import Touchable from '~/component/Button/Touchable';
 import Chip from '~/component/Chip';

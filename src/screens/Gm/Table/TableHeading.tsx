@@ -1,6 +1,6 @@
 import PencilSimple from '@phosphor-icons/core/assets/regular/pencil-simple.svg';
 import {useNavigation} from '@react-navigation/native';
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Button from '~/component/Button/Button';

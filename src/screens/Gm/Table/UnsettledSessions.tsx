@@ -1,6 +1,6 @@
 import Plus from '@phosphor-icons/core/assets/regular/plus.svg';
 import {useNavigation} from '@react-navigation/native';
-import type {GmSession, ManagedTable} from '@vairolar/core/api/gm';
+import type {GmSession, ManagedTable} from '@vairolar/core/api/tables/gm';
 import {useTranslation} from 'react-i18next';
 import IconButton from '~/component/Button/IconButton';
 import Section from '~/component/Layout/Section';

@@ -1,7 +1,7 @@
 import Flag from '@phosphor-icons/core/assets/regular/flag.svg';
 import Scales from '@phosphor-icons/core/assets/regular/scales.svg';
 import {useNavigation} from '@react-navigation/native';
-import type {ListedPayment} from '@vairolar/core/api/payments';
+import type {ListedPayment} from '@vairolar/core/api/money/payments';
 import {useTranslation} from 'react-i18next';
 import Button from '~/component/Button/Button';
 

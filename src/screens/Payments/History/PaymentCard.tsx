@@ -1,4 +1,4 @@
-import type {ListedPayment} from '@vairolar/core/api/payments';
+import type {ListedPayment} from '@vairolar/core/api/money/payments';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Chip from '~/component/Chip';

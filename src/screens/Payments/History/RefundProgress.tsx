@@ -1,6 +1,6 @@
 import CheckCircle from '@phosphor-icons/core/assets/regular/check-circle.svg';
 import Hourglass from '@phosphor-icons/core/assets/regular/hourglass.svg';
-import type {Refund} from '@vairolar/core/api/payments';
+import type {Refund} from '@vairolar/core/api/money/payments';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Fact from '~/component/Rows/Fact';

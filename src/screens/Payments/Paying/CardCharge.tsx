@@ -1,5 +1,5 @@
 import CreditCard from '@phosphor-icons/core/assets/regular/credit-card.svg';
-import type {Bill, Payment} from '@vairolar/core/api/payments';
+import type {Bill, Payment} from '@vairolar/core/api/money/payments';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -1,5 +1,5 @@
 import Timer from '@phosphor-icons/core/assets/regular/timer.svg';
-import type {Bill, Payment} from '@vairolar/core/api/payments';
+import type {Bill, Payment} from '@vairolar/core/api/money/payments';
 import {differenceInSeconds} from 'date-fns/differenceInSeconds';
 import {min} from 'date-fns/min';
 import {useTranslation} from 'react-i18next';

@@ -4,7 +4,7 @@ import {
   PAYMENT_METHODS,
   type Bill,
   type Checkout,
-} from '@vairolar/core/api/payments';
+} from '@vairolar/core/api/money/payments';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -2,7 +2,7 @@ import CheckCircle from '@phosphor-icons/core/assets/regular/check-circle.svg';
 import Hourglass from '@phosphor-icons/core/assets/regular/hourglass.svg';
 import Plugs from '@phosphor-icons/core/assets/regular/plugs.svg';
 import {useNavigation} from '@react-navigation/native';
-import type {Payment} from '@vairolar/core/api/payments';
+import type {Payment} from '@vairolar/core/api/money/payments';
 import {useTranslation} from 'react-i18next';
 import Button from '~/component/Button/Button';
 import EmptyState from '~/component/States/EmptyState';

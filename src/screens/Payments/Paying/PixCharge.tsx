@@ -1,6 +1,6 @@
 import Copy from '@phosphor-icons/core/assets/regular/copy.svg';
 import WifiSlash from '@phosphor-icons/core/assets/regular/wifi-slash.svg';
-import type {Bill, Checkout, Payment} from '@vairolar/core/api/payments';
+import type {Bill, Checkout, Payment} from '@vairolar/core/api/money/payments';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Button from '~/component/Button/Button';

@@ -2,7 +2,7 @@ import ArrowUUpLeft from '@phosphor-icons/core/assets/regular/arrow-u-up-left.sv
 import CalendarX from '@phosphor-icons/core/assets/regular/calendar-x.svg';
 import ShieldCheck from '@phosphor-icons/core/assets/regular/shield-check.svg';
 import Warning from '@phosphor-icons/core/assets/regular/warning.svg';
-import type {Bill} from '@vairolar/core/api/payments';
+import type {Bill} from '@vairolar/core/api/money/payments';
 import {useTranslation} from 'react-i18next';
 import Card from '~/component/Layout/Card';
 import Fact from '~/component/Rows/Fact';

@@ -1,5 +1,5 @@
 import Hourglass from '@phosphor-icons/core/assets/regular/hourglass.svg';
-import type {Bill} from '@vairolar/core/api/payments';
+import type {Bill} from '@vairolar/core/api/money/payments';
 import {differenceInHours} from 'date-fns/differenceInHours';
 import {useTranslation} from 'react-i18next';
 import Fact from '~/component/Rows/Fact';

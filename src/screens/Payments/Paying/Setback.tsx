@@ -1,4 +1,4 @@
-import type {Payment} from '@vairolar/core/api/payments';
+import type {Payment} from '@vairolar/core/api/money/payments';
 import {useTranslation} from 'react-i18next';
 import Banner from '~/component/States/Banner';
 import ReturnedMoney from '~/screens/Payments/Paying/ReturnedMoney';

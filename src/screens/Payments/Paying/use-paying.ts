@@ -1,6 +1,10 @@
-import type {Payment, PaymentOrder} from '@vairolar/core/api/payments';
+import type {Payment, PaymentOrder} from '@vairolar/core/api/money/payments';
 import {useRef, useState} from 'react';
-import {startPayment, useCheckout, useWatchedPayment} from '~/api/payments-api';
+import {
+  startPayment,
+  useCheckout,
+  useWatchedPayment,
+} from '~/api/money/payments-api';
 import {useAction} from '~/api/use-action';
 import {useNow} from '~/store/clock';
 import {runtime} from '~/store/runtime';

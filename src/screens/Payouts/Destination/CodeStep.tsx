@@ -1,10 +1,10 @@
 import {useStore} from '@nanostores/react';
-import type {WalletChange} from '@vairolar/core/api/wallet';
+import type {WalletChange} from '@vairolar/core/api/money/wallet';
 import {emailedCode} from '@vairolar/core/fields/email';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import * as v from 'valibot';
-import {requestDestinationCode, saveWallet} from '~/api/payouts-api';
+import {requestDestinationCode, saveWallet} from '~/api/money/payouts-api';
 import {useAction} from '~/api/use-action';
 import {useForm} from '~/api/use-form';
 import Button from '~/component/Button/Button';

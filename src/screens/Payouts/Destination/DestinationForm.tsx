@@ -1,5 +1,5 @@
 import ShieldCheck from '@phosphor-icons/core/assets/regular/shield-check.svg';
-import {PAYOUT_METHODS, type Wallet} from '@vairolar/core/api/wallet';
+import {PAYOUT_METHODS, type Wallet} from '@vairolar/core/api/money/wallet';
 import {PIX_KEY_KINDS} from '@vairolar/core/fields/pix-key';
 import {networkOf} from '@vairolar/core/rules/payouts';
 import {useTranslation} from 'react-i18next';

@@ -1,6 +1,6 @@
-import {walletChange, type Wallet} from '@vairolar/core/api/wallet';
+import {walletChange, type Wallet} from '@vairolar/core/api/money/wallet';
 import {ApiError} from '~/api/api-error';
-import {requestDestinationCode, saveWallet} from '~/api/payouts-api';
+import {requestDestinationCode, saveWallet} from '~/api/money/payouts-api';
 import {useForm} from '~/api/use-form';
 import {$pendingChange} from '~/screens/Payouts/Destination/pending-change';
 

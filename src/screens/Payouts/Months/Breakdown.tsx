@@ -1,4 +1,4 @@
-import type {StatementAmounts} from '@vairolar/core/api/payouts';
+import type {StatementAmounts} from '@vairolar/core/api/money/payouts';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

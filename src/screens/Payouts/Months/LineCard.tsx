@@ -1,4 +1,4 @@
-import type {StatementLine} from '@vairolar/core/api/payouts';
+import type {StatementLine} from '@vairolar/core/api/money/payouts';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Card from '~/component/Layout/Card';

@@ -1,4 +1,4 @@
-import type {PublicProfile} from '@vairolar/core/api/accounts';
+import type {PublicProfile} from '@vairolar/core/api/accounts/accounts';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Icon from '~/component/Icons/Icon';

@@ -1,4 +1,4 @@
-import type {Person} from '@vairolar/core/api/accounts';
+import type {Person} from '@vairolar/core/api/accounts/accounts';
 import {useCallback} from 'react';
 import {Image, View} from 'react-native';
 import Svg, {Circle, G, Path} from 'react-native-svg';

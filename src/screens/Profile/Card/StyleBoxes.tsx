@@ -1,6 +1,6 @@
 import CheckCircle from '@phosphor-icons/core/assets/fill/check-circle-fill.svg';
 import Circle from '@phosphor-icons/core/assets/regular/circle.svg';
-import type {PublicProfile} from '@vairolar/core/api/accounts';
+import type {PublicProfile} from '@vairolar/core/api/accounts/accounts';
 import {STYLES} from '@vairolar/core/rules/styles';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -4,7 +4,7 @@ import Door from '@phosphor-icons/core/assets/regular/door.svg';
 import EnvelopeSimple from '@phosphor-icons/core/assets/regular/envelope-simple.svg';
 import Eraser from '@phosphor-icons/core/assets/regular/eraser.svg';
 import HandCoins from '@phosphor-icons/core/assets/regular/hand-coins.svg';
-import type {DeletionPreview} from '@vairolar/core/api/own-data';
+import type {DeletionPreview} from '@vairolar/core/api/accounts/own-data';
 import {useTranslation} from 'react-i18next';
 import Card from '~/component/Layout/Card';
 import Section from '~/component/Layout/Section';

@@ -1,9 +1,9 @@
 import Trash from '@phosphor-icons/core/assets/regular/trash.svg';
 import {useNavigation} from '@react-navigation/native';
-import type {DeletionPreview} from '@vairolar/core/api/own-data';
+import type {DeletionPreview} from '@vairolar/core/api/accounts/own-data';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {deleteAccount} from '~/api/accounts-api';
+import {deleteAccount} from '~/api/accounts/accounts-api';
 import {useAction} from '~/api/use-action';
 import FloatingAction from '~/component/Button/FloatingAction';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';

@@ -4,7 +4,7 @@ import CaretRight from '@phosphor-icons/core/assets/regular/caret-right.svg';
 import Hourglass from '@phosphor-icons/core/assets/regular/hourglass.svg';
 import Lightbulb from '@phosphor-icons/core/assets/regular/lightbulb.svg';
 import {useNavigation} from '@react-navigation/native';
-import type {Obstacle} from '@vairolar/core/api/own-data';
+import type {Obstacle} from '@vairolar/core/api/accounts/own-data';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Chip from '~/component/Chip';

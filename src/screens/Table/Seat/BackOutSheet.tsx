@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useBackOut, type WayOut} from '~/api/seats-api';
+import {useBackOut, type WayOut} from '~/api/tables/seats-api';
 import {useAction} from '~/api/use-action';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
 import RefundLines from '~/screens/Table/Seat/RefundLines';

@@ -1,5 +1,5 @@
 import SignOut from '@phosphor-icons/core/assets/regular/sign-out.svg';
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Touchable from '~/component/Button/Touchable';

@@ -1,4 +1,4 @@
-import type {RefundPreview} from '@vairolar/core/api/seats';
+import type {RefundPreview} from '@vairolar/core/api/tables/seats';
 import {useTranslation} from 'react-i18next';
 import Banner from '~/component/States/Banner';
 import {serverNow} from '~/store/clock';

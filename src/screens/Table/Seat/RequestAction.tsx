@@ -1,9 +1,9 @@
 import HandWaving from '@phosphor-icons/core/assets/regular/hand-waving.svg';
-import * as seats from '@vairolar/core/api/seats';
-import type {TableDetail} from '@vairolar/core/api/tables';
+import * as seats from '@vairolar/core/api/tables/seats';
+import type {TableDetail} from '@vairolar/core/api/tables/tables';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {requestSeat} from '~/api/seats-api';
+import {requestSeat} from '~/api/tables/seats-api';
 import {useForm} from '~/api/use-form';
 import FloatingAction from '~/component/Button/FloatingAction';
 import TextField from '~/component/Inputs/TextField';

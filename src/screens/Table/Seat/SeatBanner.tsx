@@ -1,6 +1,6 @@
 import HourglassMedium from '@phosphor-icons/core/assets/regular/hourglass-medium.svg';
 import Timer from '@phosphor-icons/core/assets/regular/timer.svg';
-import type {TableDetail} from '@vairolar/core/api/tables';
+import type {TableDetail} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
 import Banner from '~/component/States/Banner';
 import {pressingPayment} from '~/screens/Table/Seat/main-action';

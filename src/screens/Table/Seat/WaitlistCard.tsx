@@ -1,8 +1,8 @@
-import type {TableDetail} from '@vairolar/core/api/tables';
+import type {TableDetail} from '@vairolar/core/api/tables/tables';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {joinWaitlist, leaveWaitlist} from '~/api/seats-api';
+import {joinWaitlist, leaveWaitlist} from '~/api/tables/seats-api';
 import {useAction} from '~/api/use-action';
 import Button from '~/component/Button/Button';
 import Card from '~/component/Layout/Card';

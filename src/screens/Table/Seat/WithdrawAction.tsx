@@ -1,7 +1,7 @@
-import type {Membership} from '@vairolar/core/api/seats';
+import type {Membership} from '@vairolar/core/api/tables/seats';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {leaveTable} from '~/api/seats-api';
+import {leaveTable} from '~/api/tables/seats-api';
 import {useAction} from '~/api/use-action';
 import FloatingAction from '~/component/Button/FloatingAction';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';

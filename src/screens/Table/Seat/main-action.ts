@@ -1,4 +1,4 @@
-import type {TableDetail} from '@vairolar/core/api/tables';
+import type {TableDetail} from '@vairolar/core/api/tables/tables';
 import {addHours} from 'date-fns/addHours';
 
 const PRESSING_HOURS = 48;

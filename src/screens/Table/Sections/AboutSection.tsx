@@ -1,4 +1,4 @@
-import type {TableDetail} from '@vairolar/core/api/tables';
+import type {TableDetail} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
 import Card from '~/component/Layout/Card';
 import Section from '~/component/Layout/Section';

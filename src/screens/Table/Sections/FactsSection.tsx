@@ -4,7 +4,7 @@ import MapPin from '@phosphor-icons/core/assets/regular/map-pin.svg';
 import Monitor from '@phosphor-icons/core/assets/regular/monitor.svg';
 import UsersThree from '@phosphor-icons/core/assets/regular/users-three.svg';
 import {useTranslation} from 'react-i18next';
-import type {KnownTable} from '~/api/tables-api';
+import type {KnownTable} from '~/api/tables/tables-api';
 import Row from '~/component/Rows/Row';
 import RowGroup from '~/component/Rows/RowGroup';
 import {tableTimeOf, whereaboutsOf} from '~/screens/Table/table-labels';

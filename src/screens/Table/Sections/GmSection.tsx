@@ -1,7 +1,7 @@
 import CaretRight from '@phosphor-icons/core/assets/regular/caret-right.svg';
 import Crown from '@phosphor-icons/core/assets/regular/crown-simple.svg';
 import {useNavigation} from '@react-navigation/native';
-import type {Person, PublicProfile} from '@vairolar/core/api/accounts';
+import type {Person, PublicProfile} from '@vairolar/core/api/accounts/accounts';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Avatar from '~/component/Avatar';

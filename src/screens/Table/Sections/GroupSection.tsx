@@ -1,8 +1,8 @@
 import ChatsCircle from '@phosphor-icons/core/assets/regular/chats-circle.svg';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useUnreadMessages} from '~/api/chat-api';
-import type {KnownTable} from '~/api/tables-api';
+import {useUnreadMessages} from '~/api/messages/chat-api';
+import type {KnownTable} from '~/api/tables/tables-api';
 import LinkRow from '~/component/Rows/LinkRow';
 import RowGroup from '~/component/Rows/RowGroup';
 import {mainActionOf} from '~/screens/Table/Seat/main-action';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import type {KnownTable} from '~/api/tables-api';
+import type {KnownTable} from '~/api/tables/tables-api';
 import SystemBanner from '~/component/Tables/SystemBanner';
 import Text from '~/component/Text';
 

@@ -3,7 +3,7 @@ import House from '@phosphor-icons/core/assets/regular/house.svg';
 import ShieldCheck from '@phosphor-icons/core/assets/regular/shield-check.svg';
 import Storefront from '@phosphor-icons/core/assets/regular/storefront.svg';
 import Warning from '@phosphor-icons/core/assets/regular/warning.svg';
-import type {TableCard} from '@vairolar/core/api/tables';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
 import Section from '~/component/Layout/Section';
 import Row, {type RowProps} from '~/component/Rows/Row';

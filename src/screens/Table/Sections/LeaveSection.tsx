@@ -1,4 +1,4 @@
-import type {TableDetail} from '@vairolar/core/api/tables';
+import type {TableDetail} from '@vairolar/core/api/tables/tables';
 import RowGroup from '~/component/Rows/RowGroup';
 import LeaveRow from '~/screens/Table/Seat/LeaveRow';
 

@@ -1,4 +1,4 @@
-import type {TableDetail} from '@vairolar/core/api/tables';
+import type {TableDetail} from '@vairolar/core/api/tables/tables';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Section from '~/component/Layout/Section';

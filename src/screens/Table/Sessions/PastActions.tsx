@@ -1,10 +1,10 @@
 import Check from '@phosphor-icons/core/assets/regular/check.svg';
 import Scales from '@phosphor-icons/core/assets/regular/scales.svg';
 import {useNavigation} from '@react-navigation/native';
-import type {Session} from '@vairolar/core/api/sessions';
+import type {Session} from '@vairolar/core/api/tables/sessions';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {confirmSession} from '~/api/seats-api';
+import {confirmSession} from '~/api/tables/seats-api';
 import {useAction} from '~/api/use-action';
 import Button from '~/component/Button/Button';
 import Text from '~/component/Text';

@@ -3,7 +3,7 @@ import CheckCircle from '@phosphor-icons/core/assets/regular/check-circle.svg';
 import DiceFive from '@phosphor-icons/core/assets/regular/dice-five.svg';
 import Timer from '@phosphor-icons/core/assets/regular/timer.svg';
 import UsersThree from '@phosphor-icons/core/assets/regular/users-three.svg';
-import type {Session} from '@vairolar/core/api/sessions';
+import type {Session} from '@vairolar/core/api/tables/sessions';
 import {min} from 'date-fns/min';
 import {t} from 'i18next';
 import type {ComponentProps, ReactNode} from 'react';

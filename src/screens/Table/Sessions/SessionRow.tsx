@@ -1,4 +1,4 @@
-import type {Session} from '@vairolar/core/api/sessions';
+import type {Session} from '@vairolar/core/api/tables/sessions';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Text from '~/component/Text';

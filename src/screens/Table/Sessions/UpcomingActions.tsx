@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import type {Session} from '@vairolar/core/api/sessions';
+import type {Session} from '@vairolar/core/api/tables/sessions';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {unskipSession} from '~/api/seats-api';
+import {unskipSession} from '~/api/tables/seats-api';
 import {useAction} from '~/api/use-action';
 import Button from '~/component/Button/Button';
 import BackOutSheet from '~/screens/Table/Seat/BackOutSheet';

@@ -1,9 +1,9 @@
 import Check from '@phosphor-icons/core/assets/bold/check-bold.svg';
 import Fire from '@phosphor-icons/core/assets/fill/fire-fill.svg';
-import {FEWEST_SHOWN} from '@vairolar/core/api/demand';
+import {FEWEST_SHOWN} from '@vairolar/core/api/finding/demand';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {Demand} from '~/api/demand-api';
+import type {Demand} from '~/api/finding/demand-api';
 import Touchable from '~/component/Button/Touchable';
 import Icon from '~/component/Icons/Icon';
 import Text from '~/component/Text';

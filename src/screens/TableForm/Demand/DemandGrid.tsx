@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useDemand, type Audience} from '~/api/demand-api';
+import {useDemand, type Audience} from '~/api/finding/demand-api';
 import Field from '~/component/Inputs/Field';
 import WeekGrid from '~/component/Inputs/WeekGrid';
 import Banner from '~/component/States/Banner';

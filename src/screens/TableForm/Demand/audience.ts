@@ -1,6 +1,6 @@
-import type {City, GameSystem} from '@vairolar/core/api/catalog';
-import type {TableCard} from '@vairolar/core/api/tables';
-import type {Audience} from '~/api/demand-api';
+import type {City, GameSystem} from '@vairolar/core/api/finding/catalog';
+import type {TableCard} from '@vairolar/core/api/tables/tables';
+import type {Audience} from '~/api/finding/demand-api';
 
 type Plan = Pick<TableCard, 'format'> & {
   system: GameSystem | null;

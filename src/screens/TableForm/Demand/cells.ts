@@ -1,4 +1,4 @@
-import {CELL_SESSION} from '@vairolar/core/api/demand';
+import {CELL_SESSION} from '@vairolar/core/api/finding/demand';
 import {indexesOf} from '@vairolar/core/rules/masks';
 import {
   DAY_PARTS,

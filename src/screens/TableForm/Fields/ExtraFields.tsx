@@ -1,5 +1,5 @@
 import SlidersHorizontal from '@phosphor-icons/core/assets/regular/sliders-horizontal.svg';
-import {SAFETY_TOOLS, VENUES} from '@vairolar/core/api/table-form';
+import {SAFETY_TOOLS, VENUES} from '@vairolar/core/api/tables/table-form';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import CheckList from '~/component/Inputs/CheckList';

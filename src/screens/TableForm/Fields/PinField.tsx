@@ -2,7 +2,7 @@ import CheckCircle from '@phosphor-icons/core/assets/regular/check-circle.svg';
 import Crosshair from '@phosphor-icons/core/assets/regular/crosshair.svg';
 import EyeSlash from '@phosphor-icons/core/assets/regular/eye-slash.svg';
 import HandTap from '@phosphor-icons/core/assets/regular/hand-tap.svg';
-import type {City} from '@vairolar/core/api/catalog';
+import type {City} from '@vairolar/core/api/finding/catalog';
 import {distanceKm, type Point} from '@vairolar/core/rules/geo';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';

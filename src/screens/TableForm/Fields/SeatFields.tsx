@@ -1,5 +1,5 @@
 import {useStore} from '@nanostores/react';
-import {MAX_SEATS} from '@vairolar/core/api/table-form';
+import {MAX_SEATS} from '@vairolar/core/api/tables/table-form';
 import {feeFor} from '@vairolar/core/rules/money';
 import {useTranslation} from 'react-i18next';
 import Stepper from '~/component/Inputs/Stepper';

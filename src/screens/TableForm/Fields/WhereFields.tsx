@@ -1,7 +1,7 @@
 import MapPin from '@phosphor-icons/core/assets/regular/map-pin.svg';
 import Monitor from '@phosphor-icons/core/assets/regular/monitor.svg';
-import type {City} from '@vairolar/core/api/catalog';
-import type {TableDetail} from '@vairolar/core/api/tables';
+import type {City} from '@vairolar/core/api/finding/catalog';
+import type {TableDetail} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
 import ChoiceList from '~/component/Inputs/ChoiceList';
 import Banner from '~/component/States/Banner';

@@ -1,8 +1,8 @@
 import Lock from '@phosphor-icons/core/assets/regular/lock.svg';
-import type {TableDetail} from '@vairolar/core/api/tables';
+import type {TableDetail} from '@vairolar/core/api/tables/tables';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useTableToChange} from '~/api/gm-api';
+import {useTableToChange} from '~/api/tables/gm-api';
 import Page from '~/component/Layout/Page';
 import LinesSkeleton from '~/component/Skeletons/LinesSkeleton';
 import EmptyState from '~/component/States/EmptyState';

@@ -1,7 +1,7 @@
-import * as tables from '@vairolar/core/api/tables';
-import type {TableDetail} from '@vairolar/core/api/tables';
+import * as tables from '@vairolar/core/api/tables/tables';
+import type {TableDetail} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
-import {addSessions} from '~/api/gm-api';
+import {addSessions} from '~/api/tables/gm-api';
 import {useForm} from '~/api/use-form';
 import Card from '~/component/Layout/Card';
 import TableName from '~/screens/Gm/Parts/TableName';

@@ -1,10 +1,10 @@
 import GlobeHemisphereWest from '@phosphor-icons/core/assets/regular/globe-hemisphere-west.svg';
 import Warning from '@phosphor-icons/core/assets/regular/warning.svg';
-import type {OverlapQuery} from '@vairolar/core/api/gm';
+import type {OverlapQuery} from '@vairolar/core/api/tables/gm';
 import {UTC_OFFSETS} from '@vairolar/core/rules/slots';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useOverlaps} from '~/api/gm-api';
+import {useOverlaps} from '~/api/tables/gm-api';
 import Chip from '~/component/Chip';
 import Card from '~/component/Layout/Card';
 import Fact from '~/component/Rows/Fact';

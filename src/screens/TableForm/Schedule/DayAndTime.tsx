@@ -1,7 +1,7 @@
 import {UTC_OFFSETS} from '@vairolar/core/rules/slots';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {Audience} from '~/api/demand-api';
+import type {Audience} from '~/api/finding/demand-api';
 import DateTimeField from '~/component/Inputs/DateTimeField';
 import type {Start} from '~/screens/TableForm/Demand/cells';
 import DemandGrid from '~/screens/TableForm/Demand/DemandGrid';

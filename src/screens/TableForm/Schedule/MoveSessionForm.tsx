@@ -1,7 +1,7 @@
-import * as sessions from '@vairolar/core/api/sessions';
-import type {TableDetail} from '@vairolar/core/api/tables';
+import * as sessions from '@vairolar/core/api/tables/sessions';
+import type {TableDetail} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
-import {moveSession} from '~/api/gm-api';
+import {moveSession} from '~/api/tables/gm-api';
 import {useForm} from '~/api/use-form';
 import ChoiceList from '~/component/Inputs/ChoiceList';
 import Card from '~/component/Layout/Card';

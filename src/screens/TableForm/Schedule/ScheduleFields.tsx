@@ -1,9 +1,9 @@
-import type {OverlapQuery} from '@vairolar/core/api/gm';
+import type {OverlapQuery} from '@vairolar/core/api/tables/gm';
 import type {FieldProblems} from '@vairolar/core/check-input';
 import type {Schedule} from '@vairolar/core/fields/calendar';
 import {datesOf, REPEATS} from '@vairolar/core/rules/recurrence';
 import {useTranslation} from 'react-i18next';
-import type {Audience} from '~/api/demand-api';
+import type {Audience} from '~/api/finding/demand-api';
 import ChoiceList from '~/component/Inputs/ChoiceList';
 import Stepper from '~/component/Inputs/Stepper';
 import ErrorAnchor from '~/screens/TableForm/Frame/ErrorAnchor';

@@ -1,5 +1,5 @@
-import type {Session} from '@vairolar/core/api/sessions';
-import type {TableDetail} from '@vairolar/core/api/tables';
+import type {Session} from '@vairolar/core/api/tables/sessions';
+import type {TableDetail} from '@vairolar/core/api/tables/tables';
 import type {Schedule} from '@vairolar/core/fields/calendar';
 import {datesOf} from '@vairolar/core/rules/recurrence';
 import {addDays} from 'date-fns/addDays';

@@ -1,7 +1,7 @@
-import * as questions from '@vairolar/core/api/questions';
+import * as questions from '@vairolar/core/api/trust/questions';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {answerQuestion} from '~/api/questions-api';
+import {answerQuestion} from '~/api/trust/questions-api';
 import {useForm} from '~/api/use-form';
 import Button from '~/component/Button/Button';
 import TextField from '~/component/Inputs/TextField';

@@ -1,6 +1,9 @@
-import {askQuestion, MAX_QUESTION_LENGTH} from '@vairolar/core/api/questions';
+import {
+  askQuestion,
+  MAX_QUESTION_LENGTH,
+} from '@vairolar/core/api/trust/questions';
 import {useTranslation} from 'react-i18next';
-import {useAsking} from '~/api/questions-api';
+import {useAsking} from '~/api/trust/questions-api';
 import {useForm} from '~/api/use-form';
 import TextField from '~/component/Inputs/TextField';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';

@@ -1,8 +1,8 @@
 import Eye from '@phosphor-icons/core/assets/regular/eye.svg';
 import Hourglass from '@phosphor-icons/core/assets/regular/hourglass.svg';
 import LockSimple from '@phosphor-icons/core/assets/regular/lock-simple.svg';
-import type {Person} from '@vairolar/core/api/accounts';
-import type {Question} from '@vairolar/core/api/questions';
+import type {Person} from '@vairolar/core/api/accounts/accounts';
+import type {Question} from '@vairolar/core/api/trust/questions';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Card from '~/component/Layout/Card';

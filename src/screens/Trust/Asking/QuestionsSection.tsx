@@ -2,7 +2,7 @@ import Question from '@phosphor-icons/core/assets/regular/question.svg';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useQuestions} from '~/api/questions-api';
+import {useQuestions} from '~/api/trust/questions-api';
 import Button from '~/component/Button/Button';
 import Section from '~/component/Layout/Section';
 import AskSheet from '~/screens/Trust/Asking/AskSheet';

@@ -1,6 +1,6 @@
 import Crown from '@phosphor-icons/core/assets/regular/crown-simple.svg';
 import {useStore} from '@nanostores/react';
-import type {PublicProfile} from '@vairolar/core/api/accounts';
+import type {PublicProfile} from '@vairolar/core/api/accounts/accounts';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Avatar from '~/component/Avatar';

@@ -1,5 +1,5 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
-import type {Person} from '@vairolar/core/api/accounts';
+import type {Person} from '@vairolar/core/api/accounts/accounts';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import Avatar from '~/component/Avatar';

@@ -1,6 +1,6 @@
 import Prohibit from '@phosphor-icons/core/assets/regular/prohibit.svg';
 import {useNavigation} from '@react-navigation/native';
-import type {PersonProfile} from '@vairolar/core/api/people';
+import type {PersonProfile} from '@vairolar/core/api/trust/people';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Section from '~/component/Layout/Section';

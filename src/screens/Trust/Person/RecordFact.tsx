@@ -1,6 +1,6 @@
 import SealCheck from '@phosphor-icons/core/assets/regular/seal-check.svg';
 import Plant from '@phosphor-icons/core/assets/regular/plant.svg';
-import type {PersonRecord} from '@vairolar/core/api/people';
+import type {PersonRecord} from '@vairolar/core/api/trust/people';
 import {useTranslation} from 'react-i18next';
 import Fact from '~/component/Rows/Fact';
 

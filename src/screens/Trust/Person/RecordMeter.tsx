@@ -1,4 +1,4 @@
-import type {PersonRecord} from '@vairolar/core/api/people';
+import type {PersonRecord} from '@vairolar/core/api/trust/people';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Text from '~/component/Text';

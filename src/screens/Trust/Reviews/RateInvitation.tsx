@@ -1,4 +1,4 @@
-import {useOwnReview} from '~/api/reviews-api';
+import {useOwnReview} from '~/api/trust/reviews-api';
 import RowGroup from '~/component/Rows/RowGroup';
 import RateRow from '~/screens/Trust/Reviews/RateRow';
 

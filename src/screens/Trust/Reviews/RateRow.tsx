@@ -1,6 +1,6 @@
 import Star from '@phosphor-icons/core/assets/regular/star.svg';
 import {useNavigation} from '@react-navigation/native';
-import type {Person} from '@vairolar/core/api/accounts';
+import type {Person} from '@vairolar/core/api/accounts/accounts';
 import {useTranslation} from 'react-i18next';
 import LinkRow from '~/component/Rows/LinkRow';
 import {useNow} from '~/store/clock';

@@ -1,5 +1,5 @@
 import Star from '@phosphor-icons/core/assets/fill/star-fill.svg';
-import type {PersonProfile} from '@vairolar/core/api/people';
+import type {PersonProfile} from '@vairolar/core/api/trust/people';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Icon from '~/component/Icons/Icon';

@@ -1,4 +1,4 @@
-import type {Review} from '@vairolar/core/api/reviews';
+import type {Review} from '@vairolar/core/api/trust/reviews';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Card from '~/component/Layout/Card';

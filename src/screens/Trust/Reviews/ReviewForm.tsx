@@ -1,10 +1,10 @@
 import PaperPlane from '@phosphor-icons/core/assets/regular/paper-plane-tilt.svg';
 import {useNavigation} from '@react-navigation/native';
-import type {Person} from '@vairolar/core/api/accounts';
-import * as reviews from '@vairolar/core/api/reviews';
+import type {Person} from '@vairolar/core/api/accounts/accounts';
+import * as reviews from '@vairolar/core/api/trust/reviews';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {rateGm} from '~/api/reviews-api';
+import {rateGm} from '~/api/trust/reviews-api';
 import {useForm} from '~/api/use-form';
 import Avatar from '~/component/Avatar';
 import FloatingAction from '~/component/Button/FloatingAction';

@@ -1,6 +1,6 @@
 import FullStar from '@phosphor-icons/core/assets/fill/star-fill.svg';
 import Star from '@phosphor-icons/core/assets/regular/star.svg';
-import {STARS} from '@vairolar/core/api/reviews';
+import {STARS} from '@vairolar/core/api/trust/reviews';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Touchable from '~/component/Button/Touchable';

@@ -1,6 +1,6 @@
 import Prohibit from '@phosphor-icons/core/assets/regular/prohibit.svg';
 import ShieldCheck from '@phosphor-icons/core/assets/regular/shield-check.svg';
-import type {Person} from '@vairolar/core/api/accounts';
+import type {Person} from '@vairolar/core/api/accounts/accounts';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '~/component/Button/Button';

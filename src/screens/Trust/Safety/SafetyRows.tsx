@@ -2,7 +2,7 @@ import Flag from '@phosphor-icons/core/assets/regular/flag.svg';
 import Prohibit from '@phosphor-icons/core/assets/regular/prohibit.svg';
 import {useStore} from '@nanostores/react';
 import {useNavigation} from '@react-navigation/native';
-import type {Person} from '@vairolar/core/api/accounts';
+import type {Person} from '@vairolar/core/api/accounts/accounts';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import LinkRow from '~/component/Rows/LinkRow';

@@ -1,4 +1,4 @@
-import type {SharedTable} from '@vairolar/core/api/people';
+import type {SharedTable} from '@vairolar/core/api/trust/people';
 import {useTranslation} from 'react-i18next';
 import Banner from '~/component/States/Banner';
 import {formatMoney} from '~/utils/labels';

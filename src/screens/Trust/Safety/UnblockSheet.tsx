@@ -1,6 +1,6 @@
-import type {Person} from '@vairolar/core/api/accounts';
+import type {Person} from '@vairolar/core/api/accounts/accounts';
 import {useTranslation} from 'react-i18next';
-import {unblockPerson} from '~/api/people-api';
+import {unblockPerson} from '~/api/trust/people-api';
 import {useAction} from '~/api/use-action';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
 import {toast} from '~/utils/toast';

@@ -1,0 +1,49 @@
+import * as payouts from '@vairolar/core/api/money/payouts';
+import * as wallet from '@vairolar/core/api/money/wallet';
+import {useRef} from 'react';
+import {call} from '~/api/call';
+import {usePagedQuery} from '~/api/use-paged-query';
+import {useQuery} from '~/api/use-query';
+import {runtime} from '~/store/runtime';
+
+export const useWallet = () =>
+  useQuery(wallet.getWallet, {}, {cache: 'secret'});
+
+export const usePayouts = () =>
+  usePagedQuery(payouts.listPayouts, {query: {}}, {cache: 'secret'});
+
+/** With no month, the present one. */
+export const useStatement = (month?: string) =>
+  useQuery(
+    payouts.getStatement,
+    {query: {month}},
+    {cache: 'secret', keepPrevious: true},
+  );
+
+export const saveWallet = (body: Partial<wallet.WalletChange>) =>
+  call(wallet.saveWallet, {body});
+
+export const requestDestinationCode = () =>
+  call(wallet.requestDestinationCode, {}, {quiet: true});
+
+/** Asking again for an amount whose reply was lost repeats its id, so it is withdrawn once. */
+export const useWithdraw = () => {
+  const unanswered = useRef<payouts.Withdrawal>(null);
+  return async (amountCents: number) => {
+    if (unanswered.current?.amountCents !== amountCents) {
+      unanswered.current = {id: runtime().device.randomId(), amountCents};
+    }
+    await call(payouts.withdraw, {body: unanswered.current});
+    unanswered.current = null;
+  };
+};
+
+export const shareStatement = async (month: string) => {
+  const csv = await call(payouts.getStatementCsv, {query: {month}});
+  await runtime().device.shareFile({
+    name: `vai-rolar-${month}.csv`,
+    type: 'text/csv',
+    // Reading a reply as text can drop the mark that tells Excel it is UTF-8.
+    text: csv.replace(/^\ufeff?/, '\ufeff'),
+  });
+};

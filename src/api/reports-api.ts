@@ -1,5 +1,0 @@
-import * as reports from '@vairolar/core/api/reports';
-import {call} from '~/api/call';
-
-export const fileReport = (body: reports.NewReport) =>
-  call(reports.fileReport, {body}, {quiet: true});

@@ -1,0 +1,57 @@
+import * as seats from '@vairolar/core/api/tables/seats';
+import * as sessions from '@vairolar/core/api/tables/sessions';
+import {call} from '~/api/call';
+import {useLoader} from '~/api/use-loader';
+
+export const requestSeat = (tableId: string, message?: string | null) =>
+  call(seats.requestSeat, {body: {tableId, message}});
+
+/** Also withdraws a request. */
+export const leaveTable = (id: string) =>
+  call(seats.leaveTable, {params: {id}});
+
+export const joinWaitlist = (id: string) =>
+  call(seats.joinWaitlist, {params: {id}});
+
+export const leaveWaitlist = (id: string) =>
+  call(seats.leaveWaitlist, {params: {id}});
+
+export const unskipSession = (id: string) =>
+  call(sessions.unskipSession, {params: {id}});
+
+export const confirmSession = (id: string) =>
+  call(sessions.confirmSession, {params: {id}});
+
+const WAYS_OUT = {
+  skip: {
+    preview: (id: string) =>
+      call(sessions.previewSessionRefund, {params: {id}, query: {}}),
+    take: (id: string) => call(sessions.skipSession, {params: {id}}),
+  },
+  leave: {
+    preview: (id: string) => call(seats.previewUnseating, {params: {id}}),
+    take: leaveTable,
+  },
+};
+
+export type WayOut = keyof typeof WAYS_OUT;
+
+/** Skips a session or ends a membership, but never for a refund other than the one shown. */
+export const useBackOut = (way: WayOut, id: string, asking: boolean) => {
+  const {preview, take} = WAYS_OUT[way];
+  const {query, show} = useLoader(asking ? id : null, () => preview(id), {
+    live: false,
+  });
+
+  const backOut = async () => {
+    // The last 24 hours may have begun while the player was reading.
+    const refund = await preview(id);
+    if (refund.refundCents !== query.data?.refundCents) {
+      show(refund);
+      return 'refund_changed';
+    }
+    await take(id);
+    return 'done';
+  };
+  return {refund: query, backOut};
+};
