@@ -1,18 +1,24 @@
 import {Dimensions, type TextProps} from 'react-native';
 
-type Fiber = {return: Fiber | null; memoizedProps: TextProps | null};
+type Fiber = {return: Fiber | null; type: unknown; memoizedProps: TextProps};
 
 let fontScale = 1;
 let enlargements: Animation[] = [];
 
 /** react-native-web keeps the props that limit scaling out of the page, so React is asked for them. */
-const scalingPropsOf = (element: Element): TextProps => {
-  const [, own] =
-    Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ??
-    [];
-  const parent = (own as Fiber | undefined)?.return;
-  // An outermost Text draws its element inside a context provider.
-  return {...parent?.return?.memoizedProps, ...parent?.memoizedProps};
+const scalingPropsOf = (element: Element) => {
+  const own: Fiber | undefined = Object.entries(element).find(([key]) =>
+    key.startsWith('__reactFiber'),
+  )?.[1];
+  const props: TextProps = {};
+  for (
+    let wrapper = own?.return;
+    wrapper && typeof wrapper.type !== 'string';
+    wrapper = wrapper.return
+  ) {
+    Object.assign(props, wrapper.memoizedProps);
+  }
+  return props;
 };
 
 const holdsText = (element: Element) =>
