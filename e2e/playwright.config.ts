@@ -1,8 +1,8 @@
 import {defineConfig} from '@playwright/test';
-import {findChromium} from './support/chromium';
+import {findChromium} from './support/browser/chromium';
 
 export default defineConfig({
-  globalSetup: './support/serve-preview.ts',
+  globalSetup: './support/browser/serve-preview.ts',
   outputDir: '../test-results',
   forbidOnly: Boolean(process.env.CI),
   // Each worker runs a browser, a server and its database connections.

@@ -1,9 +1,9 @@
 import {expect} from '@playwright/test';
-import {layCable} from '../support/cable';
-import {say} from '../support/chat';
-import {openScreen} from '../support/phone';
-import {shot, shotStates} from '../support/shot';
-import {seat} from '../support/tables';
+import {layCable} from '../support/browser/cable';
+import {openScreen} from '../support/browser/phone';
+import {shot, shotStates} from '../support/catalogue/shot';
+import {say} from '../support/server/chat';
+import {seat} from '../support/server/tables';
 import {test} from '../support/test';
 
 test('chat', async ({openApp, newUser, newTable, server}) => {

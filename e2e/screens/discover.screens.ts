@@ -1,6 +1,7 @@
 import {expect} from '@playwright/test';
-import {button, topCard} from '../support/deck';
-import {shot, shotStates} from '../support/shot';
+import {shot, shotStates} from '../support/catalogue/shot';
+import {button} from '../support/hands';
+import {topCard} from '../support/steps';
 import {test} from '../support/test';
 
 const MANAUS = '1302603';

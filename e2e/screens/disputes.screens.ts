@@ -1,7 +1,7 @@
+import {openScreen} from '../support/browser/phone';
+import {shot, shotStates} from '../support/catalogue/shot';
 import {signOperatorIn, test} from '../support/operator';
-import {openScreen} from '../support/phone';
-import {shot, shotStates} from '../support/shot';
-import {pay, seat} from '../support/tables';
+import {pay, seat} from '../support/server/tables';
 
 test('a dispute, from both sides', async ({desk, server, signIn, newTable}) => {
   const gm = await signIn({name: 'Maximiliano Albuquerque Júnior', role: 'gm'});

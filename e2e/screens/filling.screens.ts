@@ -1,7 +1,7 @@
-import {failCalls} from '../support/network';
-import {openScreen} from '../support/phone';
-import {shot, shotStates} from '../support/shot';
-import {seat} from '../support/tables';
+import {failCalls} from '../support/browser/network';
+import {openScreen} from '../support/browser/phone';
+import {shot, shotStates} from '../support/catalogue/shot';
+import {seat} from '../support/server/tables';
 import {test} from '../support/test';
 
 const LONGEST_NAMED_TOWN = '5105507';

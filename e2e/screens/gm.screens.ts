@@ -1,6 +1,6 @@
-import {openScreen} from '../support/phone';
-import {shot, shotStates} from '../support/shot';
-import {dateIn, pay, seat} from '../support/tables';
+import {openScreen} from '../support/browser/phone';
+import {shot, shotStates} from '../support/catalogue/shot';
+import {dateIn, pay, seat} from '../support/server/tables';
 import {test} from '../support/test';
 
 const LONGEST_NAME = 'Maria Eduarda de Albuquerque W';

@@ -1,4 +1,4 @@
-import {shot} from '../support/shot';
+import {shot} from '../support/catalogue/shot';
 import {test} from '../support/test';
 
 test('the menu', async ({signIn}) => {

@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 import {movedBy} from '@vairolar/core/rules/geo';
-import {button, drag} from '../support/deck';
-import {shot, shotStates} from '../support/shot';
+import {shot, shotStates} from '../support/catalogue/shot';
+import {button, drag} from '../support/hands';
 import {test} from '../support/test';
 
 const BELO_HORIZONTE = '3106200';

@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
+import {shot} from '../support/catalogue/shot';
 import {LAPTOP, signOperatorIn, test} from '../support/operator';
-import {shot} from '../support/shot';
-import {pay, seat} from '../support/tables';
+import {pay, seat} from '../support/server/tables';
 
 const shotAtDesk = async (desk: Page, name: string) => {
   if (process.env.SCREENS) {

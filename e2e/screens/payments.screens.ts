@@ -1,8 +1,8 @@
 import {expect} from '@playwright/test';
 import {TEST_CARDS} from '../../dev/server/provider/fake-provider';
-import {openScreen} from '../support/phone';
-import {shot, shotStates} from '../support/shot';
-import {seat} from '../support/tables';
+import {openScreen} from '../support/browser/phone';
+import {shot, shotStates} from '../support/catalogue/shot';
+import {seat} from '../support/server/tables';
 import {test} from '../support/test';
 
 const LONGEST = {

@@ -1,7 +1,7 @@
-import {earn} from '../support/earnings';
-import {openScreen} from '../support/phone';
-import {shot, shotStates} from '../support/shot';
-import {pay} from '../support/tables';
+import {openScreen} from '../support/browser/phone';
+import {shot, shotStates} from '../support/catalogue/shot';
+import {tap} from '../support/hands';
+import {earn, pay} from '../support/server/tables';
 import {test} from '../support/test';
 
 const LONGEST_TITLE =
@@ -38,27 +38,25 @@ test('a GM with earnings', async ({newUser, newTable, openApp, server}) => {
   }
 
   const page = await openApp({user: gm, role: 'gm', screen: 'Payouts'});
-  const press = (name: string | RegExp) =>
-    page.getByRole('button', {name, exact: true}).click();
-  await press('Sacar');
-  await press(/^Tudo/);
+  await tap(page, 'Sacar');
+  await tap(page, /^Tudo/);
   await shot(page, 'withdraw');
 
   await openScreen(page, 'PayoutDestination');
   await page.getByRole('textbox', {name: 'Endereço da carteira'}).fill('0x123');
-  await press('Salvar');
+  await tap(page, 'Salvar');
   await shot(page, 'destination-usdt');
   await page.getByRole('radio', {name: /PIX/}).click();
   await page.getByRole('textbox').fill('12345678909');
-  await press('Salvar');
+  await tap(page, 'Salvar');
   await shot(page, 'destination-code');
   await page.getByRole('textbox').fill(await server.nextCode(gm.email));
-  await press('Confirmar troca');
+  await tap(page, 'Confirmar troca');
   await page.getByRole('button', {name: 'Menu'}).waitFor();
   await openScreen(page, 'Payouts');
-  await press('Sacar');
+  await tap(page, 'Sacar');
   await page.getByRole('textbox').fill('120');
-  await press('Confirmar saque');
+  await tap(page, 'Confirmar saque');
   await shot(page, 'history');
 
   await openScreen(page, 'Statement');

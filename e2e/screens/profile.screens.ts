@@ -1,8 +1,9 @@
 import {writeFile} from 'node:fs/promises';
 import type {Page} from '@playwright/test';
-import {openScreen} from '../support/phone';
-import {pickPhoto, portrait, press, shareCard} from '../support/profile';
-import {shot} from '../support/shot';
+import {openScreen} from '../support/browser/phone';
+import {shot} from '../support/catalogue/shot';
+import {tap} from '../support/hands';
+import {pickPhoto, portrait, shareCard} from '../support/steps';
 import {test} from '../support/test';
 
 const SEEDED = [
@@ -55,9 +56,9 @@ test('editing the profile, and its card', async ({signIn}) => {
   await shot(page, 'edit');
 
   await page.getByRole('textbox', {name: 'Nome ou apelido'}).fill('M');
-  await press(page, 'Voltar');
+  await tap(page, 'Voltar');
   await shot(page, 'edit-leaving');
-  await press(page, 'Descartar mudanças');
+  await tap(page, 'Descartar mudanças');
   await openScreen(page, 'ProfileCard');
   await shotCard(page, 'card');
 });

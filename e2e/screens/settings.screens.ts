@@ -1,7 +1,7 @@
-import {openScreen} from '../support/phone';
-import {press} from '../support/profile';
-import {shot, shotStates} from '../support/shot';
-import {pay, seat} from '../support/tables';
+import {openScreen} from '../support/browser/phone';
+import {shot, shotStates} from '../support/catalogue/shot';
+import {tap} from '../support/hands';
+import {pay, seat} from '../support/server/tables';
 import {test} from '../support/test';
 
 test('settings, deletion and the legal pages', async ({
@@ -21,9 +21,9 @@ test('settings, deletion and the legal pages', async ({
 
   const page = await openApp({user: gm, screen: 'Settings'});
   await shot(page, 'settings');
-  await press(page, 'Sair de todos os aparelhos');
+  await tap(page, 'Sair de todos os aparelhos');
   await shot(page, 'sign-out');
-  await press(page, 'Agora não');
+  await tap(page, 'Agora não');
 
   await openScreen(page, 'DeleteAccount');
   await shot(page, 'deletion-blocked');
@@ -38,21 +38,21 @@ test('settings, deletion and the legal pages', async ({
   // Showing it in another language would send the form again, and a code works once.
   if (process.env.SCREENS !== 'all') {
     await page.getByLabel('E-mail').fill(gm.email);
-    await press(page, 'Enviar código');
+    await tap(page, 'Enviar código');
     await page.getByLabel('Código').fill(await server.nextCode(gm.email));
-    await press(page, 'Continuar');
+    await tap(page, 'Continuar');
     await page.getByLabel('Onde receber').waitFor();
     await shot(page, 'page-confirm');
   }
 
   const app = await openApp({user: gm, screen: 'DeleteAccount'});
   await shot(app, 'deletion-needs-destination');
-  await press(app, 'Cadastrar onde receber');
+  await tap(app, 'Cadastrar onde receber');
   await app.getByRole('radio', {name: 'Celular'}).click();
   await app.getByRole('textbox').fill('11 90000-0001');
-  await press(app, 'Salvar');
+  await tap(app, 'Salvar');
   await app.getByRole('button', {name: 'Excluir minha conta'}).waitFor();
   await shot(app, 'deletion');
-  await press(app, 'Excluir minha conta');
+  await tap(app, 'Excluir minha conta');
   await shot(app, 'deletion-confirm');
 });

@@ -1,6 +1,6 @@
-import {openScreen} from '../support/phone';
-import {shot, shotStates} from '../support/shot';
-import {pay, seat} from '../support/tables';
+import {openScreen} from '../support/browser/phone';
+import {shot, shotStates} from '../support/catalogue/shot';
+import {pay, seat} from '../support/server/tables';
 import {test} from '../support/test';
 
 const RIO_BRANCO = '1200401';

@@ -1,7 +1,7 @@
-import {openScreen} from '../support/phone';
-import {buttonIn, confirmSheet, tap} from '../support/player';
-import {shot, shotStates} from '../support/shot';
-import {pay, seat} from '../support/tables';
+import {openScreen} from '../support/browser/phone';
+import {shot, shotStates} from '../support/catalogue/shot';
+import {button, confirmSheet, tap} from '../support/hands';
+import {pay, seat} from '../support/server/tables';
 import {test} from '../support/test';
 
 const LONG_NAME = 'Maria Aparecida de Albuquerque';
@@ -83,7 +83,7 @@ test('questions', async ({newUser, newTable, openApp}) => {
   await tap(page, 'Responder');
   await shot(page, 'answer');
   await confirmSheet(page, 'Agora não');
-  await buttonIn(page, /^Denunciar ou bloquear/)
+  await button(page, /^Denunciar ou bloquear/)
     .first()
     .click();
   await shot(page, 'safety-menu');

@@ -1,8 +1,8 @@
 import type {Page} from '@playwright/test';
 import {TEST_LOGINS} from '../../dev/server/dev-settings';
-import {collectErrors} from './console-errors';
-import type {DevServer} from './dev-server';
-import {watchCalls} from './network';
+import {collectErrors} from './browser/console-errors';
+import {watchCalls} from './browser/network';
+import type {DevServer} from './server/dev-server';
 import {test as base} from './test';
 
 export const LAPTOP = {width: 1280, height: 800};

@@ -1,9 +1,9 @@
 import {test as base, type BrowserContext, type Page} from '@playwright/test';
-import {collectErrors} from './console-errors';
-import {startDevServer, type DevServer} from './dev-server';
-import {newPhone, startApp, type PhoneOptions} from './phone';
-import {createTable} from './tables';
-import {createUser, type User, type UserOptions} from './users';
+import {collectErrors} from './browser/console-errors';
+import {newPhone, startApp, type PhoneOptions} from './browser/phone';
+import {startDevServer, type DevServer} from './server/dev-server';
+import {createTable} from './server/tables';
+import {createUser, type User, type UserOptions} from './server/users';
 
 type WorkerFixtures = {demoData: boolean; devServer: DevServer};
 

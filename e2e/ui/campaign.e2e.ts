@@ -1,20 +1,9 @@
-import {expect, type Page} from '@playwright/test';
-import {openScreen} from '../support/phone';
-import {
-  buttonIn,
-  confirmSheet,
-  payByPix,
-  sees,
-  sessionRow,
-  tap,
-} from '../support/player';
-import {pay, seat} from '../support/tables';
+import {expect} from '@playwright/test';
+import {openScreen} from '../support/browser/phone';
+import {button, confirmSheet, pick, sees, tap} from '../support/hands';
+import {pay, seat} from '../support/server/tables';
+import {payByPix, sendMessage, sessionRow} from '../support/steps';
 import {test} from '../support/test';
-
-const say = async (page: Page, text: string) => {
-  await page.getByRole('textbox', {name: 'Mensagem'}).fill(text);
-  await tap(page, 'Enviar');
-};
 
 test('a four-week paid campaign, with chat, a skip, a move and a missed payment', async ({
   signIn,
@@ -36,7 +25,7 @@ test('a four-week paid campaign, with chat, a skip, a move and a missed payment'
   const confirmAsPlayer = async ({page}) => {
     await openScreen(page, 'MyTables');
     await tap(page, 'Confirmar que rolou');
-    await expect(buttonIn(page, 'Confirmar que rolou')).toBeHidden();
+    await expect(button(page, 'Confirmar que rolou')).toBeHidden();
   };
 
   await test.step('week 1: both pay, chat and confirm the session', async () => {
@@ -49,12 +38,12 @@ test('a four-week paid campaign, with chat, a skip, a move and a missed payment'
       }),
     );
     await openScreen(gm.page, 'Chat', {tableId});
-    await say(gm.page, 'Tragam as fichas!');
+    await sendMessage(gm.page, 'Tragam as fichas!');
     await tap(ana.page, 'Abrir chat · 1 nova');
     await sees(ana.page, 'Tragam as fichas!');
-    await say(ana.page, 'Vou de barda');
+    await sendMessage(ana.page, 'Vou de barda');
     await sees(gm.page, 'Vou de barda');
-    await expect(buttonIn(beto.page, 'Abrir chat · 2 novas')).toBeVisible();
+    await expect(button(beto.page, 'Abrir chat · 2 novas')).toBeVisible();
 
     await play(first);
     await Promise.all([ana, beto].map(confirmAsPlayer));
@@ -78,9 +67,7 @@ test('a four-week paid campaign, with chat, a skip, a move and a missed payment'
   await test.step('week 3: the GM moves the session, and Beto does not pay', async () => {
     await manage(third);
     await tap(gm.page, /^Remarcar sessão/);
-    await tap(gm.page, /^Horário/);
-    await gm.page.locator('dialog input').fill('20:30');
-    await tap(gm.page, 'OK');
+    await pick(gm.page, /^Horário/, '20:30');
     await tap(gm.page, 'Remarcar 1 sessão');
     await sees(sessionRow(beto.page, third), /^Pagar até .* 20:30/);
     await tap(sessionRow(ana.page, third), 'Pagar sessão');

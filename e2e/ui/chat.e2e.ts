@@ -1,22 +1,16 @@
 import {expect, type Page} from '@playwright/test';
-import {layCable} from '../support/cable';
-import {say} from '../support/chat';
-import {cutCalls} from '../support/network';
-import {openScreen} from '../support/phone';
-import {untilLoaded} from '../support/settle';
-import {seat} from '../support/tables';
+import {layCable} from '../support/browser/cable';
+import {cutCalls} from '../support/browser/network';
+import {openScreen} from '../support/browser/phone';
+import {untilLoaded} from '../support/browser/settle';
+import {button, field, fill, tap} from '../support/hands';
+import {say} from '../support/server/chat';
+import {seat} from '../support/server/tables';
+import {sendMessage} from '../support/steps';
 import {test} from '../support/test';
 
-const field = (page: Page) => page.getByRole('textbox', {name: 'Mensagem'});
-const button = (page: Page, name: string) =>
-  page.getByRole('button', {name, exact: true});
 const bubble = (page: Page, body: string) =>
   page.getByRole('button', {name: `: ${body},`});
-
-const send = async (page: Page, body: string) => {
-  await field(page).fill(body);
-  await button(page, 'Enviar').click();
-};
 
 /** From the top down. Recycled rows are in no order in the document. */
 const bodiesOn = (page: Page) =>
@@ -48,17 +42,17 @@ test('two people chat live, through a cut network, until a seat ends', async ({
   await openScreen(page, 'Chat', {tableId: table.id});
 
   await test.step('messages cross both ways, and a long press copies', async () => {
-    await send(gm.page, 'A senha é mellon');
+    await sendMessage(gm.page, 'A senha é mellon');
     await expect(bubble(page, 'A senha é mellon')).toContainText('Mestre Ivo');
-    await send(page, 'Anotado');
+    await sendMessage(page, 'Anotado');
     await expect(bubble(gm.page, 'Anotado')).toBeVisible();
-    await expect(field(page)).toHaveValue('');
+    await expect(field(page, 'Mensagem')).toHaveValue('');
 
     await bubble(page, 'A senha é mellon').hover();
     await page.mouse.down();
     await expect(button(page, 'Copiar texto')).toBeVisible();
     await page.mouse.up();
-    await button(page, 'Copiar texto').click();
+    await tap(page, 'Copiar texto');
     expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
       'A senha é mellon',
     );
@@ -67,7 +61,7 @@ test('two people chat live, through a cut network, until a seat ends', async ({
   await test.step('the network dies with an acknowledgement on its way', async () => {
     await untilLoaded(page);
     cable.loseReplies();
-    await send(page, 'Levo os dados');
+    await sendMessage(page, 'Levo os dados');
     await expect(bubble(gm.page, 'Levo os dados')).toBeVisible();
     await cable.cut();
     await expect(button(page, 'Reenviar')).toBeVisible();
@@ -77,20 +71,20 @@ test('two people chat live, through a cut network, until a seat ends', async ({
     await expect(
       page.getByText('Você está offline').filter({visible: true}),
     ).toBeVisible();
-    await send(page, 'Caiu aqui');
+    await sendMessage(page, 'Caiu aqui');
     await expect(page.getByText('Seu texto está guardado')).toBeVisible();
-    await expect(field(page)).toHaveValue('Caiu aqui');
+    await expect(field(page, 'Mensagem')).toHaveValue('Caiu aqui');
   });
 
   await test.step('three sent meanwhile appear in order, and nothing twice', async () => {
     for (const body of ['Um', 'Dois', 'Três']) {
-      await send(gm.page, body);
+      await sendMessage(gm.page, body);
     }
     await expect(bubble(page, 'Um')).toHaveCount(0);
     await cable.mend();
     await expect(bubble(page, 'Três')).toBeVisible();
     await expect(button(page, 'Reenviar')).toHaveCount(0);
-    await button(page, 'Enviar').click();
+    await tap(page, 'Enviar');
     for (const phone of [gm.page, page]) {
       await expect
         .poll(() => bodiesOn(phone))
@@ -107,12 +101,12 @@ test('two people chat live, through a cut network, until a seat ends', async ({
   });
 
   await test.step('the chat and a draft survive a restart with no server', async () => {
-    await field(page).fill('Rascunho secreto');
+    await fill(page, 'Mensagem', 'Rascunho secreto');
     const reconnect = await cutCalls(page, /messages$/);
     await page.reload();
     await openScreen(page, 'Chat', {tableId: table.id});
     await expect(bubble(page, 'Três')).toBeVisible();
-    await expect(field(page)).toHaveValue('Rascunho secreto');
+    await expect(field(page, 'Mensagem')).toHaveValue('Rascunho secreto');
     reconnect();
   });
 

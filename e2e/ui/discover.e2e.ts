@@ -1,7 +1,8 @@
 import {expect} from '@playwright/test';
-import {button, drag, hold, swipe, topCard} from '../support/deck';
-import {holdCalls} from '../support/network';
-import {untilLoaded, untilStill} from '../support/settle';
+import {holdCalls} from '../support/browser/network';
+import {untilLoaded, untilStill} from '../support/browser/settle';
+import {button, drag, hold, tap} from '../support/hands';
+import {swipe, topCard} from '../support/steps';
 import {test} from '../support/test';
 
 const EVENINGS = Array.from({length: 21}, (_, slot) => slot % 3 === 2);
@@ -70,7 +71,7 @@ test('a player drags, passes, takes it back, requests and opens a table', async 
     const release = await holdCalls(page, /./);
     await swipe(page, 'left');
     await expect(card).toContainText('Segunda');
-    await button(page, 'Voltar à mesa que passei').click();
+    await tap(page, 'Voltar à mesa que passei');
     await expect(card).toContainText('Primeira');
     release();
   });
@@ -86,10 +87,10 @@ test('a player drags, passes, takes it back, requests and opens a table', async 
     await untilStill(page);
     await card.click();
     await expect(button(page, 'Voltar')).toBeVisible();
-    await button(page, 'Pedir vaga').click();
+    await tap(page, 'Pedir vaga');
     await page.getByRole('dialog').getByRole('button', {name: /pedi/i}).click();
     await expect(page.getByRole('dialog')).toBeHidden();
-    await button(page, 'Voltar').click();
+    await tap(page, 'Voltar');
     await expect(card).toContainText('Terceira');
   });
 });
@@ -111,7 +112,7 @@ test('pages load ahead, and every table comes once', async ({
 
   for (const title of titles) {
     await expect(topCard(page)).toContainText(title);
-    await button(page, 'Passar').click();
+    await tap(page, 'Passar');
   }
   await expect(page.getByText('Acabaram as mesas')).toBeVisible();
 });
@@ -137,23 +138,23 @@ test('filters narrow the deck, outlast a restart and give way to a widening', as
 
   await expect(topCard(page)).toContainText(/No Sítio.*São Paulo3[34]\skm/);
 
-  await button(page, 'Filtros').click();
+  await tap(page, 'Filtros');
   await page.getByRole('tab', {name: /^10\skm/}).click();
-  await button(page, 'Ver mesas').click();
+  await tap(page, 'Ver mesas');
   await expect(topCard(page)).toContainText('Pela Internet');
 
-  await button(page, 'Filtros, 1 ativo').click();
+  await tap(page, 'Filtros, 1 ativo');
   await page.getByLabel('Preço mínimo').fill('R$ 20,50');
   await page.getByLabel('Preço máximo').fill('10');
-  await button(page, 'Ver mesas').click();
+  await tap(page, 'Ver mesas');
   await expect(page.getByText('O máximo não pode ser menor')).toBeVisible();
   await page.getByLabel('Preço máximo').fill('');
-  await button(page, 'Ver mesas').click();
+  await tap(page, 'Ver mesas');
   await expect(page.getByText('Acabaram as mesas')).toBeVisible();
 
   await page.reload();
   await expect(button(page, 'Filtros, 2 ativos')).toBeVisible();
-  await button(page, /Qualquer preço\s*1 mesa/).click();
+  await tap(page, /Qualquer preço\s*1 mesa/);
   await expect(topCard(page)).toContainText('Pela Internet');
   await expect(button(page, 'Filtros, 1 ativo')).toBeVisible();
 });

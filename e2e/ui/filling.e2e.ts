@@ -1,6 +1,7 @@
 import {expect} from '@playwright/test';
-import {openScreen} from '../support/phone';
-import {seat} from '../support/tables';
+import {openScreen} from '../support/browser/phone';
+import {choose, fill, tap, tick} from '../support/hands';
+import {seat} from '../support/server/tables';
 import {test} from '../support/test';
 
 const freeAt = slot => ({
@@ -21,9 +22,8 @@ test('a GM opens a table where the grid shows players, and one who saved an aler
 
   const gm = await signIn({role: 'gm', screen: 'TableForm'});
   const cell = name => gm.page.getByRole('radio', {name});
-  const field = name => gm.page.getByRole('textbox', {name});
-  await field('Nome da mesa').fill('O Sino Rachado');
-  await field(/link/i).fill('https://example.com/sala');
+  await fill(gm.page, 'Nome da mesa', 'O Sino Rachado');
+  await fill(gm.page, /link/i, 'https://example.com/sala');
   await expect(cell('Segunda à noite: menos de 5')).toBeVisible();
   await cell('Sábado à noite: 7 jogadores').click();
   await gm.page.getByRole('button', {name: 'Abrir mesa'}).click();
@@ -57,8 +57,6 @@ test('the link to an unlisted table leads to it through sign-in and onboarding',
 }) => {
   const table = await newTable(await newUser(), {unlisted: true});
   const page = await openApp();
-  const tap = (name, role = 'button') => page.getByRole(role, {name}).click();
-  const fill = (name, text) => page.getByRole('textbox', {name}).fill(text);
 
   await page.goto(`${server.url}/t/${table.id}`);
   const link = await page
@@ -68,20 +66,20 @@ test('the link to an unlisted table leads to it through sign-in and onboarding',
   await page.goto(link.replace('vairolar://', '/'));
 
   const email = 'convidada@example.com';
-  await fill('E-mail', email);
-  await tap('Continuar');
-  await fill('Código', await server.nextCode(email));
-  await fill('Nome ou apelido', 'Iara');
-  await tap('Cidade');
-  await fill('Buscar cidade', 'recife');
-  await tap('Recife, PE');
-  await tap('Iniciante', 'radio');
-  await tap('Continuar');
-  await tap('Tormenta20', 'checkbox');
-  await tap('Combate', 'checkbox');
-  await tap('Continuar');
-  await tap('Sábado à noite', 'checkbox');
-  await tap('Continuar');
+  await fill(page, 'E-mail', email);
+  await tap(page, 'Continuar');
+  await fill(page, 'Código', await server.nextCode(email));
+  await fill(page, 'Nome ou apelido', 'Iara');
+  await tap(page, /^Cidade/);
+  await fill(page, 'Buscar cidade', 'recife');
+  await tap(page, /^Recife, PE/);
+  await choose(page, 'Iniciante');
+  await tap(page, 'Continuar');
+  await tick(page, 'Tormenta20');
+  await tick(page, 'Combate');
+  await tap(page, 'Continuar');
+  await tick(page, 'Sábado à noite');
+  await tap(page, 'Continuar');
 
   await expect(page.getByRole('heading', {name: table.title})).toBeVisible();
   await expect(page.getByRole('button', {name: 'Pedir vaga'})).toBeEnabled();

@@ -1,5 +1,6 @@
 import {expect} from '@playwright/test';
-import {accessFaults, layoutFaults} from '../support/screen-faults';
+import {accessFaults} from '../support/catalogue/access-faults';
+import {layoutFaults} from '../support/catalogue/layout-faults';
 import {test} from '../support/test';
 
 test('a signed-in user opens a screen directly, and is still signed in after a restart', async ({

@@ -1,17 +1,21 @@
 import {expect, type Page} from '@playwright/test';
-import type {DevServer} from '../support/dev-server';
-import {buttonIn, confirmSheet, payByPix, sees, tap} from '../support/player';
-import {dateIn} from '../support/tables';
+import {
+  button,
+  choose,
+  confirmSheet,
+  fill,
+  pick,
+  sees,
+  tap,
+  tick,
+} from '../support/hands';
+import type {DevServer} from '../support/server/dev-server';
+import {dateIn} from '../support/server/tables';
+import {payByPix} from '../support/steps';
 import {test} from '../support/test';
 
 const TITLE = 'O Covil do Dragão';
 const ADDRESS = 'Rua das Tavernas, 20';
-
-const fill = (page: Page, name: string, text: string) =>
-  page.getByRole('textbox', {name}).fill(text);
-
-const tick = (page: Page, name: string) =>
-  page.getByRole('checkbox', {name}).click();
 
 const signUp = async (
   page: Page,
@@ -26,7 +30,7 @@ const signUp = async (
   await tap(page, /^Cidade/);
   await fill(page, 'Buscar cidade', 'recife');
   await tap(page, /^Recife, PE/);
-  await page.getByRole('radio', {name: 'Veterano'}).click();
+  await choose(page, 'Veterano');
   await tap(page, 'Continuar');
 
   await tap(page, /^Outro sistema/);
@@ -75,13 +79,11 @@ test('the main job: a player finds a table and pays by PIX, and the GM gets the 
     await gm.getByRole('tab', {name: 'Mestre'}).click();
     await tap(gm, 'Nova mesa');
     await fill(gm, 'Nome da mesa', TITLE);
-    await gm.getByRole('radio', {name: 'Presencial'}).click();
+    await choose(gm, 'Presencial');
     await fill(gm, 'Endereço', ADDRESS);
     await gm.getByTestId('map').click({position: {x: 120, y: 150}});
-    await gm.getByRole('radio', {name: 'One-shot'}).click();
-    await tap(gm, /^Dia/);
-    await gm.locator('dialog input').fill(await dateIn(server, 3));
-    await tap(gm, 'OK');
+    await choose(gm, 'One-shot');
+    await pick(gm, /^Dia/, await dateIn(server, 3));
     await fill(gm, 'Preço por jogador', '50');
     await tap(gm, 'Abrir mesa');
     await sees(gm, '0 de 4 na mesa');
@@ -120,7 +122,7 @@ test('the main job: a player finds a table and pays by PIX, and the GM gets the 
     await confirmSheet(gm, 'Sim, rolou');
     await tap(gm, 'Voltar');
     await sees(gm, /Retido\s*R\$\s45,00/);
-    await expect(buttonIn(player, 'Confirmar que rolou')).toBeVisible();
+    await expect(button(player, 'Confirmar que rolou')).toBeVisible();
   });
 
   await test.step('48 hours pass and the money is released', async () => {

@@ -1,7 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import {movedBy} from '@vairolar/core/rules/geo';
-import {button, drag} from '../support/deck';
-import {untilStill} from '../support/settle';
+import {untilStill} from '../support/browser/settle';
+import {button, drag, tap} from '../support/hands';
 import {test} from '../support/test';
 
 const CURITIBA = {cityId: '4106902'};
@@ -25,7 +25,7 @@ test('acceptance 4: with location denied, the map centres on the profile city an
 
   await page.context().setGeolocation({latitude: -23.31, longitude: -51.16});
   await page.context().grantPermissions(['geolocation']);
-  await button(page, 'Permitir').click();
+  await tap(page, 'Permitir');
   await expect(page.getByTestId('map').getByText('Londrina')).toBeVisible();
   await expect(page.getByText('Libere sua localização')).toBeHidden();
 });
@@ -47,18 +47,18 @@ test('the list follows the map through panning, a new search and the radius', as
 
   await drag(page.getByTestId('map'), -175);
   await expectCount(page, 'Nenhuma mesa');
-  await button(page, 'Buscar nesta área').click();
+  await tap(page, 'Buscar nesta área');
   await expect(button(page, /Mesa do Leste.*16\skm/)).toBeVisible();
   await expect(button(page, 'Buscar nesta área')).toBeHidden();
 
-  await button(page, 'Voltar para onde estou').click();
+  await tap(page, 'Voltar para onde estou');
   await expect(button(page, 'Mesa do Oeste')).toBeVisible();
   await drag(page.getByRole('slider', {name: 'Raio'}), 150);
   await expect(page.getByText(/^50\skm$/)).toBeVisible();
   await expectCount(page, '2 mesas');
 
-  await button(page, 'Mesa do Leste').click();
-  await button(page, 'Voltar').click();
+  await tap(page, 'Mesa do Leste');
+  await tap(page, 'Voltar');
   await expect(button(page, /Mesa do Oeste.*km/)).toBeInViewport();
 });
 

@@ -1,6 +1,7 @@
 import {expect, type Page} from '@playwright/test';
-import {openScreen} from '../support/phone';
-import {dateIn, seat} from '../support/tables';
+import {openScreen} from '../support/browser/phone';
+import {button, tap} from '../support/hands';
+import {dateIn, seat} from '../support/server/tables';
 import {test} from '../support/test';
 
 const watchNotifier = (page: Page) => {
@@ -35,21 +36,19 @@ test('notices arrive live, open their screens and drive the Notifier', async ({
   const player = await signIn();
   const {page} = player;
   const notifier = watchNotifier(page);
-  const button = (name: string | RegExp) =>
-    page.getByRole('button', {name, exact: true});
 
   await test.step('a toast, a badge and the inbox', async () => {
-    await expect(button('Avisos')).toBeVisible();
+    await expect(button(page, 'Avisos')).toBeVisible();
     await page.waitForLoadState('networkidle');
     await seat(gm, player, table);
     await page.getByText('Pedido aceito!').click();
-    await button('Voltar').click();
+    await tap(page, 'Voltar');
 
-    await button('Avisos, 1 não lido').click();
-    await expect(button(/Pedido aceito!/)).toContainText('Novo');
-    await button('Voltar').click();
-    await button('Avisos').click();
-    await expect(button(/Pedido aceito!/)).not.toContainText('Novo');
+    await tap(page, 'Avisos, 1 não lido');
+    await expect(button(page, /Pedido aceito!/)).toContainText('Novo');
+    await tap(page, 'Voltar');
+    await tap(page, 'Avisos');
+    await expect(button(page, /Pedido aceito!/)).not.toContainText('Novo');
     expect(notifier.told).toEqual([expect.stringContaining(table.title)]);
   });
 
@@ -64,7 +63,7 @@ test('notices arrive live, open their screens and drive the Notifier', async ({
         `${await dateIn(server, 11)}T18:00:00.000Z`,
         `${date}T17:00:00.000Z`,
       ]);
-    await expect(button(/Sessão remarcada.*Novo/)).toBeVisible();
+    await expect(button(page, /Sessão remarcada.*Novo/)).toBeVisible();
   });
 
   await test.step('signing out cancels what was scheduled', async () => {

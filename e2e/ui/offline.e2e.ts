@@ -1,9 +1,10 @@
 import {expect, type Page} from '@playwright/test';
-import {button, swipe, topCard} from '../support/deck';
-import {cutCalls} from '../support/network';
-import {openScreen} from '../support/phone';
-import {untilLoaded} from '../support/settle';
-import {seat} from '../support/tables';
+import {cutCalls} from '../support/browser/network';
+import {openScreen} from '../support/browser/phone';
+import {untilLoaded} from '../support/browser/settle';
+import {button} from '../support/hands';
+import {seat} from '../support/server/tables';
+import {swipe, topCard} from '../support/steps';
 import {test} from '../support/test';
 
 const MANAUS = {cityId: '1302603', lat: -3.1, lng: -60.02};

@@ -1,6 +1,7 @@
 import {expect} from '@playwright/test';
+import {choose} from '../support/hands';
 import {signOperatorIn, test} from '../support/operator';
-import {pay, seat} from '../support/tables';
+import {pay, seat} from '../support/server/tables';
 
 test('a dispute is settled each way', async ({
   desk,
@@ -24,7 +25,7 @@ test('a dispute is settled each way', async ({
 
   const params = {tableId: table.id, sessionId: session.id, paymentId: anas.id};
   const phone = await openApp({user: ana, screen: 'ReportProblem', params});
-  await phone.getByRole('radio', {name: 'Acabou muito antes'}).click();
+  await choose(phone, 'Acabou muito antes');
   await phone.getByLabel('Conte o que aconteceu').fill('Caí aos dez minutos');
   await phone.getByRole('button', {name: 'Contestar pagamento'}).click();
   await expect(phone.getByText('Congelado', {exact: true})).toBeVisible();
@@ -70,7 +71,7 @@ test("a report leads to the operator's action", async ({
     screen: 'FileReport',
     params: {subject: 'table', subjectId: table.id},
   });
-  await page.getByRole('radio', {name: 'Golpe'}).click();
+  await choose(page, 'Golpe');
   await page.getByRole('button', {name: 'Enviar denúncia'}).click();
   await expect(page.getByText('Denúncia enviada')).toBeVisible();
 

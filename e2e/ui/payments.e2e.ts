@@ -1,15 +1,13 @@
 import {expect, type Page} from '@playwright/test';
 import {TEST_CARDS} from '../../dev/server/provider/fake-provider';
-import {openScreen} from '../support/phone';
-import {seat} from '../support/tables';
+import {openScreen} from '../support/browser/phone';
+import {choose, tap} from '../support/hands';
+import {seat} from '../support/server/tables';
 import {test} from '../support/test';
-
-const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name}).click();
 
 const copyPixCode = async (page: Page) => {
   await page.evaluate(() => navigator.clipboard.writeText(''));
-  await press(page, 'Copiar código PIX');
+  await tap(page, 'Copiar código PIX');
   return page.evaluate(() => navigator.clipboard.readText());
 };
 
@@ -39,7 +37,7 @@ test('a PIX is resumed after a restart, expires, and is paid at the second try',
 
   await openScreen(page, 'Checkout', {tableId: table.id});
   await expect(page.getByRole('radio', {name: 'PIX'})).toBeChecked();
-  await press(page, 'Pagar R$ 50,00 com PIX');
+  await tap(page, 'Pagar R$ 50,00 com PIX');
   const code = await copyPixCode(page);
   const first = await latestPayment();
   expect(code).toBe(first.pixCode);
@@ -57,7 +55,7 @@ test('a PIX is resumed after a restart, expires, and is paid at the second try',
   await expect(
     page.getByText('custava R$ 50,00 e agora custa R$ 60,00'),
   ).toBeVisible();
-  await press(page, 'Pagar R$ 60,00 com PIX');
+  await tap(page, 'Pagar R$ 60,00 com PIX');
   const newCode = await copyPixCode(page);
   const second = await latestPayment();
   expect([newCode, newCode === code]).toEqual([second.pixCode, false]);
@@ -94,8 +92,8 @@ test('a card is mistyped, then declined, then approved', async ({
   };
 
   await openScreen(page, 'Checkout', {tableId: table.id});
-  await page.getByRole('radio', {name: 'Cartão de crédito'}).click();
-  await press(page, 'Pagar R$ 50,00 com cartão');
+  await choose(page, 'Cartão de crédito');
+  await tap(page, 'Pagar R$ 50,00 com cartão');
   await sendCard(TEST_CARDS.declined, '820');
   await expect(expiry).toHaveAccessibleDescription('Este cartão está vencido.');
   await expect(expiry).toHaveValue('08/20');
@@ -106,7 +104,7 @@ test('a card is mistyped, then declined, then approved', async ({
   await expect(page.getByText('Cartão recusado')).toBeVisible();
   expect(await gm.api.get('/wallet')).toMatchObject({heldCents: 0});
 
-  await press(page, 'Pagar R$ 50,00 com cartão');
+  await tap(page, 'Pagar R$ 50,00 com cartão');
   await sendCard(TEST_CARDS.approved, '0860');
   await expectApproval(page);
   expect(await gm.api.get('/wallet')).toMatchObject({heldCents: 4500});

@@ -1,8 +1,9 @@
 import {expect} from '@playwright/test';
-import {cutCalls} from '../support/network';
-import {openScreen} from '../support/phone';
-import {buttonIn, confirmSheet, sees, sessionRow, tap} from '../support/player';
-import {dateIn, pay, seat} from '../support/tables';
+import {cutCalls} from '../support/browser/network';
+import {openScreen} from '../support/browser/phone';
+import {button, confirmSheet, sees, tap} from '../support/hands';
+import {dateIn, pay, seat} from '../support/server/tables';
+import {sessionRow} from '../support/steps';
 import {test} from '../support/test';
 
 const ADDRESS = 'Rua das Tavernas, 20, Centro, São Paulo, SP';
@@ -29,7 +30,7 @@ test('a player waits in line, gets the seat, and leaves it to the next', async (
   const {page} = player;
 
   await sees(page, 'Lotada');
-  await expect(buttonIn(page, 'Pedir vaga')).toBeDisabled();
+  await expect(button(page, 'Pedir vaga')).toBeDisabled();
   await tap(page, 'Entrar na lista de espera');
   await sees(page, 'Você está em 2º na lista de espera');
   await behind.api.put(`/tables/${table.id}/waitlist`);
@@ -39,10 +40,10 @@ test('a player waits in line, gets the seat, and leaves it to the next', async (
   await tap(page, /1º na lista de espera/);
   await sees(page, 'Você está em 1º');
   await leave(ahead);
-  await expect(buttonIn(page, 'Retirar pedido')).toBeVisible();
+  await expect(button(page, 'Retirar pedido')).toBeVisible();
 
   await gm.api.post(`/memberships/${(await membershipOf(player)).id}/accept`);
-  await expect(buttonIn(page, /^Pagar · vence em 2[34] horas/)).toBeVisible();
+  await expect(button(page, /^Pagar · vence em 2[34] horas/)).toBeVisible();
 
   await tap(page, 'Sair da mesa');
   await sees(page, 'Não há pagamento para reembolsar.');

@@ -1,12 +1,10 @@
 import {expect, type Page} from '@playwright/test';
 import sharp from 'sharp';
-import {openScreen} from '../support/phone';
-import {pickPhoto, portrait, press, shareCard} from '../support/profile';
-import {pay, seat} from '../support/tables';
+import {openScreen} from '../support/browser/phone';
+import {choose, sees, tap, tick} from '../support/hands';
+import {pay, seat} from '../support/server/tables';
+import {pickPhoto, portrait, shareCard} from '../support/steps';
 import {test} from '../support/test';
-
-const see = (page: Page, text: string | RegExp) =>
-  expect(page.getByText(text).filter({visible: true}).first()).toBeVisible();
 
 const cardOn = (page: Page) =>
   page.getByRole('img', {name: /^Cartão de/}).locator('> div');
@@ -56,11 +54,11 @@ test('acceptance 12: after editing the profile, Share opens an image with name, 
 
   await test.step('typed text is not lost without a question', async () => {
     await name.fill('Outra pessoa');
-    await press(page, 'Voltar');
-    await press(page, 'Agora não');
+    await tap(page, 'Voltar');
+    await tap(page, 'Agora não');
     await expect(name).toHaveValue('Outra pessoa');
-    await press(page, 'Voltar');
-    await press(page, 'Descartar mudanças');
+    await tap(page, 'Voltar');
+    await tap(page, 'Descartar mudanças');
     await expect(name).toBeHidden();
     await openScreen(page, 'EditProfile');
     await expect(name).toHaveValue('Marina');
@@ -69,21 +67,21 @@ test('acceptance 12: after editing the profile, Share opens an image with name, 
   await test.step('the avatar', async () => {
     await name.fill('Marina Lua');
     await pickPhoto(page, Buffer.from('not a photo'));
-    await see(page, /Não deu para ler essa foto/);
+    await sees(page, /Não deu para ler essa foto/);
     await pickPhoto(page, Buffer.alloc(12 * 2 ** 20));
-    await see(page, /passa de 8 MB/);
+    await sees(page, /passa de 8 MB/);
     await pickPhoto(page, await portrait());
-    await press(page, 'Remover foto');
-    await press(page, 'Remover');
-    await see(page, 'Escolher foto');
+    await tap(page, 'Remover foto');
+    await tap(page, 'Remover');
+    await sees(page, 'Escolher foto');
     await pickPhoto(page, await portrait());
-    await see(page, 'Trocar foto');
+    await sees(page, 'Trocar foto');
   });
 
-  await page.getByRole('radio', {name: /Iniciante/}).click();
-  await page.getByRole('checkbox', {name: 'Tormenta20'}).click();
-  await page.getByRole('checkbox', {name: /Investigação/}).click();
-  await press(page, 'Salvar');
+  await choose(page, /Iniciante/);
+  await tick(page, 'Tormenta20');
+  await tick(page, /Investigação/);
+  await tap(page, 'Salvar');
   await expect(name).toBeHidden();
   expect(await api.get('/me')).toMatchObject({
     displayName: 'Marina Lua',
@@ -135,13 +133,13 @@ test('settings are saved, data is exported, and a blocked deletion goes through 
 
   await page.getByRole('switch', {name: /^Lembretes/}).click();
   await page.getByRole('tab', {name: 'English'}).click();
-  await see(page, 'Privacy and data');
+  await sees(page, 'Privacy and data');
   await expect
     .poll(() => api.get('/me'))
     .toMatchObject({language: 'en', mutedTopics: ['reminders']});
   await page.getByRole('tab', {name: 'Português'}).click();
 
-  await press(page, /^Exportar meus dados/);
+  await tap(page, /^Exportar meus dados/);
   const file = JSON.parse((await page.locator('dialog pre').textContent())!);
   expect(file).toMatchObject({
     account: {email: player.email},
@@ -149,8 +147,8 @@ test('settings are saved, data is exported, and a blocked deletion goes through 
   });
   await page.locator('dialog').getByRole('button', {name: 'Fechar'}).click();
 
-  await press(page, 'Excluir conta');
-  await see(page, 'Ainda não dá para excluir');
+  await tap(page, 'Excluir conta');
+  await sees(page, 'Ainda não dá para excluir');
   await expect(
     page.getByRole('button', {name: /A Torre Afogada.*retidos.*Previsão/}),
   ).toBeVisible();
@@ -159,9 +157,9 @@ test('settings are saved, data is exported, and a blocked deletion goes through 
   ).toBeDisabled();
 
   await api.post(`/memberships/${membership.id}/leave`);
-  await press(page, 'Excluir minha conta');
-  await press(page, 'Excluir para sempre');
-  await see(page, 'Conta excluída');
+  await tap(page, 'Excluir minha conta');
+  await tap(page, 'Excluir para sempre');
+  await sees(page, 'Conta excluída');
   await expect(page.getByRole('textbox', {name: /e-mail/i})).toBeVisible();
   await expect(api.get('/me')).rejects.toThrow(/401/);
 });
@@ -176,10 +174,10 @@ test('the web page deletes an account by e-mailed code', async ({
   await page.goto(`${server.url}/privacy`);
   await page.getByRole('link', {name: 'Excluir conta'}).click();
   await page.getByLabel('E-mail').fill(user.email);
-  await press(page, 'Enviar código');
+  await tap(page, 'Enviar código');
   await page.getByLabel('Código').fill(await server.nextCode(user.email));
-  await press(page, 'Continuar');
-  await press(page, 'Excluir para sempre');
-  await see(page, 'Conta excluída');
+  await tap(page, 'Continuar');
+  await tap(page, 'Excluir para sempre');
+  await sees(page, 'Conta excluída');
   await expect(user.api.get('/me')).rejects.toThrow(/401/);
 });

@@ -1,5 +1,6 @@
 import {expect} from '@playwright/test';
-import {shot} from '../support/shot';
+import {shot} from '../support/catalogue/shot';
+import {button, choose, field, fill, tap, tick} from '../support/hands';
 import {test} from '../support/test';
 
 test('a newcomer signs in by code and fills in a profile, across restarts', async ({
@@ -9,45 +10,42 @@ test('a newcomer signs in by code and fills in a profile, across restarts', asyn
 }) => {
   const email = 'novata@example.com';
   const page = await openApp();
-  const button = (name: string) => page.getByRole('button', {name});
-  const checkbox = (name: string) => page.getByRole('checkbox', {name});
-  const field = (name: string) => page.getByRole('textbox', {name});
 
-  await field('E-mail').fill('Novata@Example.com');
+  await fill(page, 'E-mail', 'Novata@Example.com');
   await shot(page, 'e-mail');
-  await button('Continuar').click();
-  await field('Código').waitFor();
+  await tap(page, 'Continuar');
+  await field(page, 'Código').waitFor();
   const code = await server.nextCode(email);
 
   await page.reload();
-  await field('Código').fill(code === '000000' ? '111111' : '000000');
+  await fill(page, 'Código', code === '000000' ? '111111' : '000000');
   await expect(page.getByRole('alert')).toContainText(/código/i);
   await shot(page, 'wrong-code');
-  await field('Código').fill(code);
+  await fill(page, 'Código', code);
 
-  await field('Nome ou apelido').fill('Iara Campos');
-  await button('Cidade').click();
-  await field('Buscar cidade').pressSequentially('sao luis');
-  await button('São Luís, MA').waitFor();
+  await fill(page, 'Nome ou apelido', 'Iara Campos');
+  await tap(page, /^Cidade/);
+  await field(page, 'Buscar cidade').pressSequentially('sao luis');
+  await button(page, /^São Luís, MA/).waitFor();
   await shot(page, 'city-search');
-  await button('São Luís, MA').click();
-  await page.getByRole('radio', {name: 'Iniciante'}).click();
+  await tap(page, /^São Luís, MA/);
+  await choose(page, 'Iniciante');
   await shot(page, 'about');
-  await button('Continuar').click();
+  await tap(page, 'Continuar');
 
-  await checkbox('Tormenta20').click();
-  await button('Outro sistema').click();
-  await field('Buscar sistema').fill('Crônicas do Mangue');
-  await button('Adicionar').click();
-  await checkbox('Investigação').click();
+  await tick(page, 'Tormenta20');
+  await tap(page, /^Outro sistema/);
+  await fill(page, 'Buscar sistema', 'Crônicas do Mangue');
+  await tap(page, /^Adicionar/);
+  await tick(page, 'Investigação');
   await shot(page, 'taste');
-  await button('Continuar').click();
+  await tap(page, 'Continuar');
 
   await page.reload();
-  await expect(button('Continuar')).toBeDisabled();
-  await checkbox('Sábado à noite').click();
+  await expect(button(page, 'Continuar')).toBeDisabled();
+  await tick(page, 'Sábado à noite');
   await shot(page, 'week');
-  await button('Continuar').click();
+  await tap(page, 'Continuar');
   await expect(
     page.getByRole('tab', {name: 'Descobrir', selected: true}),
   ).toBeVisible();

@@ -1,9 +1,9 @@
 import {expect} from '@playwright/test';
-import {say} from '../support/chat';
-import {cutCalls} from '../support/network';
-import {openScreen} from '../support/phone';
-import {buttonIn, confirmSheet, sees, tap} from '../support/player';
-import {pay, seat} from '../support/tables';
+import {cutCalls} from '../support/browser/network';
+import {openScreen} from '../support/browser/phone';
+import {button, choose, confirmSheet, sees, tap} from '../support/hands';
+import {say} from '../support/server/chat';
+import {pay, seat} from '../support/server/tables';
 import {test} from '../support/test';
 
 test('a question goes from Table detail to the dashboard, and its answer to the table', async ({
@@ -56,10 +56,10 @@ test("a review goes from My tables to the table and the GM's profile", async ({
   await page.getByLabel('Conte como foi').fill('Explicou tudo com calma.');
   await tap(page, 'Publicar avaliação');
   await sees(page, 'Escolha de 1 a 5 estrelas.');
-  await page.getByRole('radio', {name: '4 estrelas'}).click();
+  await choose(page, '4 estrelas');
   await tap(page, 'Publicar avaliação');
   await expect(page.getByRole('tab', {name: 'Minhas mesas'})).toBeVisible();
-  await expect(buttonIn(page, /^Avaliar/)).toHaveCount(0);
+  await expect(button(page, /^Avaliar/)).toHaveCount(0);
 
   await openScreen(page, 'TableDetail', {tableId: table.id});
   await tap(page, /4,0 · 1 avaliação/);
@@ -117,7 +117,7 @@ test("a player blocks another from the chat, then their GM, and the GM's tables 
   await openScreen(page, 'BlockedPeople');
   await tap(page, 'Desbloquear Mestre Ivo');
   await confirmSheet(page, 'Desbloquear');
-  await expect(buttonIn(page, /^Desbloquear/)).toHaveCount(1);
+  await expect(button(page, /^Desbloquear/)).toHaveCount(1);
   await openScreen(page, 'Discover');
   await sees(page, /A Cripta do Barão|A Maldição do Farol/);
 });

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import {expect, test, type Page} from '@playwright/test';
-import {cutCalls, failCalls, holdCalls, type ApiPath} from './network';
+import {cutCalls, failCalls, holdCalls, type ApiPath} from '../browser/network';
 import {
   dismissToast,
   LARGE_PHONE,
@@ -10,9 +10,10 @@ import {
   setTextScale,
   setTheme,
   SMALL_PHONE,
-} from './phone';
-import {accessFaults, layoutFaults} from './screen-faults';
-import {untilLoaded, untilStill} from './settle';
+} from '../browser/phone';
+import {untilLoaded, untilStill} from '../browser/settle';
+import {accessFaults} from './access-faults';
+import {layoutFaults} from './layout-faults';
 
 const TALLEST = 4000;
 

@@ -66,3 +66,17 @@ export const pay = async (player: User, session: {id: string}) => {
     .not.toBe(status);
   return read();
 };
+
+/** The player pays for the table's first session and confirms it, which releases the money. */
+export const earn = async (
+  server: DevServer,
+  gm: User,
+  player: User,
+  table,
+) => {
+  const [session] = table.sessions;
+  await seat(gm, player, table);
+  await pay(player, session);
+  await server.advanceTo(session.startsAt, {hours: 4});
+  await player.api.post(`/sessions/${session.id}/confirm`);
+};

@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
-import {launchServer} from '../../dev/launch-server';
-import {createScratchDatabase, runOn} from '../../dev/server/database';
+import {launchServer} from '../../../dev/launch-server';
+import {createScratchDatabase, runOn} from '../../../dev/server/database';
 import {apiClient} from './api';
 
 export type DevServer = Awaited<ReturnType<typeof startDevServer>>;

@@ -1,9 +1,9 @@
 import type {Browser, BrowserContext, Page} from '@playwright/test';
 import type {Language} from '@vairolar/core/language';
 import type {Point} from '@vairolar/core/rules/geo';
-import type {remoteControl} from '../../dev/web/remote-control';
+import type {remoteControl} from '../../../dev/web/remote-control';
+import type {User} from '../server/users';
 import {watchCalls} from './network';
-import type {User} from './users';
 
 declare const remote: ReturnType<typeof remoteControl>;
 

@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import {connect, createServer, type AddressInfo, type Socket} from 'node:net';
 import type {Page} from '@playwright/test';
-import type {DevServer} from './dev-server';
+import type {DevServer} from '../server/dev-server';
 
 /** Restarts the app behind a relay that can be cut, open sockets and all. */
 export const layCable = async (page: Page, server: DevServer) => {
