@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {FIXED_TEXT_SCALE} from '~/component/large-text';
 import Text from '~/component/Text';
 
 type Props = {count: number; className?: string};
@@ -9,7 +10,10 @@ const Badge = ({count, className = ''}: Props) =>
     <View
       aria-hidden
       className={`min-h-5 min-w-5 items-center justify-center rounded-full bg-accent px-1 ${className}`}>
-      <Text variant="caption" tone="on-accent" maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="caption"
+        tone="on-accent"
+        maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

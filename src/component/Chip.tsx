@@ -1,7 +1,7 @@
 import Check from '@phosphor-icons/core/assets/bold/check-bold.svg';
 import {View} from 'react-native';
 import Touchable from '~/component/Button/Touchable';
-import Icon from '~/component/Icons/Icon';
+import TextIcon from '~/component/Icons/TextIcon';
 import Text from '~/component/Text';
 import type {Drawing} from '~/types/icon';
 import {TINTS, type Tone} from '~/utils/palette';
@@ -20,7 +20,7 @@ const Chip = ({label, tone = 'muted', icon, onPress, selected}: Props) => {
     return (
       <View
         className={`max-w-full flex-row items-center gap-1 self-start rounded-lg px-2 py-1 ${TINTS[tone]}`}>
-        {icon && <Icon as={icon} size={14} tone={tone} />}
+        {icon && <TextIcon as={icon} size={14} line={16} tone={tone} />}
         <Text variant="caption" tone={tone} className="shrink">
           {label}
         </Text>
@@ -35,7 +35,7 @@ const Chip = ({label, tone = 'muted', icon, onPress, selected}: Props) => {
       aria-checked={selected}
       onPress={onPress}
       className={`min-h-11 max-w-full flex-row items-center gap-1.5 self-start rounded-control border px-3 py-1 ${selected ? 'border-accent bg-accent-tint' : 'border-line bg-card'}`}>
-      {mark && <Icon as={mark} size={16} tone={ink} />}
+      {mark && <TextIcon as={mark} size={16} tone={ink} />}
       <Text variant="label" tone={ink} className="shrink">
         {label}
       </Text>

@@ -8,6 +8,7 @@ import {View} from 'react-native';
 import Touchable from '~/component/Button/Touchable';
 import Chip from '~/component/Chip';
 import SystemEmblem from '~/component/Icons/SystemEmblem';
+import {useLargeText} from '~/component/large-text';
 import Fact from '~/component/Rows/Fact';
 import Text from '~/component/Text';
 import {formatInstant} from '~/utils/dates';
@@ -31,6 +32,7 @@ type Props = {
 
 const TableRow = ({table, onPress, when, brief, children}: Props) => {
   const {t} = useTranslation();
+  const largeText = useLargeText();
   const {nextSessionAt, distanceKm, priceCents} = table;
   const next = nextSessionAt
     ? formatInstant(nextSessionAt, table.utcOffsetMin)
@@ -41,12 +43,17 @@ const TableRow = ({table, onPress, when, brief, children}: Props) => {
   return (
     <View className="rounded-xl bg-card">
       <Touchable onPress={onPress} className="flex-row gap-3 p-4">
-        <SystemEmblem systemId={table.systemId} />
+        {!largeText && <SystemEmblem systemId={table.systemId} />}
         <View className="flex-1 gap-1">
           <View>
-            <Text variant="caption" tone="muted">
-              {table.system.name}
-            </Text>
+            <View className="flex-row items-center gap-2">
+              {largeText && (
+                <SystemEmblem systemId={table.systemId} size={32} />
+              )}
+              <Text variant="caption" tone="muted" className="flex-1">
+                {table.system.name}
+              </Text>
+            </View>
             <Text variant="strong">{table.title}</Text>
           </View>
           <Fact icon={CalendarBlank} text={when ?? next} />

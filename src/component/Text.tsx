@@ -11,6 +11,13 @@ const VARIANTS = {
   caption: 'font-label text-xs',
 };
 
+// Titles grow less than body text, as the phones' own do, so that a long word still fits a line.
+const LARGEST_SCALES: Partial<Record<keyof typeof VARIANTS, number>> = {
+  display: 1.3,
+  title: 1.5,
+  heading: 1.8,
+};
+
 const TONES = {
   ink: 'text-ink',
   muted: 'text-muted',
@@ -35,6 +42,7 @@ const Text = ({
 }: Props) => (
   <NativeText
     className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+    maxFontSizeMultiplier={LARGEST_SCALES[variant]}
     {...rest}
   />
 );

@@ -1,6 +1,7 @@
 import {ActivityIndicator} from 'react-native';
 import Touchable from '~/component/Button/Touchable';
 import Icon from '~/component/Icons/Icon';
+import {FIXED_TEXT_SCALE, useLargeText} from '~/component/large-text';
 import Text from '~/component/Text';
 import type {Drawing} from '~/types/icon';
 import {usePalette} from '~/utils/palette';
@@ -25,6 +26,8 @@ type Props = {
   icon?: Drawing;
   busy?: boolean;
   disabled?: boolean;
+  /** It does not scroll away, so its label grows only so far. */
+  fixed?: boolean;
   className?: string;
   'aria-label'?: string;
 };
@@ -36,10 +39,12 @@ const Button = ({
   icon,
   busy,
   disabled,
+  fixed,
   className = '',
   ...rest
 }: Props) => {
   const palette = usePalette();
+  const largeText = useLargeText();
   const tone = disabled ? 'muted' : VARIANTS[variant].tone;
   const ground =
     disabled && variant !== 'quiet' ? 'bg-well' : VARIANTS[variant].ground;
@@ -53,9 +58,13 @@ const Button = ({
       {busy ? (
         <ActivityIndicator aria-hidden color={palette[tone]} />
       ) : (
-        icon && <Icon as={icon} tone={tone} />
+        icon && !largeText && <Icon as={icon} tone={tone} />
       )}
-      <Text variant="strong" tone={tone} className="shrink text-center">
+      <Text
+        variant="strong"
+        tone={tone}
+        maxFontSizeMultiplier={fixed ? FIXED_TEXT_SCALE : undefined}
+        className="shrink text-center leading-5">
         {label}
       </Text>
     </Touchable>

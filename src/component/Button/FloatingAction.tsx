@@ -14,7 +14,7 @@ const FloatingAction = (props: Props) => {
       offset={{opened: bottom}}
       style={[styles.dock, {bottom: bottom + 16}]}>
       <View className="w-full max-w-2xl self-center px-4">
-        <Button size="large" {...props} />
+        <Button fixed size="large" {...props} />
       </View>
     </KeyboardStickyView>
   );

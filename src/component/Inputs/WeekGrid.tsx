@@ -2,6 +2,7 @@ import {DAY_PARTS} from '@vairolar/core/rules/slots';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {FIXED_TEXT_SCALE} from '~/component/large-text';
 import Text from '~/component/Text';
 import {WEEKDAYS, weekdayName} from '~/utils/week';
 
@@ -19,14 +20,13 @@ const WeekGrid = ({renderCell}: Props) => {
         <View className="w-12" />
         {DAY_PARTS.map(part => (
           <View key={part} className="flex-1 items-center">
-            <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+            <Text variant="label" maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
               {t(`dayParts.${part}`)}
             </Text>
             <Text
               variant="caption"
               tone="muted"
-              numberOfLines={1}
-              adjustsFontSizeToFit>
+              maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
               {t(`dayPartHours.${part}`)}
             </Text>
           </View>
@@ -37,8 +37,8 @@ const WeekGrid = ({renderCell}: Props) => {
           <Text
             aria-hidden
             variant="label"
-            maxFontSizeMultiplier={1.4}
-            className="w-12 self-center pl-1">
+            maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+            className="w-12 self-center">
             {weekdayName(day, 'short')}
           </Text>
           {DAY_PARTS.map((part, index) => (

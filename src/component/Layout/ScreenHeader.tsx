@@ -2,6 +2,7 @@ import ArrowLeft from '@phosphor-icons/core/assets/regular/arrow-left.svg';
 import type {NativeStackHeaderProps} from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
 import IconButton from '~/component/Button/IconButton';
+import {FIXED_TEXT_SCALE} from '~/component/large-text';
 import HeaderBar from '~/component/Layout/HeaderBar';
 import Text from '~/component/Text';
 
@@ -17,7 +18,8 @@ const ScreenHeader = ({navigation, options}: NativeStackHeaderProps) => {
       <Text
         role="heading"
         variant="heading"
-        numberOfLines={1}
+        numberOfLines={2}
+        maxFontSizeMultiplier={FIXED_TEXT_SCALE}
         className="flex-1 pr-3">
         {options.title}
       </Text>

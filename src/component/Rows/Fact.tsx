@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import Icon from '~/component/Icons/Icon';
+import TextIcon from '~/component/Icons/TextIcon';
 import Text from '~/component/Text';
 import type {Drawing} from '~/types/icon';
 import type {Tone} from '~/utils/palette';
@@ -9,9 +9,7 @@ type Props = {icon: Drawing; text: string; tone?: Tone};
 /** One small line with an icon, for the inside of a card. */
 const Fact = ({icon, text, tone = 'muted'}: Props) => (
   <View className="flex-row gap-1.5">
-    <View className="pt-0.5">
-      <Icon as={icon} size={16} tone={tone} />
-    </View>
+    <TextIcon as={icon} size={16} tone={tone} />
     <Text variant="small" tone={tone} className="shrink">
       {text}
     </Text>

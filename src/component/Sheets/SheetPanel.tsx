@@ -65,8 +65,11 @@ const SheetPanel = ({
             onAccessibilityEscape={onClose}
             className="w-full max-w-2xl gap-3 self-center px-4"
             style={{paddingBottom: bottom + 16}}>
-            <View className="-mr-2 flex-row items-center gap-2">
-              <Text role="heading" variant="heading" className="flex-1">
+            <View className="-mr-2 flex-row items-start gap-2">
+              <Text
+                role="heading"
+                variant="heading"
+                className="flex-1 self-center">
                 {title}
               </Text>
               <IconButton

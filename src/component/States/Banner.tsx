@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import Touchable from '~/component/Button/Touchable';
-import Icon from '~/component/Icons/Icon';
+import TextIcon from '~/component/Icons/TextIcon';
+import {FIXED_TEXT_SCALE} from '~/component/large-text';
 import Text from '~/component/Text';
 import {TONE_ICONS} from '~/data/tone-icons';
 import type {Drawing} from '~/types/icon';
@@ -12,31 +13,45 @@ type Props = {
   tone?: Tone;
   icon?: Drawing;
   action?: {label: string; onPress: () => unknown};
+  /** Half as tall, for where it does not scroll away. */
+  fixed?: boolean;
 };
 
-const Banner = ({text, title, tone = 'accent', icon, action}: Props) => (
-  <View
-    aria-live="polite"
-    className={`flex-row gap-2.5 rounded-xl p-3 ${TINTS[tone]}`}>
-    <Icon as={icon ?? TONE_ICONS[tone]} tone={tone} />
-    <View className="flex-1">
-      {title ? (
-        <Text variant="label" tone={tone}>
-          {title}
-        </Text>
-      ) : null}
-      <Text variant="small">{text}</Text>
-      {action && (
-        <Touchable
-          onPress={action.onPress}
-          className="-mb-3 -mt-1 min-h-11 min-w-11 justify-center self-start">
-          <Text variant="label" tone={tone} className="underline">
-            {action.label}
+const Banner = ({text, title, tone = 'accent', icon, action, fixed}: Props) => {
+  const scaling = fixed && {maxFontSizeMultiplier: FIXED_TEXT_SCALE};
+  const link = action && (
+    <Touchable
+      onPress={action.onPress}
+      className={`min-h-11 min-w-11 justify-center ${fixed ? '-my-1.5 max-w-[28%]' : '-mb-3 -mt-1 self-start py-3'}`}>
+      <Text
+        variant="label"
+        tone={tone}
+        className={`underline ${fixed ? 'text-right' : 'text-left'}`}
+        {...scaling}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <View
+      aria-live="polite"
+      className={`flex-row gap-2.5 rounded-xl px-3 ${fixed ? 'items-center py-1.5' : 'items-start py-3'} ${TINTS[tone]}`}>
+      <TextIcon as={icon ?? TONE_ICONS[tone]} tone={tone} />
+      <View className="flex-1">
+        {title ? (
+          <Text variant="label" tone={tone} {...scaling}>
+            {title}
           </Text>
-        </Touchable>
-      )}
+        ) : null}
+        <Text variant={fixed ? 'caption' : 'small'} {...scaling}>
+          {text}
+        </Text>
+        {!fixed && link}
+      </View>
+      {fixed && link}
     </View>
-  </View>
-);
+  );
+};
 
 export default Banner;

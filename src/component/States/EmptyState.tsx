@@ -14,7 +14,7 @@ type Props = {
 };
 
 const EmptyState = ({title, text, icon = Logo, children}: Props) => (
-  <View className="items-center gap-2 rounded-xl border border-dashed border-edge px-5 py-8">
+  <View className="items-center gap-2 rounded-xl border border-dashed border-edge px-4 py-8">
     <View className="mb-2 rounded-full bg-accent-tint p-4">
       <Icon as={icon} size={32} tone="accent" />
     </View>

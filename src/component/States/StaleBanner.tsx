@@ -5,28 +5,34 @@ import {useNow} from '~/store/clock';
 import type {Query} from '~/types/query';
 import {formatRelative} from '~/utils/dates';
 
-type Props = {query: Query<unknown>};
+type Props = {
+  query: Query<unknown>;
+  /** A sentence to add. */
+  note?: string;
+  fixed?: boolean;
+};
 
 /** Says why what is on screen may be out of date, and how old it is. */
-const StaleBanner = ({query: {offline, savedAt, refresh}}: Props) => {
+const StaleBanner = ({
+  query: {offline, savedAt, refresh},
+  note,
+  fixed,
+}: Props) => {
   const {t} = useTranslation();
   const now = useNow();
-  const text = savedAt
+  const age = savedAt
     ? t('savedAgo', {when: formatRelative(savedAt, now)})
     : t('problems.outOfDate');
-  return offline ? (
+  return (
     <Banner
+      fixed={fixed}
       tone="warn"
-      icon={WifiSlash}
-      title={t('problems.offline')}
-      text={text}
-    />
-  ) : (
-    <Banner
-      tone="warn"
-      title={t('problems.notRefreshed')}
-      text={text}
-      action={{label: t('buttons.retry'), onPress: refresh}}
+      icon={offline ? WifiSlash : undefined}
+      title={t(offline ? 'problems.offline' : 'problems.notRefreshed')}
+      text={note ? `${age} ${note}` : age}
+      action={
+        offline ? undefined : {label: t('buttons.retry'), onPress: refresh}
+      }
     />
   );
 };

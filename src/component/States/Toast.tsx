@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Icon from '~/component/Icons/Icon';
+import {FIXED_TEXT_SCALE} from '~/component/large-text';
 import Text from '~/component/Text';
 import {TONE_ICONS} from '~/data/tone-icons';
 import {TINTS, type Tone} from '~/utils/palette';
@@ -18,9 +19,15 @@ const Toast = ({title, description, tone}: Props) => {
           <Icon as={TONE_ICONS[tone]} tone={tone} />
         </View>
         <View className="flex-1">
-          <Text variant="label">{title}</Text>
+          <Text variant="label" maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
+            {title}
+          </Text>
           {description ? (
-            <Text variant="small" tone="muted" numberOfLines={3}>
+            <Text
+              variant="small"
+              tone="muted"
+              numberOfLines={4}
+              maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
               {description}
             </Text>
           ) : null}

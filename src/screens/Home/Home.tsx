@@ -9,7 +9,11 @@ import SegmentedControl from '~/component/Inputs/SegmentedControl';
 import HeaderBar from '~/component/Layout/HeaderBar';
 import ScreenBoundary from '~/component/States/ScreenBoundary';
 import MenuSheet from '~/screens/Home/MenuSheet';
-import {SEGMENT_SCREENS, SEGMENTS_OF} from '~/screens/Home/segments';
+import {
+  SEGMENT_ICONS,
+  SEGMENT_SCREENS,
+  SEGMENTS_OF,
+} from '~/screens/Home/segments';
 import {$role, $unreadNotices} from '~/store/account';
 import {$linkedTableId} from '~/store/links';
 import type {ScreenProps} from '~/types/routes';
@@ -51,10 +55,12 @@ const Home = ({navigation, route}: ScreenProps<'Home'>) => {
         />
         <View className="flex-1">
           <SegmentedControl
+            fixed
             label={t('sections')}
             segments={segments.map(value => ({
               value,
               label: t(`screens.${value}`),
+              icon: SEGMENT_ICONS[value],
             }))}
             value={segment}
             onChange={setChosen}

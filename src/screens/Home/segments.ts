@@ -1,4 +1,8 @@
+import CalendarDots from '@phosphor-icons/core/assets/regular/calendar-dots.svg';
+import Cards from '@phosphor-icons/core/assets/regular/cards.svg';
+import MapTrifold from '@phosphor-icons/core/assets/regular/map-trifold.svg';
 import type {Role} from '~/store/account';
+import type {Drawing} from '~/types/icon';
 import type {Segment} from '~/types/routes';
 import {lazy} from '~/utils/lazy-screen';
 
@@ -8,6 +12,13 @@ export const SEGMENT_SCREENS = {
   MyTables: lazy(() => import('~/screens/Agenda/MyTables')),
   GmTables: lazy(() => import('~/screens/Gm/GmTables')),
   Payouts: lazy(() => import('~/screens/Payouts/Payouts')),
+};
+
+/** A player's three labels do not fit the header in large text. */
+export const SEGMENT_ICONS: Partial<Record<Segment, Drawing>> = {
+  Discover: Cards,
+  TableMap: MapTrifold,
+  MyTables: CalendarDots,
 };
 
 export const SEGMENTS_OF: Record<Role, [Segment, ...Segment[]]> = {
