@@ -7,7 +7,7 @@ import {createLocate} from '~/native/location';
 import MapView from '~/native/MapView';
 import {pickImage} from '~/native/pick-image';
 import {randomId} from '~/native/random';
-import {shareFile, shareImage, shareLink} from '~/native/share';
+import {shareDocument, shareImage, shareLink} from '~/native/share';
 import Shimmer from '~/native/Shimmer';
 import {openStorage} from '~/native/storage';
 import type {Device} from '~/types/device';
@@ -25,7 +25,7 @@ export const createDevice = (): Device => {
     pickImage,
     capture,
     shareImage,
-    shareFile,
+    shareDocument,
     shareLink,
     MapView,
     CardPage,

@@ -11,7 +11,7 @@ const openSheet = async (options: ShareOptions) => {
 export const shareImage: Device['shareImage'] = uri =>
   openSheet({url: uri, type: 'image/png'});
 
-export const shareFile: Device['shareFile'] = ({name, type, text}) => {
+export const shareDocument: Device['shareDocument'] = ({name, type, text}) => {
   // Android's decoder would take a `;charset=` for the start of the data.
   const bareType = type.replace(/;.*/, '');
   const filename = name.replace(/[/\\:]/g, '-');

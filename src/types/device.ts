@@ -67,7 +67,7 @@ export type Device = {
     size: {width: number; height: number},
   ) => Promise<string>;
   shareImage: (uri: string) => Promise<void>;
-  shareFile: (file: {
+  shareDocument: (file: {
     name: string;
     type: string;
     text: string;

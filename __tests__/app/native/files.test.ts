@@ -4,7 +4,7 @@ import Share from 'react-native-share';
 import {captureRef} from 'react-native-view-shot';
 import {capture} from '~/native/capture';
 import {pickImage} from '~/native/pick-image';
-import {shareFile, shareImage} from '~/native/share';
+import {shareDocument, shareImage} from '~/native/share';
 
 jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
 jest.mock('react-native-share', () => ({open: jest.fn()}));
@@ -69,7 +69,7 @@ describe('sharing', () => {
   ])('text on %s becomes a named UTF-8 file', async (os, filename) => {
     jest.replaceProperty(Platform, 'OS', os);
     const text = '\uFEFFsessão;valor\r\nMaldição 🎲;45,00';
-    await shareFile({
+    await shareDocument({
       name: 'extrato-01/2027.csv',
       type: 'text/csv; charset=utf-8',
       text,

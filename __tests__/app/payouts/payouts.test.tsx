@@ -104,7 +104,7 @@ test('Statement steps back a month and shares it with one byte order mark', asyn
   await screen.findByText('A Mina Perdida');
   await press('Compartilhar planilha');
   await waitFor(() =>
-    expect(device.shareFile).toHaveBeenCalledWith({
+    expect(device.shareDocument).toHaveBeenCalledWith({
       name: 'vai-rolar-2026-12.csv',
       type: 'text/csv',
       text: '\ufeffData;Descrição',

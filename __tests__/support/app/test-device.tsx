@@ -20,7 +20,7 @@ export const createTestDevice = (changes: Partial<Device> = {}): Device => ({
   pickImage: jest.fn().mockResolvedValue(null),
   capture: jest.fn().mockResolvedValue('file:///capture.png'),
   shareImage: jest.fn().mockResolvedValue(undefined),
-  shareFile: jest.fn().mockResolvedValue(undefined),
+  shareDocument: jest.fn().mockResolvedValue(undefined),
   shareLink: jest.fn().mockResolvedValue(undefined),
   MapView: props => (
     <View testID="map" {...props}>

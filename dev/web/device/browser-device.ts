@@ -7,7 +7,12 @@ import {capture} from './capture';
 import {localStore} from './local-store';
 import {locate} from './locate';
 import {pickImage} from './pick-image';
-import {openSettings, shareFile, shareImage, shareLink} from './system-sheets';
+import {
+  openSettings,
+  shareDocument,
+  shareImage,
+  shareLink,
+} from './system-sheets';
 import './device.css';
 
 export const browserDevice: Device = {
@@ -18,7 +23,7 @@ export const browserDevice: Device = {
   pickImage,
   capture,
   shareImage,
-  shareFile,
+  shareDocument,
   shareLink,
   MapView: BrowserMap,
   CardPage: CardFrame,

@@ -32,7 +32,11 @@ export const shareImage: Device['shareImage'] = uri =>
     </>,
   );
 
-export const shareFile: Device['shareFile'] = async ({name, type, text}) => {
+export const shareDocument: Device['shareDocument'] = async ({
+  name,
+  type,
+  text,
+}) => {
   const url = URL.createObjectURL(new Blob([text], {type}));
   await present(
     systemText().share,

@@ -55,7 +55,7 @@ export const removeAvatar = async () =>
 
 export const shareOwnData = async () => {
   const data = await call(ownData.exportOwnData, {});
-  await runtime().device.shareFile({
+  await runtime().device.shareDocument({
     name: `vai-rolar-${data.exportedAt.slice(0, 10)}.json`,
     type: 'application/json',
     text: JSON.stringify(data, null, 2),

@@ -40,7 +40,7 @@ export const useWithdraw = () => {
 
 export const shareStatement = async (month: string) => {
   const csv = await call(payouts.getStatementCsv, {query: {month}});
-  await runtime().device.shareFile({
+  await runtime().device.shareDocument({
     name: `vai-rolar-${month}.csv`,
     type: 'text/csv',
     // Reading a reply as text can drop the mark that tells Excel it is UTF-8.
