@@ -1,3 +1,4 @@
+import {failCalls} from '../support/browser/network';
 import {openScreen} from '../support/browser/phone';
 import {shot, shotStates} from '../support/catalogue/shot';
 import {dateIn, seat} from '../support/server/tables';
@@ -67,4 +68,40 @@ test('changes to a table', async ({signIn, newUser, newTable}) => {
   await gm.api.post(`/tables/${tableId}/close`);
   await openScreen(page, 'TableForm', {tableId});
   await shot(page, 'closed');
+});
+
+test('the demand grid', async ({signIn, newUser, newTable}) => {
+  const fans = {5: 5, 11: 6, 14: 8, 16: 7, 17: 9, 19: 6, 20: 5};
+  const players = await Promise.all(
+    Array.from({length: 9}, (_, index) =>
+      newUser({
+        profile: {
+          availability: [...Array(21).keys()].map(slot => index < fans[slot]),
+        },
+      }),
+    ),
+  );
+  const gm = await signIn({role: 'gm', screen: 'TableForm'});
+  const {page} = gm;
+  const shootGrid = async name => {
+    const cell = page.getByRole('radio', {name: 'Quinta à noite'});
+    await cell.click();
+    await cell.evaluate(element => element.scrollIntoView({block: 'center'}));
+    await shot(page, name);
+  };
+  await shootGrid('demand');
+
+  const table = await newTable(gm);
+  for (const player of players.slice(-4)) {
+    await seat(gm, player, table);
+  }
+  await openScreen(page, 'MoveSession', {
+    tableId: table.id,
+    sessionId: table.sessions[1].id,
+  });
+  await shootGrid('demand-group');
+
+  await failCalls(page, /demand/);
+  await openScreen(page, 'TableForm');
+  await shootGrid('demand-error');
 });
