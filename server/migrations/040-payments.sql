@@ -67,6 +67,8 @@ CREATE TABLE refunds (
   status        refund_status NOT NULL DEFAULT 'pending',
   -- The provider's words when it refused.
   failure       text,
+  -- The bank's reference, when an operator paid it by hand.
+  external_ref  text,
   created_at    timestamptz NOT NULL,
   done_at       timestamptz,
   check_at      timestamptz
@@ -103,7 +105,7 @@ CREATE TABLE wallets (
 );
 
 CREATE TYPE account AS ENUM
-  ('held', 'available', 'sending', 'outside', 'fees_held', 'revenue', 'refunds_due', 'loss');
+  ('held', 'available', 'sending', 'outside', 'fees_held', 'revenue', 'refunds_due', 'loss', 'own_funds');
 
 -- The ledger. held, available and sending belong to gm_id; the rest are the platform's.
 CREATE TABLE transfers (

@@ -7,7 +7,7 @@ CREATE TABLE operator_tokens (
 
 CREATE TYPE operator_action_kind AS ENUM (
   'release_payment', 'refund_payment', 'confirm_session', 'cancel_session', 'retry_refund',
-  'resend_payout', 'mark_founder', 'unmark_founder', 'suspend', 'reinstate',
+  'refund_by_hand', 'resend_payout', 'mark_founder', 'unmark_founder', 'suspend', 'reinstate',
   'dismiss_report', 'remove_content', 'close_table'
 );
 

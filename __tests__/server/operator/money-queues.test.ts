@@ -1,5 +1,10 @@
 import {
+  booksDifferences,
+  brokenInvariants,
+} from '../../support/server/invariants';
+import {
   endedSession,
+  OLGA,
   OTTO,
   signInOperator,
   STAFFED,
@@ -88,6 +93,88 @@ test('a pending refund is listed after a day, but cannot be sent again', async (
 
   expect(page.status).toBe(409);
   expect(page.text).toContain('Waiting for the provider');
+});
+
+describe('a refund that is returned by hand', () => {
+  const byHand = (operator, {id}, reference = 'TED 0042') =>
+    operator.act('/refunds', 'refund_by_hand', id, {reference});
+
+  test('is booked once for two operators, told to its payer, and lets their erasure finish', async () => {
+    const {gm, player, session} = await endedSession(world);
+    world.provider.behaviour.refunds = 'rejected';
+    await gm.post(`/sessions/${session.id}/cancel`);
+    await player.delete('/me');
+    await world.advance(0);
+    const refund = await theRefund();
+    const staff = [
+      await signInOperator(world),
+      await signInOperator(world, OTTO),
+    ];
+
+    const pages = await Promise.all(staff.map(one => byHand(one, refund)));
+
+    expect(pages.map(page => page.status).sort()).toEqual([303, 409]);
+    expect((await staff[0].open('/log')).text).toContain(
+      'Refund returned by hand · R$50.00',
+    );
+    await world.advance(3 * HOUR);
+    expect(await theRefund()).toMatchObject({
+      status: 'done',
+      externalRef: 'TED 0042',
+    });
+    expect(world.mailTo(player.email).at(-1).text).toMatch(
+      /R\$50\.00.*TED 0042/,
+    );
+    const {rows} = await world.store.query(
+      'select email from users where id = $1',
+      [player.id],
+    );
+    expect(rows).toEqual([{email: null}]);
+    expect(await timesPaid('refund')).toBe(0);
+    expect(await brokenInvariants(world.store)).toEqual([]);
+    expect(await booksDifferences(world.store)).toEqual([]);
+  });
+
+  test.each(['unknown', 'pending', 'done'])(
+    'is refused when the provider finds the last attempt %s',
+    async outcome => {
+      const refund = await refundThatIs('rejected');
+      jest.spyOn(world.ctx.payments, 'getRefund').mockResolvedValue({outcome});
+
+      const page = await byHand(await signInOperator(world), refund);
+
+      expect(page.status).toBe(409);
+      expect(await theRefund()).toEqual(refund);
+    },
+  );
+
+  test.each([
+    ['after a chargeback', 'update arrivals set charged_back_at = now()', 409],
+    [
+      'to its own payer',
+      `update users set email = '${OLGA}' where id = (select user_id from payments)`,
+      403,
+    ],
+  ])('is refused %s', async (_, change, status) => {
+    const refund = await refundThatIs('rejected');
+    await world.store.query(change);
+
+    const page = await byHand(await signInOperator(world), refund);
+
+    expect(page.status).toBe(status);
+    expect(await theRefund()).toEqual(refund);
+  });
+
+  test('needs its reference', async () => {
+    const refund = await refundThatIs('rejected');
+
+    const page = await byHand(await signInOperator(world), refund, ' ');
+
+    expect(page.status).toBe(400);
+    expect(page.text).toMatch(
+      /reference This field cannot be empty.*I read both sides/,
+    );
+  });
 });
 
 test("a suspended GM's payout waits in the queue until they are reinstated", async () => {

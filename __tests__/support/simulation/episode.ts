@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {ruleOnSession} from '../../../server/src/flows/disputes/rule-on-session';
-import {retryRefund} from '../../../server/src/flows/operator/retry-refund';
+import {retryRefund} from '../../../server/src/flows/operator/stuck-refund';
 import {Refusal} from '../../../server/src/rules/refusal';
 import {booksDifferences, brokenInvariants} from '../server/invariants';
 import {DAY, HOUR} from '../server/world';

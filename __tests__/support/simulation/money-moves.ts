@@ -2,7 +2,7 @@ import {paymentById} from '../../../server/src/db/find';
 import {decideDispute} from '../../../server/src/flows/disputes/decide-dispute';
 import {openDispute} from '../../../server/src/flows/disputes/open-dispute';
 import {ruleOnSession} from '../../../server/src/flows/disputes/rule-on-session';
-import {retryRefund} from '../../../server/src/flows/operator/retry-refund';
+import {retryRefund} from '../../../server/src/flows/operator/stuck-refund';
 import {refundAsFavour} from '../../../server/src/flows/payments/refund-as-favour';
 import {sendCard} from '../../../server/src/flows/payments/send-card';
 import {startPayment} from '../../../server/src/flows/payments/start-payment';

@@ -1,7 +1,7 @@
 import type {Context} from '../../context';
 import {transact} from '../../db/transaction';
 import {askProvider} from '../../money/provider';
-import {finishRefund} from '../../money/refunds';
+import {finishRefund, refundOrderOf} from '../../money/refunds';
 import type {RefundOrder} from '../../ports/payments';
 
 // Looks first, and again after a rejection: the provider also rejects an id that it has carried out.
@@ -29,17 +29,10 @@ export const sendRefund = async (ctx: Context, id: string) => {
     .select('arrivals.chargedBackAt')
     .where('refunds.id', '=', id)
     .executeTakeFirstOrThrow();
-  const {
-    providerRef: refundId,
-    endToEndId,
-    amountCents,
-    chargedBackAt,
-  } = refund;
-  const answer = await pursue(
-    ctx,
-    {refundId, endToEndId, amountCents},
-    !chargedBackAt,
-  );
+  const {status, chargedBackAt} = refund;
+  // A stuck one is only looked up, since an operator may be paying it by hand.
+  const mayStart = status === 'pending' && !chargedBackAt;
+  const answer = await pursue(ctx, refundOrderOf(refund), mayStart);
 
   if (answer.outcome === 'done') {
     await transact(ctx, work => finishRefund(work, refund, 'provider'));
@@ -52,7 +45,7 @@ export const sendRefund = async (ctx: Context, id: string) => {
     await ctx.db
       .updateTable('refunds')
       .set({status: 'stuck', failure: answer.reason, checkAt: null})
-      .where('providerRef', '=', refundId)
+      .where('providerRef', '=', refund.providerRef)
       .where('status', '<>', 'done')
       .execute();
   }

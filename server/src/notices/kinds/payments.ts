@@ -70,6 +70,18 @@ export const PAYMENT_NOTICES = {
       `A payment of ${f.amount} for “${f.table}” came late, twice or in the wrong amount. We are returning all of it.`,
     ],
   },
+  refunded_by_hand: {
+    topic: null,
+    screen: 'payments',
+    pt: f => [
+      'Reembolso feito por transferência',
+      `Não deu para devolver ${f.amount} de “${f.table}” pelo meio que você usou para pagar, então fizemos uma transferência. Comprovante: ${f.note}`,
+    ],
+    en: f => [
+      'Refund made by bank transfer',
+      `We could not return ${f.amount} from “${f.table}” the way you paid, so we made a bank transfer. Reference: ${f.note}`,
+    ],
+  },
   charged_back: {
     topic: 'payments',
     screen: 'manage_session',

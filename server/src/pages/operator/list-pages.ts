@@ -1,9 +1,10 @@
 import type {FastifyInstance} from 'fastify';
+import * as v from 'valibot';
 import {walletChange} from '@vairolar/core/api/money/wallet';
 import {checkInput} from '@vairolar/core/check-input';
 import {line} from '@vairolar/core/fields/text';
 import {resendPayout} from '../../flows/operator/resend-payout';
-import {retryRefund} from '../../flows/operator/retry-refund';
+import {refundByHand, retryRefund} from '../../flows/operator/stuck-refund';
 import {cleanInput} from '../../routes/http/serve';
 import {readActions} from '../../views/operator/actions';
 import {QUEUE_NAMES, readQueue} from '../../views/operator/queues';
@@ -11,6 +12,7 @@ import {findUsers} from '../../views/operator/users';
 import {addPage, type Actions} from './add-page';
 
 const searchText = line(0, 300);
+const bankTransfer = v.object({reference: line(4, 100)});
 
 /** With both fields left empty, the destination stays as it is. */
 const correctionIn = ({kind, destination}: Record<string, unknown>) => {
@@ -26,7 +28,16 @@ export const listPages = async (app: FastifyInstance) => {
   const {ctx} = app;
 
   const actions: Record<string, Actions> = {
-    refunds: {retry_refund: (warrant, {id}) => retryRefund(ctx, warrant, id)},
+    refunds: {
+      retry_refund: (warrant, {id}) => retryRefund(ctx, warrant, id),
+      refund_by_hand: (warrant, form, language) =>
+        refundByHand(
+          ctx,
+          warrant,
+          form.id,
+          cleanInput(bankTransfer, form, language).reference,
+        ),
+    },
     returned: {
       resend_payout: (warrant, form, language) =>
         resendPayout(
