@@ -2,43 +2,40 @@
 CREATE TABLE demand_tallies (
   id        bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   system_id text NOT NULL,
-  -- Empty for all the towns of the zone together.
+  -- Empty for all towns together.
   city_id   text NOT NULL,
-  time_zone text NOT NULL,
   -- The start of the UTC day on which they were last active.
   active_on timestamptz NOT NULL,
-  -- 21 counts of those free in a slot, then 21 of those free in that slot and the next.
+  -- How many are free in each of the week's 21 slots.
   players   integer[] NOT NULL
 ) WITH (fillfactor = 80);
-CREATE INDEX ON demand_tallies (system_id, city_id, active_on, time_zone);
+CREATE INDEX ON demand_tallies (system_id, city_id, active_on);
 CREATE INDEX ON demand_tallies (active_on);
 
 -- The tallies that a user is in. The bits of `free` follow the order of `players`.
 CREATE FUNCTION demand_of(u users)
-RETURNS TABLE (system_id text, city_id text, time_zone text, active_on timestamptz, free bigint)
+RETURNS TABLE (system_id text, city_id text, active_on timestamptz, free integer)
 LANGUAGE sql STABLE AS $$
-  SELECT system_id, city_id, u.time_zone, date_trunc('day', u.last_active_at, 'UTC'),
-         u.slot_mask | ((u.slot_mask & ((u.slot_mask >> 1) | ((u.slot_mask & 1) << 20)))::bigint << 21)
+  SELECT system_id, city_id, date_trunc('day', u.last_active_at, 'UTC'), u.slot_mask
   FROM unnest(u.system_ids) AS system_id, unnest(ARRAY[u.city_id, '']) AS city_id
   WHERE u.city_id IS NOT NULL AND u.suspended_at IS NULL AND u.deleted_at IS NULL
 $$;
 
--- After a load with triggers off: SELECT tally_demand('{}', array_agg(users)) FROM users GROUP BY time_zone.
 CREATE FUNCTION tally_demand(gone users[], come users[]) RETURNS void LANGUAGE plpgsql AS $$
 DECLARE
   change record;
   added  integer[];
 BEGIN
   FOR change IN
-    SELECT system_id, city_id, time_zone, active_on, array_agg(free) AS frees, array_agg(sign) AS signs
+    SELECT system_id, city_id, active_on, array_agg(free) AS frees, array_agg(sign) AS signs
     FROM (SELECT d.*, -1 AS sign FROM unnest(gone) AS u, demand_of(u) AS d
           UNION ALL
           SELECT d.*, 1 FROM unnest(come) AS u, demand_of(u) AS d) AS changes
-    GROUP BY system_id, city_id, time_zone, active_on
+    GROUP BY system_id, city_id, active_on
   LOOP
     added := ARRAY(
       SELECT sum(sign * ((free >> n) & 1)::integer)
-      FROM unnest(change.frees, change.signs) AS player (free, sign), generate_series(0, 41) AS n
+      FROM unnest(change.frees, change.signs) AS player (free, sign), generate_series(0, 20) AS n
       GROUP BY n ORDER BY n);
     CONTINUE WHEN 0 = ALL (added);
 
@@ -46,12 +43,11 @@ BEGIN
     UPDATE demand_tallies
     SET players = ARRAY(SELECT a + b FROM unnest(players, added) AS pair (a, b))
     WHERE id = (SELECT id FROM demand_tallies
-                WHERE (system_id, city_id, active_on, time_zone)
-                    = (change.system_id, change.city_id, change.active_on, change.time_zone)
+                WHERE (system_id, city_id, active_on) = (change.system_id, change.city_id, change.active_on)
                 LIMIT 1 FOR UPDATE SKIP LOCKED);
     IF NOT FOUND THEN
-      INSERT INTO demand_tallies (system_id, city_id, time_zone, active_on, players)
-      VALUES (change.system_id, change.city_id, change.time_zone, change.active_on, added);
+      INSERT INTO demand_tallies (system_id, city_id, active_on, players)
+      VALUES (change.system_id, change.city_id, change.active_on, added);
     END IF;
   END LOOP;
 END $$;

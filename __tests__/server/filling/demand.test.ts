@@ -1,4 +1,5 @@
-import {CELL_SESSION} from '@vairolar/core/api/finding/demand';
+import {CELL_TIMES} from '@vairolar/core/api/finding/demand';
+import {sessionSlotMask, UTC_OFFSETS} from '@vairolar/core/rules/slots';
 import {CITIES, freeAt, HOME, profileForm} from '../../support/server/forms';
 import {DAY, worldPerTest} from '../../support/server/world';
 import {block, crowd} from './crowd';
@@ -27,10 +28,10 @@ test('seven on Saturday evening and two on Monday give 7 and a hidden count, and
 
   expect(await gm.get('/demand?systemId=dnd5e&format=online')).toEqual({
     slots: Array(21).fill(null).with(SATURDAY_EVENING, 7),
-    times: CELL_SESSION.times,
+    times: CELL_TIMES,
   });
   const {id} = await world.openTable(gm, {
-    schedule: {firstDate: '2027-01-16', time: CELL_SESSION.times[2]},
+    schedule: {firstDate: '2027-01-16', time: CELL_TIMES[2]},
   });
   for (const player of seven) {
     expect((await player.get('/deck')).items).toMatchObject([{id, score: 100}]);
@@ -49,7 +50,8 @@ test("in person counts one town, in that town's zone", async () => {
 });
 
 test.each([
-  ['manaus', 'saoPaulo', SATURDAY_MORNING, '08:00'],
+  ['manaus', 'saoPaulo', SATURDAY_MORNING, '07:30'],
+  ['saoPaulo', 'noronha', SATURDAY_MORNING, '08:30'],
   ['rioBranco', 'saoPaulo', SATURDAY_AFTERNOON, '12:00'],
   ['noronha', 'rioBranco', SATURDAY_EVENING, '21:00'],
   ['saoPaulo', 'rioBranco', SATURDAY_EVENING, '20:00'],
@@ -75,15 +77,18 @@ test.each([
   },
 );
 
-test('an online morning runs past noon in Noronha, so players there need the afternoon too', async () => {
-  const cityId = CITIES.noronha;
-  await crowd(world, 6, {cityId, slots: [SATURDAY_MORNING]});
-  await crowd(world, 5, {
-    cityId,
-    slots: [SATURDAY_MORNING, SATURDAY_AFTERNOON],
-  });
-  expect((await demand(await world.signUp()))[SATURDAY_MORNING]).toBe(5);
-});
+test.each(UTC_OFFSETS)(
+  'three hours from the start of a cell take its slot alone at offset %i',
+  offset => {
+    const masks = CELL_TIMES.map(time =>
+      sessionSlotMask(
+        {startsAt: new Date(`2027-01-11T${time}-03:00`), durationMin: 180},
+        offset,
+      ),
+    );
+    expect(masks).toEqual([0b001, 0b010, 0b100]);
+  },
+);
 
 test('counts follow profiles, suspension and deletion, but not blocks', async () => {
   const gm = await world.signUp();

@@ -7,13 +7,10 @@ import {cityId, format, systemId} from '../../fields/play';
 export const FEWEST_SHOWN = 5;
 
 /**
- * The session that a cell of the grid stands for, by part of the day. Online it is
- * in Brasília time, from which each stays inside that part all over the mainland.
+ * When the session that a cell of the grid stands for starts, by part of the day. Online
+ * it is in Brasília time, from which three hours take that one slot all over Brazil.
  */
-export const CELL_SESSION = {
-  times: ['09:00', '14:00', '20:00'],
-  durationMin: 180,
-} as const;
+export const CELL_TIMES = ['08:30', '14:00', '20:00'];
 
 /** When the counted morning, afternoon and evening sessions start, in the table's zone. */
 const times = v.array(v.string());

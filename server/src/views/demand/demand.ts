@@ -1,27 +1,17 @@
 import {sql} from 'kysely';
 import type {City} from '@vairolar/core/api/finding/catalog';
 import {FEWEST_SHOWN} from '@vairolar/core/api/finding/demand';
-import {maskOf} from '@vairolar/core/rules/masks';
 import {SLOT_COUNT} from '@vairolar/core/rules/slots';
 import type {Context} from '../../context';
 import {prepared} from '../../db/prepared';
-import {activeSince, cellMasks, cellTimes} from '../../rules/demand';
+import {activeSince, cellTimes} from '../../rules/demand';
 import type {Viewer} from '../../rules/tables/viewer';
 import {ownCard} from '../gm/own-card';
 
 const eachSlot = <Value>(valueOf: (slot: number) => Value) =>
   Array.from({length: SLOT_COUNT}, (_, slot) => valueOf(slot));
 
-/** The slots that each count of a tally stands for. */
-const talliedMasks = () => [
-  ...eachSlot(slot => maskOf([slot])),
-  ...eachSlot(slot => maskOf([slot, (slot + 1) % SLOT_COUNT])),
-];
-
-const addUp = (grids: number[][]) =>
-  eachSlot(slot => grids.reduce((sum, grid) => sum + (grid[slot] ?? 0), 0));
-
-const talliesByZone = prepared(
+const sumTallies = prepared(
   {
     systemIds: 'text[]',
     cityIds: 'text[]',
@@ -31,18 +21,17 @@ const talliesByZone = prepared(
   ({systemIds, cityIds, since, askerId}) => {
     const isAskedFor = sql`
       d.system_id = any(${systemIds}) and d.city_id = any(${cityIds}) and d.active_on > ${since}`;
-    const sums = talliedMasks().map(
-      (_, index) => sql`
-        sum(d.players[${sql.lit(index + 1)}]) - coalesce((asker.free >> ${sql.lit(index)}) & 1, 0)`,
+    const sums = eachSlot(
+      slot => sql`
+        coalesce(sum(d.players[${sql.lit(slot + 1)}]), 0) - coalesce(min(asker.free) >> ${sql.lit(slot)} & 1, 0)`,
     );
-    return sql<{timeZone: string; players: number[]}>`
+    return sql<{players: number[]}>`
       with asker as materialized (
-        select d.time_zone, d.free from users u, demand_of(u) d
+        select d.free from users u, demand_of(u) d
         where u.id = ${askerId} and ${isAskedFor} limit 1)
-      select time_zone, array[${sql.join(sums)}]::int[] as players
-      from demand_tallies d left join asker using (time_zone)
-      where ${isAskedFor}
-      group by time_zone, asker.free`;
+      select array[${sql.join(sums)}]::int[] as players
+      from demand_tallies d left join asker on true
+      where ${isAskedFor}`;
   },
 );
 
@@ -54,24 +43,16 @@ export const readDemand = async (
   town?: City,
 ) => {
   const now = ctx.clock.now();
-  const zones = await talliesByZone(ctx, {
+  const [tally] = await sumTallies(ctx, {
     systemIds: [systemId],
     cityIds: [town?.id ?? ''],
     since: activeSince(now),
     askerId: gm.id,
   });
-  const format = town ? 'in_person' : 'online';
-  const tallied = talliedMasks();
-  const counts = addUp(
-    zones.map(({timeZone, players}) =>
-      cellMasks(format, timeZone, now).map(
-        mask => players[tallied.indexOf(mask)] ?? 0,
-      ),
-    ),
-  );
+  const counts = tally?.players ?? [];
   return {
     slots: counts.map(count => (count < FEWEST_SHOWN ? null : count)),
-    times: cellTimes(format, gm.timeZone, now),
+    times: cellTimes(town ? 'in_person' : 'online', gm.timeZone, now),
   };
 };
 
@@ -85,17 +66,14 @@ export const readGroupDemand = async (
   const members = await ctx.db
     .selectFrom('memberships as m')
     .innerJoin('users as u', 'u.id', 'm.userId')
-    .select(['u.timeZone', 'u.slotMask'])
+    .select('u.slotMask')
     .where('m.tableId', '=', tableId)
     .where('m.status', '=', 'accepted')
     .execute();
-  const grids = members.map(member =>
-    cellMasks(format, member.timeZone, now).map(mask =>
-      Number((member.slotMask & mask) === mask),
-    ),
-  );
   return {
-    slots: addUp(grids),
+    slots: eachSlot(
+      slot => members.filter(({slotMask}) => slotMask & (1 << slot)).length,
+    ),
     players: members.length,
     times: cellTimes(format, timeZone, now),
   };

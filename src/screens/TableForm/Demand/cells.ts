@@ -1,4 +1,4 @@
-import {CELL_SESSION} from '@vairolar/core/api/finding/demand';
+import {CELL_TIMES} from '@vairolar/core/api/finding/demand';
 import {indexesOf} from '@vairolar/core/rules/masks';
 import {
   DAY_PARTS,
@@ -23,7 +23,7 @@ export const startInSlot = (
   slot: number,
   chosenDate: string,
   now: number,
-  times: readonly string[] = CELL_SESSION.times,
+  times = CELL_TIMES,
 ): Start => {
   // Whatever the table's zone, no clock in Brazil is ahead of this one.
   const present = toCalendar(now, Math.max(...UTC_OFFSETS));
