@@ -23,6 +23,27 @@ INSERT INTO game_systems (position, id, name, key) VALUES
   (13, 'fate', 'Fate', 'fate'),
   (14, 'daggerheart', 'Daggerheart', 'daggerheart');
 
+-- Each ending of the keys that users added, so that an index finds any part of a name.
+CREATE TABLE system_endings (
+  ending    text COLLATE "C" NOT NULL,
+  system_id text NOT NULL REFERENCES game_systems,
+  PRIMARY KEY (ending, system_id)
+);
+
+CREATE VIEW derived_endings AS
+SELECT substr(key, start) AS ending, id AS system_id
+FROM game_systems, generate_series(1, least(length(key), 60)) AS start
+WHERE position IS NULL;
+
+CREATE FUNCTION list_endings() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO system_endings SELECT * FROM derived_endings WHERE system_id = NEW.id;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER list_endings AFTER INSERT ON game_systems
+  FOR EACH ROW EXECUTE FUNCTION list_endings();
+
 CREATE TYPE table_format AS ENUM ('in_person', 'online');
 CREATE TYPE table_status AS ENUM ('open', 'full', 'closed');
 CREATE TYPE table_repeat AS ENUM ('none', 'weekly', 'fortnightly', 'monthly');
@@ -122,7 +143,7 @@ CREATE TABLE sessions (
   settled_at      timestamptz
 );
 CREATE INDEX ON sessions (table_id, starts_at);
-CREATE INDEX ON sessions (overdue_at) WHERE overdue_at IS NOT NULL AND settled_at IS NULL;
+CREATE INDEX ON sessions (overdue_at, id) WHERE overdue_at IS NOT NULL AND settled_at IS NULL;
 
 CREATE TYPE session_change_kind AS ENUM ('moved', 'place_changed', 'cancelled');
 

@@ -56,3 +56,18 @@ test('a system is added once, however it is spelt, and is then found', async () 
   );
   expect((await user.get('/systems')).items).not.toContainEqual(added);
 });
+
+test('among very many added systems, a search finds any part of a name, the seeded ones first', async () => {
+  const user = await world.signIn();
+  await world.store.query(
+    `insert into game_systems (name, key)
+     select 'Punk ' || n, 'punk' || n from generate_series(1, 500) n`,
+  );
+  const added = await user.post('/systems', {name: 'Shadowrun'});
+  const found = async q => (await user.get(`/systems?q=${q}`)).items;
+
+  expect(await found('dowr')).toEqual([added]);
+  expect(await found('punk')).toHaveLength(30);
+  expect((await found('punk'))[0].name).toBe('Cyberpunk RED');
+  expect((await found('punk4'))[0].name).toBe('Punk 4');
+});

@@ -5,11 +5,10 @@ import {cityById} from '../../catalog/cities';
 import type {Context} from '../../context';
 import {notFound} from '../../db/find';
 import {hashOfEmail} from '../../db/keyed-hash';
-import {PAGE_SIZE, pageOf} from '../page';
+import {LAST_CHARACTER, PAGE_SIZE, pageOf} from '../page';
 import {readActions} from './actions';
 
 const FOLDED_NAME = sql`folded(display_name) collate "C"`;
-const LAST_CHARACTER = '\u{10ffff}';
 
 /** By a whole e-mail address, or by how a name begins. */
 export const findUsers = async (ctx: Context, typed: string, skipped = 0) => {

@@ -1,29 +1,24 @@
+import {sql} from 'kysely';
 import {nameKey} from '../../catalog/name-key';
 import {keysStartingLike, systemKey} from '../../catalog/system-key';
-import {anyOf} from '../../db/any-of';
 import type {Db} from '../../db/connection';
-
-const MAX_FOUND = 30;
+import {LAST_CHARACTER, PAGE_SIZE} from '../page';
 
 /** With nothing typed, only the seeded systems: what users add shows when it is searched for. */
-export const findSystems = (db: Db, typed: string) => {
+export const findSystems = async (db: Db, typed: string) => {
   const key = nameKey(typed);
   const exact = systemKey(typed);
-  return db
-    .selectFrom('gameSystems')
-    .select(['id', 'name'])
-    .where(eb =>
-      key
-        ? eb('key', 'like', `%${key}%`).or(
-            'key',
-            '=',
-            anyOf([exact, ...keysStartingLike(typed)]),
-          )
-        : eb('position', 'is not', null),
-    )
-    .orderBy(eb => eb('key', '=', exact), 'desc')
-    .orderBy('position')
-    .orderBy('key')
-    .limit(MAX_FOUND)
-    .execute();
+  const {rows} = await sql<{id: string; name: string}>`
+    select id, name from game_systems
+    where id = any(array(
+      select id from game_systems where position is not null and strpos(key, ${key}) > 0
+      union all
+      select id from game_systems where key = any(${[exact, ...keysStartingLike(typed)]})
+      union all
+      (select system_id from system_endings
+       where ending between ${key} and ${key && key + LAST_CHARACTER}
+       order by ending limit ${sql.lit(PAGE_SIZE)})))
+    order by key = ${exact} desc, position, key
+    limit ${sql.lit(PAGE_SIZE)}`.execute(db);
+  return rows;
 };
