@@ -60,6 +60,7 @@ CREATE UNLOGGED TABLE rate_limits (
   points integer NOT NULL DEFAULT 0,
   expire bigint
 );
+CREATE INDEX ON rate_limits (expire);
 
 -- Socket.IO's adapter passes events too large for NOTIFY through here.
 CREATE UNLOGGED TABLE socket_io_attachments (

@@ -75,7 +75,7 @@ CREATE TABLE refunds (
 );
 CREATE INDEX ON refunds (payment_id);
 CREATE INDEX ON refunds (check_at) WHERE check_at IS NOT NULL;
-CREATE INDEX ON refunds (created_at) WHERE status <> 'done';
+CREATE INDEX ON refunds (created_at, id) WHERE status <> 'done';
 
 CREATE TYPE dispute_status AS ENUM ('open', 'resolved_release', 'resolved_refund');
 CREATE TYPE dispute_kind AS ENUM
@@ -94,7 +94,7 @@ CREATE TABLE disputes (
   decision    text,
   decided_at  timestamptz
 );
-CREATE INDEX ON disputes (created_at) WHERE status = 'open';
+CREATE INDEX ON disputes (created_at, id) WHERE status = 'open';
 
 CREATE TABLE wallets (
   gm_id           uuid PRIMARY KEY REFERENCES users,

@@ -25,3 +25,5 @@ CREATE INDEX ON notices (user_id) WHERE NOT read;
 CREATE INDEX ON notices (mail_at) WHERE mail_at IS NOT NULL;
 CREATE INDEX ON notices (bulk_mail_at) WHERE bulk_mail_at IS NOT NULL;
 CREATE INDEX ON notices (created_at);
+CREATE INDEX ON notices (created_at) WHERE mail_at IS NOT NULL;
+CREATE INDEX ON notices (created_at) WHERE bulk_mail_at IS NOT NULL;

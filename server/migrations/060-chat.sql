@@ -10,7 +10,7 @@ CREATE TABLE messages (
   removed_at timestamptz,
   UNIQUE (table_id, number)
 );
-CREATE INDEX ON messages (user_id);
+CREATE INDEX ON messages (user_id, table_id, number);
 
 CREATE TABLE read_marks (
   user_id  uuid NOT NULL REFERENCES users,

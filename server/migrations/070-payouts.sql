@@ -47,4 +47,4 @@ CREATE TABLE payouts (
 CREATE INDEX ON payouts (gm_id, number);
 CREATE INDEX ON payouts (gm_id, settled_at);
 CREATE INDEX ON payouts (check_at) WHERE check_at IS NOT NULL;
-CREATE INDEX ON payouts (created_at) WHERE status = 'queued';
+CREATE INDEX ON payouts (created_at, id) WHERE status = 'queued';

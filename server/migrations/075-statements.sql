@@ -33,4 +33,4 @@ CREATE TABLE statement_differences (
   created_at     timestamptz NOT NULL
 );
 CREATE INDEX ON statement_differences (day);
-CREATE INDEX ON statement_differences (created_at);
+CREATE INDEX ON statement_differences (created_at, key);

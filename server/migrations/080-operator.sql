@@ -4,6 +4,7 @@ CREATE TABLE operator_tokens (
   operator   text NOT NULL,
   expires_at timestamptz NOT NULL
 );
+CREATE INDEX ON operator_tokens (expires_at);
 
 CREATE TYPE operator_action_kind AS ENUM (
   'release_payment', 'refund_payment', 'confirm_session', 'cancel_session', 'retry_refund',

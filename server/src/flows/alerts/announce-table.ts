@@ -21,7 +21,7 @@ export const startAnnouncements = async ({db, clock}: Context) => {
         select id from game_tables where announce_at <= ${now}
         order by announce_at limit ${TABLES_IN_A_BATCH} for no key update skip locked))
       returning id)
-    insert into announcements (table_id, resume_at) select id, ${now} from due
+    insert into announcements (table_id, created_at, resume_at) select id, ${now}, ${now} from due
     on conflict (table_id) do update set reached_id = default`.execute(db);
   return Number(numAffectedRows);
 };

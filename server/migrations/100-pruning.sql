@@ -1,2 +1,0 @@
-CREATE INDEX ON rate_limits (expire);
-CREATE INDEX ON operator_tokens (expires_at);
