@@ -28,6 +28,9 @@ CREATE INDEX listings_by_age ON listings (zone, shelf, system_id, created_at, id
   WHERE format = 'online';
 CREATE INDEX listings_by_price ON listings (zone, system_id, price_cents)
   INCLUDE (slot_mask, created_at, id, gm_id, format, style_mask, beginners_welcome, venue, pin_lat, pin_lng);
+-- Tells quickly whether a search has few tables or many.
+CREATE INDEX listings_sample ON listings (zone, system_id, price_cents)
+  WHERE id < '08000000-0000-0000-0000-000000000000';
 CREATE INDEX listings_with_several_slots ON listings (zone, style_mask, system_id, coalesce(pin_lat, 0))
   INCLUDE (slot_mask, created_at, id, gm_id, format, price_cents, beginners_welcome, venue, pin_lat, pin_lng)
   WHERE slot_mask & (slot_mask - 1) <> 0;

@@ -105,7 +105,7 @@ export const getMapTables = endpoint({
     ...listOf(mapTable).entries,
     /** The radius holds more tables than were sent. */
     more: v.boolean(),
-    /** When the radius holds none: the nearest table's town and pin. */
+    /** When the radius holds none: the nearest table's town and pin. Past 300 km it may be a close rival. */
     nearest: v.nullable(
       v.object({
         city,

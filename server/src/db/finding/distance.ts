@@ -20,6 +20,13 @@ export const kmFrom = ({lat, lng}: Origin) => sql<number>`
 // Rounding must never cut off a pin at the very edge.
 const SLACK_KM = 0.001;
 
+export const BOX_INPUTS = {
+  south: 'float8',
+  north: 'float8',
+  west: 'float8',
+  east: 'float8',
+} as const;
+
 /** Bounds that hold every point within `km`, for an index to search. */
 export const boxAround = ({lat, lng}: Point, km: number) => {
   const height = Math.min(180, (km + SLACK_KM) / KM_PER_DEGREE);

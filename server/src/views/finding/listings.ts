@@ -1,9 +1,18 @@
 import {sql, type Expression} from 'kysely';
+import {SLOT_COUNT} from '@vairolar/core/rules/slots';
+import {STYLES} from '@vairolar/core/rules/styles';
 import {isNewTo, meetsAllButSystem} from '../../db/finding/conditions';
 import type {SearchInputs} from './rank';
 
 /** The zone of an in-person listing. */
 export const EVERY_ZONE = -1;
+
+/** A shelf holds the listings of one style mask and first slot. */
+export const shelfOf = (styleMask: number, slot: number) =>
+  styleMask * SLOT_COUNT + slot;
+
+export const EVERY_SHELF = sql`generate_series(
+  ${sql.lit(shelfOf(1, 0))}, ${sql.lit(shelfOf(2 ** STYLES.length, 0) - 1)})`;
 
 type Scope = Record<'systemIds' | 'zone' | 'format', Expression<unknown>>;
 
@@ -23,6 +32,9 @@ export const readSystems = (
     where t.system_id = each_system and t.zone = each_zone and ${condition} offset 0
   ) listing`;
 
+export const inDeck = (input: SearchInputs) =>
+  sql`${isNewTo(input)} and ${meetsAllButSystem(input)}`;
+
 /** `case` has the quick test, which rules most listings out, tried first. */
 export const inDeckIf = (input: SearchInputs, quickTest: Expression<unknown>) =>
-  sql`case when ${quickTest} then ${isNewTo(input)} and ${meetsAllButSystem(input)} end`;
+  sql`case when ${quickTest} then ${inDeck(input)} end`;

@@ -3,18 +3,18 @@ import type {Point} from '@vairolar/core/rules/geo';
 import {cityById} from '../../catalog/cities';
 import type {Db} from '../../db/connection';
 import {hasNoBlockWith} from '../../db/finding/conditions';
-import {boxAround, kmFrom} from '../../db/finding/distance';
+import {BOX_INPUTS, boxAround, kmFrom} from '../../db/finding/distance';
 import {prepared, type Database} from '../../db/prepared';
 import {utcOffsetAt} from '../../rules/zones';
 
 const MAX_PINS = 200;
 
-const AROUND = {
-  userId: 'uuid',
-  lat: 'float8',
-  lng: 'float8',
-  count: 'int',
-} as const;
+/** From further away than this, the box that proves a table the nearest could hold most of the country. */
+const FAR_KM = 300;
+
+const AROUND = {userId: 'uuid', lat: 'float8', lng: 'float8'} as const;
+
+const oneTooMany = sql.lit(MAX_PINS + 1);
 
 const pin = () => sql`point(t.pin_lng, t.pin_lat)`;
 
@@ -24,32 +24,26 @@ const pinnedFor = (db: Db, userId: Expression<string>) =>
     .where(sql<boolean>`t.listed and t.format = 'in_person'`)
     .where(hasNoBlockWith(userId));
 
-/** Radii that hold the nearest one and the nearest `count`. The index measures in degrees, so its own nearest only give bounds. */
-const findRadii = prepared(AROUND, (input, db) =>
+/** A pin close by, and a radius that holds a full map. The index measures in degrees, so both are only bounds. */
+const findClosePin = prepared(AROUND, (input, db) =>
   db
     .selectFrom(
       pinnedFor(db, input.userId)
-        .select(kmFrom(input).as('km'))
+        .select(['t.pinLat as lat', 't.pinLng as lng', kmFrom(input).as('km')])
         .orderBy(sql`${pin()} <-> point(${input.lng}, ${input.lat})`)
-        .limit(input.count)
+        .limit(oneTooMany)
         .as('near'),
     )
-    .select(({fn}) => [
-      fn.min<number | null>('km').as('forOne'),
-      fn.max<number | null>('km').as('forAll'),
-    ]),
+    .selectAll()
+    .select(({fn}) => fn.max('km').over().as('fullMapKm'))
+    .orderBy('km')
+    .limit(sql.lit(1))
+    .$narrowType<Record<'lat' | 'lng', NotNull>>(),
 );
 
 const findWithin = prepared(
-  {
-    ...AROUND,
-    south: 'float8',
-    north: 'float8',
-    west: 'float8',
-    east: 'float8',
-    reach: 'float8',
-  },
-  ({south, north, west, east, reach, count, userId, ...centre}, db) => {
+  {...AROUND, ...BOX_INPUTS, reach: 'float8'},
+  ({south, north, west, east, reach, userId, ...centre}, db) => {
     const nearest = pinnedFor(db, userId)
       .select([
         't.id',
@@ -74,7 +68,7 @@ const findWithin = prepared(
       )
       .orderBy('distanceKm')
       .orderBy('t.id')
-      .limit(count)
+      .limit(oneTooMany)
       .$narrowType<Record<'lat' | 'lng' | 'nextSessionAt', NotNull>>();
     return db
       .selectFrom(nearest.as('t'))
@@ -109,24 +103,22 @@ const toMapTable = (row: PinRow) => ({
   utcOffsetMin: utcOffsetAt(row.timeZone, row.nextSessionAt),
 });
 
-export const readMap = async (
-  database: Database,
-  {radius, ...viewpoint}: Point & {userId: string; radius: number},
-) => {
-  const around = {...viewpoint, count: MAX_PINS + 1};
-  const [radii] = await findRadii(database, around);
-  // Past the radius only when it takes that to reach any table.
-  const reach = Math.max(
-    radii?.forOne ?? 0,
-    Math.min(radius, radii?.forAll ?? 0),
-  );
-  const rows = await findWithin(database, {
-    ...around,
-    ...boxAround(around, reach),
-    reach,
-  });
-  const found = rows.map(toMapTable);
-  const tables = found.filter(table => table.distanceKm <= radius);
+type Circle = Point & {userId: string; radius: number};
+
+/** Goes past the radius only when it takes that to reach any table. */
+const findNearest = async (database: Database, circle: Circle) => {
+  const [close] = await findClosePin(database, circle);
+  if (!close) {
+    return [];
+  }
+  const reach = Math.max(close.km, Math.min(circle.radius, close.fullMapKm));
+  const box = reach > FAR_KM ? boxAround(close, 0) : boxAround(circle, reach);
+  return findWithin(database, {...circle, ...box, reach});
+};
+
+export const readMap = async (database: Database, circle: Circle) => {
+  const found = (await findNearest(database, circle)).map(toMapTable);
+  const tables = found.filter(table => table.distanceKm <= circle.radius);
   const [nearest] = tables.length ? [] : found;
   return {
     items: tables.slice(0, MAX_PINS),

@@ -12,7 +12,7 @@ import {
 } from './rank';
 import {scoreFor} from './scores';
 import type {Rank, Search} from './search';
-import {tiersFor} from './tiers';
+import {stylesOfPartialMatches} from './tiers';
 
 const isPartlyFree = ({freeSlots}: SearchInputs) =>
   sql`t.slot_mask & ${freeSlots} not in (0, t.slot_mask)`;
@@ -57,18 +57,11 @@ const merge = prepared(
   },
 );
 
-/**
- * A table that plays partly when the player is free is in no tier, and scores less than the best tier
- * of its styles. So it can beat a table `found` in the tiers only where the walk went past that tier.
- */
+/** Lets the tables that are in no tier compete with those `found` in the tiers. */
 export const withPartialMatches = async (search: Search, found: Rank[]) => {
   const {database, player, criteria, limit} = search;
   const leastScore = found[limit - 1]?.score ?? 0;
-  const styleMasks = tiersFor(player)
-    .filter(
-      tier => tier.slotMask === player.slotMask && tier.score > leastScore,
-    )
-    .flatMap(tier => tier.styleMasks);
+  const styleMasks = stylesOfPartialMatches(player, leastScore);
   if (!styleMasks.length) {
     return found;
   }

@@ -1,7 +1,7 @@
 import {indexesOf} from '@vairolar/core/rules/masks';
-import {SLOT_COUNT} from '@vairolar/core/rules/slots';
 import type {Criteria} from '../../db/finding/conditions';
 import {boxAround} from '../../db/finding/distance';
+import {shelfOf} from './listings';
 import type {Search} from './search';
 import {tiersFor, type Tier} from './tiers';
 
@@ -35,10 +35,9 @@ const ringsWith = (edges: number[], criteria: Criteria) =>
     })
     .filter(({beyond, reach}) => reach > beyond);
 
-/** A shelf holds the listings of one style mask and first slot. */
 const shelvesOf = ({styleMasks, slotMask}: Tier) =>
   styleMasks.flatMap(styleMask =>
-    indexesOf(slotMask).map(slot => styleMask * SLOT_COUNT + slot),
+    indexesOf(slotMask).map(slot => shelfOf(styleMask, slot)),
   );
 
 /**

@@ -4,9 +4,9 @@ import type {Context} from '../../context';
 import {isNewTo, PLAYER_INPUTS} from '../../db/finding/conditions';
 import {prepared} from '../../db/prepared';
 import {offsetIndexOf} from '../../rules/zones';
+import {countTables} from './count-tables';
 import {readSystems} from './listings';
 import {searchFor, type DeckQuery, type Player} from './search';
-import {countTables} from './top-tables';
 
 const COUNT_CAP = 100;
 const MAX_OTHER_SYSTEMS = 5;
