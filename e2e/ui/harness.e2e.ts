@@ -45,3 +45,20 @@ test('the screen checks and the error watch catch a broken page', async ({
     expect.stringContaining('thrown'),
   ]);
 });
+
+test('the layout check tells lost text from text that is shortened, scrolled or covered', async ({
+  page,
+}) => {
+  await page.setContent(`
+    <style>div {width: 100px; height: 20px; margin-bottom: 80px}</style>
+    <div style="overflow: hidden">Loses its<br>second line</div>
+    <div><div style="margin: 0">Runs<br>into</div>the next</div>
+    <div style="overflow: auto">Scrolls to its<br>second line</div>
+    <div style="overflow: hidden; white-space: nowrap; text-overflow: ellipsis">Ends in three little dots</div>
+    <div><b style="position: absolute">A toast</b>over text</div>`);
+
+  expect(await layoutFaults(page)).toEqual([
+    'cut off: "second line"',
+    'overlap: "the next" and "into"',
+  ]);
+});

@@ -49,15 +49,15 @@ const BrowserMap = (props: MapViewProps) => {
         <button
           type="button"
           aria-label={systemText().zoomIn}
-          onClick={() => zoomBy(2)}>
-          +
-        </button>
+          data-sign="+"
+          onClick={() => zoomBy(2)}
+        />
         <button
           type="button"
           aria-label={systemText().zoomOut}
-          onClick={() => zoomBy(0.5)}>
-          −
-        </button>
+          data-sign="−"
+          onClick={() => zoomBy(0.5)}
+        />
         {view && <ScaleBar view={view} size={size} />}
       </div>
     </div>

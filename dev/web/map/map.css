@@ -89,3 +89,7 @@
     content: attr(data-length);
   }
 }
+
+.map-controls button::after {
+  content: attr(data-sign);
+}

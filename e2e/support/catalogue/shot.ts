@@ -28,15 +28,26 @@ const inEachTheme = async (
   }
 };
 
-// Only colours change with the theme, so the dark pass checks nothing else.
-const check = (page: Page, name: string) =>
-  inEachTheme(page, async theme => {
+const checkLargeText = async (page: Page, name: string) => {
+  await setTextScale(page, 2);
+  await untilStill(page);
+  expect.soft(await layoutFaults(page), `${name}, large text`).toEqual([]);
+  await setTextScale(page, 1);
+};
+
+const check = async (page: Page, name: string) => {
+  if (process.env.SCREENS === 'quick') {
+    await checkLargeText(page, name);
+  }
+  // Only colours change with the theme, so the dark pass checks nothing else.
+  await inEachTheme(page, async theme => {
     const faults =
       theme === 'dark'
         ? await accessFaults(page, {contrastOnly: true})
         : [...(await accessFaults(page)), ...(await layoutFaults(page))];
     expect.soft(faults, `${name}, ${theme}`).toEqual([]);
   });
+};
 
 const savePicture = async (page: Page, name: string) => {
   const subject = path.basename(test.info().file).split('.')[0];
