@@ -95,7 +95,7 @@ export const useLoader = <T>(
     const stopForgetting = $forgotten.listen(({matches}) => {
       const {data} = latest.current.state;
       if (cache === 'secret' && key) {
-        if (matches(key, data)) {
+        if (matches({vault: cache, key, data})) {
           setState({key});
         }
         // Also overtakes a reply on its way, which may still hold the secret.

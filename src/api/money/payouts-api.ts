@@ -1,9 +1,9 @@
 import * as payouts from '@vairolar/core/api/money/payouts';
 import * as wallet from '@vairolar/core/api/money/wallet';
-import {useRef} from 'react';
 import {call} from '~/api/call';
 import {usePagedQuery} from '~/api/use-paged-query';
 import {useQuery} from '~/api/use-query';
+import {useSendOnce} from '~/api/use-send-once';
 import {runtime} from '~/store/runtime';
 
 export const useWallet = () =>
@@ -26,16 +26,11 @@ export const saveWallet = (body: Partial<wallet.WalletChange>) =>
 export const requestDestinationCode = () =>
   call(wallet.requestDestinationCode, {}, {quiet: true});
 
-/** Asking again for an amount whose reply was lost repeats its id, so it is withdrawn once. */
 export const useWithdraw = () => {
-  const unanswered = useRef<payouts.Withdrawal>(null);
-  return async (amountCents: number) => {
-    if (unanswered.current?.amountCents !== amountCents) {
-      unanswered.current = {id: runtime().device.randomId(), amountCents};
-    }
-    await call(payouts.withdraw, {body: unanswered.current});
-    unanswered.current = null;
-  };
+  const send = useSendOnce((body: payouts.Withdrawal) =>
+    call(payouts.withdraw, {body}),
+  );
+  return (amountCents: number) => send({amountCents});
 };
 
 export const shareStatement = async (month: string) => {

@@ -1,7 +1,7 @@
 import * as seats from '@vairolar/core/api/tables/seats';
 import * as sessions from '@vairolar/core/api/tables/sessions';
 import {call} from '~/api/call';
-import {useLoader} from '~/api/use-loader';
+import {usePreview} from '~/api/use-preview';
 
 export const requestSeat = (tableId: string, message?: string | null) =>
   call(seats.requestSeat, {body: {tableId, message}});
@@ -39,15 +39,14 @@ export type WayOut = keyof typeof WAYS_OUT;
 /** Skips a session or ends a membership, but never for a refund other than the one shown. */
 export const useBackOut = (way: WayOut, id: string, asking: boolean) => {
   const {preview, take} = WAYS_OUT[way];
-  const {query, show} = useLoader(asking ? id : null, () => preview(id), {
-    live: false,
-  });
+  const {query, hasChanged} = usePreview(
+    asking ? id : null,
+    () => preview(id),
+    refund => refund.refundCents,
+  );
 
   const backOut = async () => {
-    // The last 24 hours may have begun while the player was reading.
-    const refund = await preview(id);
-    if (refund.refundCents !== query.data?.refundCents) {
-      show(refund);
+    if (await hasChanged()) {
       return 'refund_changed';
     }
     await take(id);
