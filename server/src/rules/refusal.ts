@@ -30,6 +30,13 @@ export const refuseIf = (verdict: Verdict) => {
   }
 };
 
+export const SIGNED_OUT = reason(
+  401,
+  'signed_out',
+  'Entre de novo para continuar.',
+  'Sign in again to continue.',
+);
+
 export const NOT_FOUND = reason(
   404,
   'not_found',

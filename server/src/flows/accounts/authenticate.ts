@@ -2,16 +2,9 @@ import {subDays} from 'date-fns/subDays';
 import {subHours} from 'date-fns/subHours';
 import type {Context} from '../../context';
 import {prepared} from '../../db/prepared';
-import {reason, Refusal} from '../../rules/refusal';
+import {Refusal, SIGNED_OUT} from '../../rules/refusal';
 import type {Viewer} from '../../rules/tables/viewer';
 import {hashToken, TOKEN_IDLE_DAYS} from '../../steps/accounts/tokens';
-
-const SIGNED_OUT = reason(
-  401,
-  'signed_out',
-  'Entre de novo para continuar.',
-  'Sign in again to continue.',
-);
 
 const findTokenOwner = prepared({hash: 'bytea'}, (input, db) =>
   db

@@ -6,7 +6,7 @@ import type {
 } from 'fastify';
 import type {RefusalBody} from '@vairolar/core/api/refusal';
 import type {Language} from '@vairolar/core/language';
-import {NOT_FOUND, reason, Refusal} from '../../rules/refusal';
+import {NOT_FOUND, reason, Refusal, SIGNED_OUT} from '../../rules/refusal';
 import {languageIn} from './language';
 
 const TOO_LARGE = reason(
@@ -37,13 +37,6 @@ const FAILED = reason(
   'Something went wrong on our side. Try again.',
 );
 
-const ACCOUNT_DELETED = reason(
-  401,
-  'signed_out',
-  'Esta conta foi excluída.',
-  'This account has been deleted.',
-);
-
 const LOCK_TIMED_OUT = '55P03';
 // Raised for a write that lost the race with its account's deletion.
 const ACCOUNT_IS_GONE = '28000';
@@ -58,7 +51,7 @@ const asRefusal = (error: unknown, log: FastifyBaseLogger) => {
     code?: string;
   };
   if (code === ACCOUNT_IS_GONE) {
-    return new Refusal(ACCOUNT_DELETED);
+    return new Refusal(SIGNED_OUT);
   }
   if (statusCode < 500) {
     return new Refusal(
