@@ -18,11 +18,13 @@ export const smtpMail = (settings: Settings): Mail => {
     socketTimeout: 20_000,
   });
   const from = {name: 'Vai Rolar', address: settings.MAIL_FROM};
+  const domain = settings.MAIL_FROM.split('@').at(-1);
   return {
-    send: async ({to, ...letter}) => {
+    send: async ({id, to, ...letter}) => {
       try {
         await transport.sendMail({
           ...letter,
+          messageId: id && `<${id}@${domain}>`,
           from,
           to: {name: '', address: to},
         });
