@@ -1,5 +1,9 @@
+import {once} from 'node:events';
+import {simpleParser} from 'mailparser';
+import {SMTPServer} from 'smtp-server';
 import {transact} from '../../../server/src/db/transaction';
 import {tell} from '../../../server/src/notices/tell';
+import {smtpMail} from '../../../server/src/smtp-mail';
 import {CITIES} from '../../support/server/forms';
 import {DAY, HOUR, MINUTE, worldPerTest} from '../../support/server/world';
 import {gather} from '../chat/group';
@@ -26,6 +30,7 @@ test("with the app closed, the reminder comes by e-mail in the reader's language
   await world.goTo(table.sessions[0].startsAt, -HOUR);
 
   expect(world.mailTo(player.email).at(-1)).toEqual({
+    id: expect.any(String),
     to: player.email,
     subject: 'Está quase na hora · A Mina Perdida',
     text: [
@@ -88,6 +93,35 @@ test('a letter waits while mail is down, and goes once when it is back', async (
   await world.advance(HOUR);
 
   expect(subjectsFor(ana)).toEqual(['Request accepted!']);
+});
+
+test('a letter that is sent again has the same Message-ID, and no other letter has it', async () => {
+  await gather(world);
+  const tries = [[], []];
+  let hasFailed = false;
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onData: async (stream, _, done) => {
+      tries[+hasFailed].push((await simpleParser(stream)).messageId);
+      done(hasFailed ? null : new Error('Taken, but not acknowledged'));
+    },
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  const SMTP_URL = `smtp://127.0.0.1:${smtp.server.address().port}`;
+  jest
+    .spyOn(world.mail, 'send')
+    .mockImplementation(smtpMail({...world.settings, SMTP_URL}).send);
+
+  await world.advance(MINUTE);
+  hasFailed = true;
+  await world.advance(HOUR);
+  smtp.close();
+
+  const {rows} = await world.store.query('select id from notices order by id');
+  const expected = rows.map(({id}) => `<${id}@example.com>`);
+  expect(expected).not.toEqual([]);
+  expect(tries.map(ids => ids.sort())).toEqual([expected, expected]);
 });
 
 test('a reminder that waited too long for mail is not sent late', async () => {

@@ -4,7 +4,7 @@ import {anyOf} from '../db/any-of';
 import type {Row} from '../db/connection';
 import type {Notices} from '../db/schema';
 import type {Work} from '../db/transaction';
-import type {Kind} from './kinds/kinds';
+import {kindNamed, type Kind} from './kinds/kinds';
 import {tokenRoom} from './rooms';
 import {noticesToWord, wordNotice} from './wording';
 
@@ -68,7 +68,7 @@ export const tell = async (
         userId,
         kind,
         createdAt: now,
-        ...(kind === 'table_alert' ? {bulkMailAt: now} : {mailAt: now}),
+        ...(kindNamed(kind).isBulk ? {bulkMailAt: now} : {mailAt: now}),
       })),
     )
     .returning('id')

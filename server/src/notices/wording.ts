@@ -4,8 +4,7 @@ import {formatCents} from '@vairolar/core/rules/money';
 import type {Db} from '../db/connection';
 import {shownZone} from '../rules/zones';
 import {formatInstant} from './format-instant';
-import {KINDS, type Kind} from './kinds/kinds';
-import type {NoticeKind} from './kinds/notice-kind';
+import {kindNamed} from './kinds/kinds';
 
 export const DELETED_USER: Bilingual = {
   pt: 'Usuário excluído',
@@ -35,7 +34,7 @@ export const noticesToWord = (db: Db) =>
 type Unworded = InferResult<ReturnType<typeof noticesToWord>>[number];
 
 export const wordNotice = (row: Unworded, language: Language) => {
-  const kind: NoticeKind = KINDS[row.kind as Kind];
+  const kind = kindNamed(row.kind);
   const zone = shownZone(
     {
       format: row.tableFormat ?? 'online',

@@ -4,6 +4,8 @@ export const ALERT_NOTICES = {
   table_alert: {
     topic: 'alerts',
     screen: 'table',
+    isBulk: true,
+    stillHolds: ({table}) => table.listed,
     pt: f => [
       'Abriu mesa pra você',
       `“${f.table}” tem vaga e combina com o seu alerta. Próxima sessão: ${f.when}.`,

@@ -1,4 +1,5 @@
 import {ALERT_NOTICES} from './alerts';
+import type {NoticeKind} from './notice-kind';
 import {TRUST_NOTICES} from './trust';
 import {MODERATION_NOTICES} from './moderation';
 import {DISPUTE_NOTICES} from './disputes';
@@ -19,3 +20,5 @@ export const KINDS = {
 };
 
 export type Kind = keyof typeof KINDS;
+
+export const kindNamed = (name: string): NoticeKind => KINDS[name as Kind];

@@ -1,9 +1,11 @@
+import {isStillOwed} from '../still-holds';
 import type {NoticeKinds} from './notice-kind';
 
 export const PAYMENT_NOTICES = {
   payment_due: {
     topic: 'payments',
     screen: 'checkout',
+    stillHolds: isStillOwed,
     pt: f => [
       'Pagamento a vencer',
       `Pague ${f.amount} até ${f.due} para manter sua vaga em “${f.table}”.`,

@@ -1,9 +1,11 @@
+import {isStillOn, isTimely} from '../still-holds';
 import type {NoticeKinds} from './notice-kind';
 
 export const SESSION_NOTICES = {
   reminder_24h: {
     topic: 'reminders',
     screen: 'table',
+    stillHolds: isTimely,
     pt: f => [
       'Tem sessão chegando',
       `“${f.table}” joga ${f.when}. Separe os dados!`,
@@ -16,6 +18,7 @@ export const SESSION_NOTICES = {
   reminder_1h: {
     topic: 'reminders',
     screen: 'table',
+    stillHolds: isTimely,
     pt: f => ['Está quase na hora', `“${f.table}” começa ${f.when}.`],
     en: f => ['Almost time', `“${f.table}” starts on ${f.when}.`],
   },
@@ -112,6 +115,7 @@ export const SESSION_NOTICES = {
   quorum_reached: {
     topic: 'sessions',
     screen: 'table',
+    stillHolds: isStillOn,
     pt: f => [
       'Vai rolar!',
       `“${f.table}” fechou o mínimo de jogadores para ${f.when}.`,
@@ -121,6 +125,7 @@ export const SESSION_NOTICES = {
   quorum_waived: {
     topic: 'sessions',
     screen: 'table',
+    stillHolds: isStillOn,
     pt: f => [
       'Vai rolar!',
       `“${f.table}” joga ${f.when}, mesmo que não feche o mínimo de jogadores.`,
@@ -133,6 +138,7 @@ export const SESSION_NOTICES = {
   quorum_warning: {
     topic: 'sessions',
     screen: 'manage_session',
+    stillHolds: isStillOn,
     pt: f => [
       'Faltam jogadores',
       `A sessão de “${f.table}” de ${f.when} está abaixo do mínimo. Ela será cancelada ${f.due}, a menos que você decida mestrar mesmo assim.`,
