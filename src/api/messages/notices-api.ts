@@ -1,9 +1,5 @@
-import {getFeedLink, resetFeedLink} from '@vairolar/core/api/messages/calendar';
-import {
-  listNotices,
-  listReminders,
-  markNoticesRead,
-} from '@vairolar/core/api/messages/notices';
+import * as calendar from '@vairolar/core/api/messages/calendar';
+import * as notices from '@vairolar/core/api/messages/notices';
 import {useEffect} from 'react';
 import {call} from '~/api/call';
 import {useSocketEvent} from '~/api/socket';
@@ -14,13 +10,13 @@ import {hasRungFor, scheduleOnly} from '~/store/messages/reminders';
 import {runtime} from '~/store/runtime';
 
 export const useInbox = () =>
-  usePagedQuery(listNotices, {query: {}}, {cache: 'secret'});
+  usePagedQuery(notices.listNotices, {query: {}}, {cache: 'secret'});
 
 export const markRead = (upToId: string) =>
-  call(markNoticesRead, {body: {upToId}});
+  call(notices.markNoticesRead, {body: {upToId}});
 
 export const useCountUnreadNotices = () => {
-  const {data} = useQuery(listNotices, {query: {}});
+  const {data} = useQuery(notices.listNotices, {query: {}});
   useEffect(() => {
     if (data) {
       $unreadNotices.set(data.unread);
@@ -31,7 +27,7 @@ export const useCountUnreadNotices = () => {
 /** Tells the Notifier, if the app was handed one, what the server has decided. */
 export const useDriveNotifier = () => {
   const {notifier} = runtime();
-  const {data} = useQuery(listReminders, notifier ? {} : null);
+  const {data} = useQuery(notices.listReminders, notifier ? {} : null);
   useEffect(() => {
     if (data) {
       scheduleOnly(data.items);
@@ -57,6 +53,7 @@ export const useDriveNotifier = () => {
   });
 };
 
-export const useFeedLink = () => useQuery(getFeedLink, {}, {cache: 'secret'});
+export const useFeedLink = () =>
+  useQuery(calendar.getFeedLink, {}, {cache: 'secret'});
 
-export const resetLink = () => call(resetFeedLink, {});
+export const resetLink = () => call(calendar.resetFeedLink, {});

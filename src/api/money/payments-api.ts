@@ -34,12 +34,12 @@ export const useWatchedPayment = (known: payments.Payment | undefined) => {
       return;
     }
     // On a slow network a new poll would keep overtaking the last one's reply.
-    let asking = false;
+    let polling = false;
     const timer = setInterval(async () => {
-      if (!asking) {
-        asking = true;
+      if (!polling) {
+        polling = true;
         await refresh();
-        asking = false;
+        polling = false;
       }
     }, POLL_MS);
     return () => clearInterval(timer);

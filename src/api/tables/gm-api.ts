@@ -53,22 +53,22 @@ export const useOverlaps = ({dates, ...query}: gm.OverlapQuery) =>
     {live: false, keepPrevious: true},
   );
 
-export const useClosingRefund = (tableId: string, asking: boolean) =>
-  useQuery(tables.previewClosing, asking ? byId(tableId) : null, {live: false});
+export const useClosingRefund = (tableId: string, open: boolean) =>
+  useQuery(tables.previewClosing, open ? byId(tableId) : null, {live: false});
 
-export const useRemovalRefund = (membershipId: string, asking: boolean) =>
-  useQuery(seats.previewUnseating, asking ? byId(membershipId) : null, {
+export const useRemovalRefund = (membershipId: string, open: boolean) =>
+  useQuery(seats.previewUnseating, open ? byId(membershipId) : null, {
     live: false,
   });
 
 export const useCancellationRefund = (
   sessionId: string,
   scope: sessions.Scope,
-  asking: boolean,
+  open: boolean,
 ) =>
   useQuery(
     sessions.previewSessionRefund,
-    asking ? {...byId(sessionId), query: {scope}} : null,
+    open ? {...byId(sessionId), query: {scope}} : null,
     {live: false},
   );
 

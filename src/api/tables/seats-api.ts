@@ -37,10 +37,10 @@ const WAYS_OUT = {
 export type WayOut = keyof typeof WAYS_OUT;
 
 /** Skips a session or ends a membership, but never for a refund other than the one shown. */
-export const useBackOut = (way: WayOut, id: string, asking: boolean) => {
+export const useBackOut = (way: WayOut, id: string, open: boolean) => {
   const {preview, take} = WAYS_OUT[way];
   const {query, hasChanged} = usePreview(
-    asking ? id : null,
+    open ? id : null,
     () => preview(id),
     refund => refund.refundCents,
   );

@@ -35,10 +35,10 @@ const termsOf = ({items}: {items: people.SharedTable[]}) =>
     .join();
 
 /** Blocks someone, but never at a cost other than the one shown. */
-export const useBlocking = (userId: string, asking: boolean) => {
+export const useBlocking = (userId: string, open: boolean) => {
   const params = {userId};
   const {query, hasChanged} = usePreview(
-    asking ? userId : null,
+    open ? userId : null,
     () => call(people.previewBlock, {params}),
     termsOf,
   );
