@@ -1,6 +1,7 @@
 import WarningCircle from '@phosphor-icons/core/assets/regular/warning-circle.svg';
 import {useEffect, type ReactNode} from 'react';
 import {AccessibilityInfo, Platform, View} from 'react-native';
+import {useErrorAnchor} from '~/component/Inputs/use-error-anchor';
 import Fact from '~/component/Rows/Fact';
 import Text from '~/component/Text';
 
@@ -10,6 +11,8 @@ type Props = FieldProps & {counter?: string; children: ReactNode};
 
 /** A label above any control, and its error or hint below. */
 const Field = ({label, hint, error, counter, children}: Props) => {
+  const anchor = useErrorAnchor(Boolean(error));
+
   // iOS has no live regions.
   useEffect(() => {
     if (error && Platform.OS === 'ios') {
@@ -18,7 +21,7 @@ const Field = ({label, hint, error, counter, children}: Props) => {
   }, [label, error]);
 
   return (
-    <View className="gap-1.5">
+    <View {...anchor} className="gap-1.5">
       <View className="flex-row items-end justify-between gap-3">
         <Text variant="label" className="shrink">
           {label}

@@ -1,4 +1,4 @@
-import WithTable from '~/screens/TableForm/Frame/WithTable';
+import WithTable from '~/screens/TableForm/WithTable';
 import AddSessionsForm from '~/screens/TableForm/Schedule/AddSessionsForm';
 import type {ScreenProps} from '~/types/routes';
 

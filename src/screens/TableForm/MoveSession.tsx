@@ -2,7 +2,7 @@ import CalendarX from '@phosphor-icons/core/assets/regular/calendar-x.svg';
 import {useTranslation} from 'react-i18next';
 import Page from '~/component/Layout/Page';
 import EmptyState from '~/component/States/EmptyState';
-import WithTable from '~/screens/TableForm/Frame/WithTable';
+import WithTable from '~/screens/TableForm/WithTable';
 import MoveSessionForm from '~/screens/TableForm/Schedule/MoveSessionForm';
 import type {ScreenProps} from '~/types/routes';
 

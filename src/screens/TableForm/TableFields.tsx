@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import Page from '~/component/Layout/Page';
 import Section from '~/component/Layout/Section';
 import Banner from '~/component/States/Banner';
 import {newcomersTo} from '~/screens/TableForm/Demand/audience';
@@ -6,8 +7,8 @@ import ExtraFields from '~/screens/TableForm/Fields/ExtraFields';
 import GameFields from '~/screens/TableForm/Fields/GameFields';
 import SeatFields from '~/screens/TableForm/Fields/SeatFields';
 import WhereFields from '~/screens/TableForm/Fields/WhereFields';
-import FormPage from '~/screens/TableForm/Frame/FormPage';
 import ScheduleFields from '~/screens/TableForm/Schedule/ScheduleFields';
+import SubmitAction from '~/screens/TableForm/SubmitAction';
 import {
   useTableForm,
   type TableSource,
@@ -19,7 +20,14 @@ const TableFields = ({edited, copied}: TableSource) => {
   const {schedule, format, city} = form.values;
 
   return (
-    <FormPage form={form} submitLabel={t(edited ? 'buttons.save' : 'create')}>
+    <Page
+      form
+      action={
+        <SubmitAction
+          form={form}
+          label={t(edited ? 'buttons.save' : 'create')}
+        />
+      }>
       {restored && (
         <Banner
           text={t('draft.restored')}
@@ -44,7 +52,7 @@ const TableFields = ({edited, copied}: TableSource) => {
       <Section title={t('seats.title')} />
       <SeatFields form={form} edited={edited} />
       <ExtraFields form={form} />
-    </FormPage>
+    </Page>
   );
 };
 

@@ -1,6 +1,6 @@
 import {useLayoutEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import WithTable from '~/screens/TableForm/Frame/WithTable';
+import WithTable from '~/screens/TableForm/WithTable';
 import TableFields from '~/screens/TableForm/TableFields';
 import type {ScreenProps} from '~/types/routes';
 

@@ -4,7 +4,7 @@ import type {Schedule} from '@vairolar/core/fields/calendar';
 import {typedPrice} from '@vairolar/core/fields/money';
 import * as v from 'valibot';
 import type {Form} from '~/api/use-form';
-import {formatMoney} from '~/utils/labels';
+import {moneyAsTyped} from '~/utils/labels';
 
 const USUAL_SEATS = 4;
 
@@ -28,9 +28,7 @@ export const tableValues = (
   /** Null in an edit, which leaves the sessions alone. */
   schedule,
   seats: table?.seats ?? USUAL_SEATS,
-  price: table?.priceCents
-    ? formatMoney(table.priceCents).replace('R$', '').trim()
-    : '',
+  price: table?.priceCents ? moneyAsTyped(table.priceCents) : '',
   minPlayers: table?.minPlayers ?? 0,
   unlisted: table?.unlisted ?? false,
   beginnersWelcome: table?.beginnersWelcome ?? false,

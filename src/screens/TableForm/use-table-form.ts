@@ -5,7 +5,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {createTable, editTable} from '~/api/tables/gm-api';
 import {useForm, type Form} from '~/api/use-form';
-import {useFinish} from '~/screens/TableForm/Frame/use-finish';
+import {useFinish} from '~/screens/Gm/Parts/use-finish';
 import {scheduleLike} from '~/screens/TableForm/Schedule/plan-dates';
 import {
   tableValues,

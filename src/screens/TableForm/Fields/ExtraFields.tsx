@@ -5,10 +5,10 @@ import {useTranslation} from 'react-i18next';
 import CheckList from '~/component/Inputs/CheckList';
 import ChoiceList from '~/component/Inputs/ChoiceList';
 import Stepper from '~/component/Inputs/Stepper';
+import TextField from '~/component/Inputs/TextField';
 import RowGroup from '~/component/Rows/RowGroup';
 import SwitchRow from '~/component/Rows/SwitchRow';
 import FoldRow from '~/screens/Gm/Parts/FoldRow';
-import AnchoredText from '~/screens/TableForm/Fields/AnchoredText';
 import type {FieldsProps} from '~/screens/TableForm/table-values';
 
 /** What a table can do without, folded away so that a first one is quick to open. */
@@ -63,7 +63,7 @@ const ExtraFields = ({form}: FieldsProps) => {
               ]}
             />
           )}
-          <AnchoredText
+          <TextField
             {...form.field('contentNotes')}
             label={t('extras.contentNotes')}
             placeholder={t('extras.contentExample')}
@@ -78,7 +78,7 @@ const ExtraFields = ({form}: FieldsProps) => {
               detail: t(`safetyToolHints.${value}`),
             }))}
           />
-          <AnchoredText
+          <TextField
             {...form.field('bring')}
             label={t('extras.bring')}
             placeholder={t('extras.bringExample')}

@@ -3,9 +3,8 @@ import {MAX_SEATS} from '@vairolar/core/api/tables/table-form';
 import {feeFor} from '@vairolar/core/rules/money';
 import {useTranslation} from 'react-i18next';
 import Stepper from '~/component/Inputs/Stepper';
+import TextField from '~/component/Inputs/TextField';
 import Banner from '~/component/States/Banner';
-import AnchoredText from '~/screens/TableForm/Fields/AnchoredText';
-import ErrorAnchor from '~/screens/TableForm/Frame/ErrorAnchor';
 import {priceCentsOf, type FieldsProps} from '~/screens/TableForm/table-values';
 import {$me} from '~/store/account';
 import {formatMoney} from '~/utils/labels';
@@ -35,19 +34,17 @@ const SeatFields = ({form, edited}: FieldsProps) => {
 
   return (
     <>
-      <ErrorAnchor error={form.errors.seats}>
-        <Stepper
-          {...form.field('seats')}
-          onChange={count =>
-            form.change({seats: count, minPlayers: Math.min(minPlayers, count)})
-          }
-          label={t('seats.seats')}
-          hint={t('seats.taken', {count: taken})}
-          min={Math.max(1, taken)}
-          max={MAX_SEATS}
-        />
-      </ErrorAnchor>
-      <AnchoredText
+      <Stepper
+        {...form.field('seats')}
+        onChange={count =>
+          form.change({seats: count, minPlayers: Math.min(minPlayers, count)})
+        }
+        label={t('seats.seats')}
+        hint={t('seats.taken', {count: taken})}
+        min={Math.max(1, taken)}
+        max={MAX_SEATS}
+      />
+      <TextField
         {...form.field('price')}
         error={form.errors.priceCents}
         label={t('seats.price')}

@@ -4,11 +4,10 @@ import type {City} from '@vairolar/core/api/finding/catalog';
 import type {TableDetail} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
 import ChoiceList from '~/component/Inputs/ChoiceList';
+import TextField from '~/component/Inputs/TextField';
 import Banner from '~/component/States/Banner';
 import CityPicker from '~/screens/Pickers/CityPicker';
-import AnchoredText from '~/screens/TableForm/Fields/AnchoredText';
 import PinField from '~/screens/TableForm/Fields/PinField';
-import ErrorAnchor from '~/screens/TableForm/Frame/ErrorAnchor';
 import type {FieldsProps, TableValues} from '~/screens/TableForm/table-values';
 
 const hasMoved = ({place}: TableDetail, {format, address, pin}: TableValues) =>
@@ -45,7 +44,7 @@ const WhereFields = ({form, edited}: FieldsProps) => {
       {values.format === 'online' ? (
         <>
           {warning}
-          <AnchoredText
+          <TextField
             {...form.field('linkNote')}
             label={t('where.linkNote')}
             placeholder={t('where.linkExample')}
@@ -57,15 +56,13 @@ const WhereFields = ({form, edited}: FieldsProps) => {
         </>
       ) : (
         <>
-          <ErrorAnchor error={errors['place.cityId']}>
-            <CityPicker
-              value={values.city}
-              onChange={changeCity}
-              error={errors['place.cityId']}
-              label={t('where.city')}
-            />
-          </ErrorAnchor>
-          <AnchoredText
+          <CityPicker
+            value={values.city}
+            onChange={changeCity}
+            error={errors['place.cityId']}
+            label={t('where.city')}
+          />
+          <TextField
             {...form.field('address')}
             error={errors['place.address']}
             label={t('where.address')}
@@ -74,7 +71,7 @@ const WhereFields = ({form, edited}: FieldsProps) => {
             autoComplete="street-address"
           />
           {warning}
-          <AnchoredText
+          <TextField
             {...form.field('district')}
             error={errors['place.district']}
             label={t('where.district')}
@@ -82,14 +79,12 @@ const WhereFields = ({form, edited}: FieldsProps) => {
             autoCapitalize="words"
           />
           {values.city && (
-            <ErrorAnchor error={errors['place.lat']}>
-              <PinField
-                key={values.city.id}
-                {...form.field('pin')}
-                error={errors['place.lat']}
-                city={values.city}
-              />
-            </ErrorAnchor>
+            <PinField
+              key={values.city.id}
+              {...form.field('pin')}
+              error={errors['place.lat']}
+              city={values.city}
+            />
           )}
         </>
       )}

@@ -4,15 +4,16 @@ import {useTranslation} from 'react-i18next';
 import {addSessions} from '~/api/tables/gm-api';
 import {useForm} from '~/api/use-form';
 import Card from '~/component/Layout/Card';
+import Page from '~/component/Layout/Page';
 import TableName from '~/screens/Gm/Parts/TableName';
 import {audienceOf} from '~/screens/TableForm/Demand/audience';
-import FormPage from '~/screens/TableForm/Frame/FormPage';
-import {useFinish} from '~/screens/TableForm/Frame/use-finish';
+import {useFinish} from '~/screens/Gm/Parts/use-finish';
 import {
   lastSessionOf,
   scheduleAfter,
 } from '~/screens/TableForm/Schedule/plan-dates';
 import ScheduleFields from '~/screens/TableForm/Schedule/ScheduleFields';
+import SubmitAction from '~/screens/TableForm/SubmitAction';
 import {serverNow} from '~/store/clock';
 import {formatInstant} from '~/utils/dates';
 
@@ -36,9 +37,14 @@ const AddSessionsForm = ({table}: Props) => {
   const last = lastSessionOf(table);
 
   return (
-    <FormPage
-      form={form}
-      submitLabel={t('add.submit', {count: repeat === 'none' ? 1 : count})}>
+    <Page
+      form
+      action={
+        <SubmitAction
+          form={form}
+          label={t('add.submit', {count: repeat === 'none' ? 1 : count})}
+        />
+      }>
       <Card>
         <TableName
           table={table}
@@ -57,7 +63,7 @@ const AddSessionsForm = ({table}: Props) => {
         audience={audienceOf(table)}
         tableId={table.id}
       />
-    </FormPage>
+    </Page>
   );
 };
 

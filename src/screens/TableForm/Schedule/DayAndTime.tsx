@@ -5,7 +5,6 @@ import type {Audience} from '~/api/finding/demand-api';
 import DateTimeField from '~/component/Inputs/DateTimeField';
 import type {Start} from '~/screens/TableForm/Demand/cells';
 import DemandGrid from '~/screens/TableForm/Demand/DemandGrid';
-import ErrorAnchor from '~/screens/TableForm/Frame/ErrorAnchor';
 import {serverNow} from '~/store/clock';
 import {toCalendar} from '~/utils/dates';
 
@@ -34,21 +33,19 @@ const DayAndTime = ({dayLabel, day, time, audience, onPick}: Props) => {
           onChange={onPick}
         />
       )}
-      <ErrorAnchor error={day.error ?? time.error}>
-        <View className="flex-row flex-wrap gap-2">
-          <View className="grow-[3] basis-48">
-            <DateTimeField
-              {...day}
-              mode="date"
-              label={dayLabel}
-              minimumDate={earliest}
-            />
-          </View>
-          <View className="grow basis-32">
-            <DateTimeField {...time} mode="time" label={t('when.time')} />
-          </View>
+      <View className="flex-row flex-wrap gap-2">
+        <View className="grow-[3] basis-48">
+          <DateTimeField
+            {...day}
+            mode="date"
+            label={dayLabel}
+            minimumDate={earliest}
+          />
         </View>
-      </ErrorAnchor>
+        <View className="grow basis-32">
+          <DateTimeField {...time} mode="time" label={t('when.time')} />
+        </View>
+      </View>
     </>
   );
 };

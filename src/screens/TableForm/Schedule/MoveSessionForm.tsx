@@ -5,11 +5,11 @@ import {moveSession} from '~/api/tables/gm-api';
 import {useForm} from '~/api/use-form';
 import ChoiceList from '~/component/Inputs/ChoiceList';
 import Card from '~/component/Layout/Card';
+import Page from '~/component/Layout/Page';
 import Banner from '~/component/States/Banner';
 import TableName from '~/screens/Gm/Parts/TableName';
 import {audienceOf} from '~/screens/TableForm/Demand/audience';
-import FormPage from '~/screens/TableForm/Frame/FormPage';
-import {useFinish} from '~/screens/TableForm/Frame/use-finish';
+import {useFinish} from '~/screens/Gm/Parts/use-finish';
 import DatesPreview from '~/screens/TableForm/Schedule/DatesPreview';
 import DayAndTime from '~/screens/TableForm/Schedule/DayAndTime';
 import DurationField from '~/screens/TableForm/Schedule/DurationField';
@@ -17,6 +17,7 @@ import {
   shiftedDates,
   wallClockOf,
 } from '~/screens/TableForm/Schedule/plan-dates';
+import SubmitAction from '~/screens/TableForm/SubmitAction';
 import {formatInstant} from '~/utils/dates';
 
 type Props = {table: TableDetail; session: sessions.Session};
@@ -50,10 +51,15 @@ const MoveSessionForm = ({table, session}: Props) => {
   const onlyLengthChanges = keepsStart && !keepsLength;
 
   return (
-    <FormPage
-      form={form}
-      submitLabel={t('move.submit', {count: dates.length})}
-      disabled={keepsStart && keepsLength}>
+    <Page
+      form
+      action={
+        <SubmitAction
+          form={form}
+          label={t('move.submit', {count: dates.length})}
+          disabled={keepsStart && keepsLength}
+        />
+      }>
       <Card>
         <TableName
           table={table}
@@ -96,7 +102,7 @@ const MoveSessionForm = ({table, session}: Props) => {
         time={time}
         durationMin={durationMin}
       />
-    </FormPage>
+    </Page>
   );
 };
 

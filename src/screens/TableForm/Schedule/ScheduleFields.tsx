@@ -6,7 +6,6 @@ import {useTranslation} from 'react-i18next';
 import type {Audience} from '~/api/finding/demand-api';
 import ChoiceList from '~/component/Inputs/ChoiceList';
 import Stepper from '~/component/Inputs/Stepper';
-import ErrorAnchor from '~/screens/TableForm/Frame/ErrorAnchor';
 import DatesPreview from '~/screens/TableForm/Schedule/DatesPreview';
 import DayAndTime from '~/screens/TableForm/Schedule/DayAndTime';
 import DurationField from '~/screens/TableForm/Schedule/DurationField';
@@ -56,15 +55,13 @@ const ScheduleFields = ({
       />
       <DurationField {...field('durationMin')} />
       {repeats && (
-        <ErrorAnchor error={errors['schedule.count']}>
-          <Stepper
-            {...field('count')}
-            label={t('when.count')}
-            hint={t('when.countHint')}
-            min={1}
-            max={52}
-          />
-        </ErrorAnchor>
+        <Stepper
+          {...field('count')}
+          label={t('when.count')}
+          hint={t('when.countHint')}
+          min={1}
+          max={52}
+        />
       )}
       {firstDate ? (
         <DatesPreview
