@@ -1,13 +1,15 @@
+import {useStore} from '@nanostores/react';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import {StyleSheet, useColorScheme, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import GoogleMap, {Circle, Marker, PROVIDER_GOOGLE} from 'react-native-maps';
-import {toArea, toLatLng, toPoint, toRegion} from '~/native/map-region';
+import {toArea, toCamera, toLatLng, toPoint} from '~/native/map-region';
 import {MAP_STYLES} from '~/native/map-styles';
 import type {MapViewProps} from '~/types/device';
-import {usePalette} from '~/utils/palette';
+import {$dark, usePalette} from '~/utils/palette';
 import {useDebounced} from '~/utils/use-debounced';
 
 const LOAD_TIMEOUT_MS = 20_000;
+const USUAL_SIDE = 320;
 const CIRCLE_FILL_ALPHA = '1A';
 
 const MapView = ({
@@ -21,19 +23,25 @@ const MapView = ({
   onAreaChange,
   onFailure,
 }: MapViewProps) => {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useStore($dark) ? 'dark' : 'light';
   const {accent} = usePalette();
   const map = useRef<GoogleMap>(null);
-  const [sized, setSized] = useState(false);
+  const [firstCamera] = useState(() => toCamera(camera, USUAL_SIDE));
+  const [{width, height}, setSize] = useState({width: 0, height: 0});
   const [ready, setReady] = useState(false);
   const [loaded, setLoaded] = useState(false);
 
-  // Android throws when a map with no size is asked to fit an area.
+  const moveTo = useEffectEvent((target: MapViewProps['camera']) =>
+    map.current?.animateCamera(
+      toCamera(target, Math.min(width, height - bottomInset)),
+    ),
+  );
+  const canMove = ready && height > 0;
   useEffect(() => {
-    if (ready && sized) {
-      map.current?.animateToRegion(toRegion(camera));
+    if (canMove) {
+      moveTo(camera);
     }
-  }, [camera, ready, sized]);
+  }, [camera, canMove]);
 
   // A new inset changes the area in view, but only on Android does the library move the camera and say so.
   const reportArea = useEffectEvent(() =>
@@ -68,15 +76,13 @@ const MapView = ({
   return (
     <View
       className="flex-1"
-      onLayout={({nativeEvent: {layout}}) =>
-        setSized(layout.width > 0 && layout.height > 0)
-      }>
+      onLayout={({nativeEvent: {layout}}) => setSize(layout)}>
       <GoogleMap
         ref={map}
         provider={PROVIDER_GOOGLE}
         style={StyleSheet.absoluteFill}
         accessibilityLabel={accessibilityLabel}
-        initialRegion={toRegion(camera)}
+        initialCamera={firstCamera}
         customMapStyle={MAP_STYLES[scheme]}
         mapPadding={{top: 0, right: 0, bottom: bottomInset, left: 0}}
         paddingAdjustmentBehavior="never"

@@ -1,5 +1,4 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {distanceKm} from '@vairolar/core/rules/geo';
 import MapView from '~/native/MapView';
 
 const mockAnimate = jest.fn();
@@ -7,7 +6,7 @@ const mockBounds = jest.fn(() => new Promise(() => {}));
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: class extends require('react-native').View {
-    animateToRegion = mockAnimate;
+    animateCamera = mockAnimate;
     getMapBoundaries = mockBounds;
   },
   Circle: 'Circle',
@@ -21,31 +20,57 @@ const view = props => (
   <MapView camera={camera} pins={[]} accessibilityLabel="Mapa" {...props} />
 );
 const map = () => screen.getByLabelText('Mapa');
+const layOut = () =>
+  fireEvent(screen.root, 'layout', {
+    nativeEvent: {layout: {width: 360, height: 500}},
+  });
 
 beforeEach(() => {
   jest.useFakeTimers();
   mockAnimate.mockClear();
 });
 
-test('the first view just holds the radius, in both directions', () => {
+test.each([
+  [0, 360],
+  [300, 200],
+  [600, 48],
+])(
+  'under a sheet of %d points, the radius just fits into %d',
+  (bottomInset, side) => {
+    render(view({bottomInset}));
+    fireEvent(map(), 'mapReady');
+    layOut();
+    const [moved] = mockAnimate.mock.lastCall;
+    // Web Mercator's scale.
+    const kmPerPoint =
+      (156.543 * Math.cos((center.lat * Math.PI) / 180)) / 2 ** moved.zoom;
+    expect(moved.center).toEqual(coordinate);
+    expect((kmPerPoint * side) / 2).toBeCloseTo(11, 1);
+  },
+);
+
+test('reports the area in view when the map comes to rest', () => {
   const onAreaChange = jest.fn();
   render(view({onAreaChange}));
-  fireEvent(map(), 'regionChangeComplete', map().props.initialRegion);
-  const {north, south, east, west} = onAreaChange.mock.lastCall[0];
-  for (const edge of [{lat: north}, {lat: south}, {lng: east}, {lng: west}]) {
-    expect(distanceKm(center, {...center, ...edge})).toBeCloseTo(11, 1);
-  }
-  expect(north).toBeGreaterThan(south);
-  expect(east).toBeGreaterThan(west);
+  fireEvent(map(), 'regionChangeComplete', {
+    latitude: -30,
+    longitude: -51,
+    latitudeDelta: 2,
+    longitudeDelta: 4,
+  });
+  expect(onAreaChange).toHaveBeenCalledWith({
+    north: -29,
+    south: -31,
+    east: -49,
+    west: -53,
+  });
 });
 
 test('moves once ready and sized, then only for a new camera', () => {
   render(view());
   fireEvent(map(), 'mapReady');
   expect(mockAnimate).not.toHaveBeenCalled();
-  fireEvent(screen.root, 'layout', {
-    nativeEvent: {layout: {width: 360, height: 500}},
-  });
+  layOut();
   screen.rerender(view({bottomInset: 200}));
   expect(mockAnimate).toHaveBeenCalledTimes(1);
   screen.rerender(view({camera: {...camera}}));
