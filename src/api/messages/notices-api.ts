@@ -12,7 +12,7 @@ import {runtime} from '~/store/runtime';
 export const useInbox = () =>
   usePagedQuery(notices.listNotices, {query: {}}, {cache: 'secret'});
 
-export const markRead = (upToId: string) =>
+export const markNoticesRead = (upToId: string) =>
   call(notices.markNoticesRead, {body: {upToId}});
 
 export const useCountUnreadNotices = () => {
@@ -56,4 +56,4 @@ export const useDriveNotifier = () => {
 export const useFeedLink = () =>
   useQuery(calendar.getFeedLink, {}, {cache: 'secret'});
 
-export const resetLink = () => call(calendar.resetFeedLink, {});
+export const resetFeedLink = () => call(calendar.resetFeedLink, {});

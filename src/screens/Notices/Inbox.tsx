@@ -1,7 +1,7 @@
 import Bird from '@phosphor-icons/core/assets/regular/bird.svg';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {markRead, useInbox} from '~/api/messages/notices-api';
+import {markNoticesRead, useInbox} from '~/api/messages/notices-api';
 import Button from '~/component/Button/Button';
 import ListPage from '~/component/Layout/ListPage';
 import EmptyState from '~/component/States/EmptyState';
@@ -26,7 +26,7 @@ const Inbox = ({navigation}: ScreenProps<'Inbox'>) => {
       const unread = data.items.filter(({read}) => !read);
       setNewIds(ids => [...ids, ...unread.map(({id}) => id)]);
       // They stay unread if this fails, and the next refresh tries again.
-      markRead(newest.id).catch(() => {});
+      markNoticesRead(newest.id).catch(() => {});
     }
   }, [data, inSight]);
 

@@ -1,7 +1,7 @@
 import ArrowsClockwise from '@phosphor-icons/core/assets/regular/arrows-clockwise.svg';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {resetLink} from '~/api/messages/notices-api';
+import {resetFeedLink} from '~/api/messages/notices-api';
 import {useAction} from '~/api/use-action';
 import Button from '~/component/Button/Button';
 import Section from '~/component/Layout/Section';
@@ -14,7 +14,7 @@ const ResetFeedLink = ({onReset}: Props) => {
   const {t} = useTranslation('calendar');
   const [asking, setAsking] = useState(false);
   const reset = useAction(async () => {
-    await resetLink();
+    await resetFeedLink();
     await onReset();
     setAsking(false);
     toast(t('reset.done'));
