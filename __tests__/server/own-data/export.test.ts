@@ -1,3 +1,4 @@
+import {ownDataJson} from '../../../server/src/views/accounts/own-data';
 import {HOME} from '../../support/server/forms';
 import {OLGA, STAFFED} from '../../support/server/operator';
 import {worldPerTest} from '../../support/server/world';
@@ -55,4 +56,29 @@ test("the export holds what a user did, and nobody else's private data", async (
   expect(reports).toMatchObject([{subjectId: zora.id}]);
   expect(JSON.stringify(his)).not.toContain(zora.id);
   expect(his.operatorActions).toEqual([]);
+});
+
+test('long lists are exported whole and in order, a small piece at a time', async () => {
+  const gm = await world.signUp();
+  const table = await world.openTable(gm);
+  await world.store.query(
+    `insert into messages (table_id, number, user_id, body, created_at)
+     select $1, n, $2, repeat('á', 1000), now() from generate_series(1, 3000) n`,
+    [table.id, gm.id],
+  );
+  await world.store.query(
+    `insert into record_entries
+     select $2, 'gm', now() + n * interval '1 microsecond', $1, $3, true from generate_series(1, 450) n`,
+    [table.id, gm.id, table.sessions[0].id],
+  );
+
+  const {messages, recordEntries} = await gm.get('/me/export');
+  expect(messages.map(({number}) => number)).toEqual(
+    Array.from({length: 3000}, (_, index) => index + 1),
+  );
+  expect(recordEntries).toHaveLength(450);
+  expect(messages[0]).not.toHaveProperty('cursor');
+  for await (const piece of ownDataJson(world.ctx, gm.id, {})) {
+    expect(piece.length).toBeLessThan(300_000);
+  }
 });

@@ -1,31 +1,36 @@
 import {sql} from 'kysely';
 import type {Context} from '../../context';
 import type {Db, Row} from '../../db/connection';
+import type {DB} from '../../db/schema';
+import {jsonList, type List} from './json-list';
 import {readMe} from './people';
 
-const WHOLE_ROWS = [
-  'memberships',
-  'waitlist',
-  'swipes',
-  'attendance',
-  'notices',
-  'messages',
-  'readMarks',
-  'calendarResets',
-  'alerts',
-  'alertPauses',
-  'recordEntries',
-  'reviews',
-  'questions',
-] as const;
+type Lists = Record<string, List>;
+type Keys = {[Table in keyof DB]?: (keyof DB[Table])[]};
 
-const WHOLE_GM_ROWS = [
-  'gameTables',
-  'pins',
-  'wallets',
-  'payouts',
-  'transfers',
-] as const;
+const USER_TABLES: Keys = {
+  memberships: ['number'],
+  waitlist: ['number'],
+  swipes: ['tableId'],
+  attendance: ['sessionId'],
+  notices: ['number'],
+  messages: ['tableId', 'number'],
+  readMarks: ['tableId'],
+  calendarResets: ['userId'],
+  alerts: ['number'],
+  alertPauses: ['userId'],
+  recordEntries: ['role', 'countedAt', 'tableId'],
+  reviews: ['number'],
+  questions: ['number'],
+};
+
+const GM_TABLES: Keys = {
+  gameTables: ['createdAt', 'id'],
+  pins: ['id'],
+  wallets: ['gmId'],
+  payouts: ['number'],
+  transfers: ['id'],
+};
 
 const PAYMENT = [
   'id',
@@ -38,32 +43,56 @@ const PAYMENT = [
   'settledAt',
 ] as const;
 
-// Who blocked or reported this user, and which operator acted, is those people's own business.
-const asUser = (db: Db, id: string) => ({
-  ...Object.fromEntries(
-    WHOLE_ROWS.map(table => [
+const wholeRows = (db: Db, tables: Keys, owner: string, id: string): Lists =>
+  Object.fromEntries(
+    Object.entries(tables).map(([table, key]) => [
       table,
-      db.selectFrom(table).selectAll().where('userId', '=', id),
+      [
+        db
+          .selectFrom(table as keyof DB)
+          .selectAll()
+          .where(sql.ref(owner), '=', id),
+        ...key,
+      ],
     ]),
-  ),
-  avatars: db
-    .selectFrom('avatars')
-    .select(['id', sql<string>`encode(jpeg, 'base64')`.as('jpeg')])
-    .where('userId', '=', id),
-  tokens: db.selectFrom('tokens').select('lastUsedAt').where('userId', '=', id),
-  blocks: db.selectFrom('blocks').selectAll().where('blockerId', '=', id),
-  reports: db
-    .selectFrom('reports')
-    .select(['subject', 'subjectId', 'kind', 'reason', 'status', 'createdAt'])
-    .where('reporterId', '=', id),
-  operatorActions: db
-    .selectFrom('operatorActions')
-    .select(['kind', 'tableId', 'sessionId', 'amountCents', 'createdAt'])
-    .where('userId', '=', id)
-    .where('kind', '<>', 'dismiss_report'),
+  );
+
+// Who blocked or reported this user, and which operator acted, is those people's own business.
+const asUser = (db: Db, id: string): Lists => ({
+  ...wholeRows(db, USER_TABLES, 'userId', id),
+  avatars: [
+    db
+      .selectFrom('avatars')
+      .select(['id', sql<string>`encode(jpeg, 'base64')`.as('jpeg')])
+      .where('userId', '=', id),
+    'id',
+  ],
+  tokens: [
+    db.selectFrom('tokens').select('lastUsedAt').where('userId', '=', id),
+    'hash',
+  ],
+  blocks: [
+    db.selectFrom('blocks').selectAll().where('blockerId', '=', id),
+    'blockedId',
+  ],
+  reports: [
+    db
+      .selectFrom('reports')
+      .select(['subject', 'subjectId', 'kind', 'reason', 'status', 'createdAt'])
+      .where('reporterId', '=', id),
+    'number',
+  ],
+  operatorActions: [
+    db
+      .selectFrom('operatorActions')
+      .select(['kind', 'tableId', 'sessionId', 'amountCents', 'createdAt'])
+      .where('userId', '=', id)
+      .where('kind', '<>', 'dismiss_report'),
+    'number',
+  ],
 });
 
-const asPayer = (db: Db, id: string) => {
+const asPayer = (db: Db, id: string): Lists => {
   const payments = db.selectFrom('payments').where('userId', '=', id);
   const about = (table: 'cardAttempts' | 'arrivals' | 'refunds' | 'disputes') =>
     db
@@ -71,21 +100,24 @@ const asPayer = (db: Db, id: string) => {
       .selectAll()
       .where('paymentId', 'in', payments.select('id'));
   return {
-    payments: payments.select([
-      ...PAYMENT,
-      'method',
-      'failure',
-      'providerRef',
-      'createdAt',
-    ]),
-    cardAttempts: about('cardAttempts'),
-    arrivals: about('arrivals'),
-    refunds: about('refunds'),
-    disputes: about('disputes'),
+    payments: [
+      payments.select([
+        ...PAYMENT,
+        'method',
+        'failure',
+        'providerRef',
+        'createdAt',
+      ]),
+      'number',
+    ],
+    cardAttempts: [about('cardAttempts'), 'paymentId'],
+    arrivals: [about('arrivals'), 'endToEndId'],
+    refunds: [about('refunds'), 'id'],
+    disputes: [about('disputes'), 'id'],
   };
 };
 
-const asGm = (db: Db, id: string) => {
+const asGm = (db: Db, id: string): Lists => {
   const tableIds = db
     .selectFrom('gameTables')
     .select('id')
@@ -95,69 +127,79 @@ const asGm = (db: Db, id: string) => {
     .where('gmId', '=', id)
     .where('heldAt', 'is not', null);
   return {
-    ...Object.fromEntries(
-      WHOLE_GM_ROWS.map(table => [
-        table,
-        db.selectFrom(table).selectAll().where('gmId', '=', id),
-      ]),
-    ),
-    tableSecrets: db
-      .selectFrom('tableSecrets')
-      .selectAll()
-      .where('tableId', 'in', tableIds),
-    sessions: db
-      .selectFrom('sessions')
-      .select([
-        'id',
-        'tableId',
-        'startsAt',
-        'durationMin',
-        'status',
-        'gmConfirmedAt',
-        'cancelReason',
-      ])
-      .where('tableId', 'in', tableIds),
-    sessionChanges: db
-      .selectFrom('sessionChanges')
-      .innerJoin('sessions', 'sessions.id', 'sessionChanges.sessionId')
-      .selectAll('sessionChanges')
-      .where('tableId', 'in', tableIds),
-    paymentsReceived: received.select(PAYMENT),
-    disputesReceived: db
-      .selectFrom('disputes')
-      .select([
-        'paymentId',
-        'kind',
-        'status',
-        'answer',
-        'decision',
-        'createdAt',
-      ])
-      .where('paymentId', 'in', received.select('id')),
-    reviewsReceived: db
-      .selectFrom('reviews')
-      .select(['tableId', 'stars', 'body', 'createdAt'])
-      .where('gmId', '=', id)
-      .where('removedAt', 'is', null),
-    answers: db
-      .selectFrom('questions')
-      .select(['tableId', 'answer', 'published', 'answeredAt'])
-      .where('tableId', 'in', tableIds)
-      .where('answer', 'is not', null),
+    ...wholeRows(db, GM_TABLES, 'gmId', id),
+    tableSecrets: [
+      db
+        .selectFrom('tableSecrets')
+        .selectAll()
+        .where('tableId', 'in', tableIds),
+      'tableId',
+    ],
+    sessions: [
+      db
+        .selectFrom('sessions')
+        .select(['id', 'tableId', 'startsAt', 'durationMin'])
+        .select(['status', 'gmConfirmedAt', 'cancelReason'])
+        .where('tableId', 'in', tableIds),
+      'tableId',
+      'id',
+    ],
+    sessionChanges: [
+      db
+        .selectFrom('sessionChanges')
+        .innerJoin('sessions', 'sessions.id', 'sessionChanges.sessionId')
+        .selectAll('sessionChanges')
+        .where('tableId', 'in', tableIds),
+      'sessionChanges.id',
+    ],
+    paymentsReceived: [received.select(PAYMENT), 'number'],
+    disputesReceived: [
+      db
+        .selectFrom('disputes')
+        .select(['paymentId', 'kind', 'status'])
+        .select(['answer', 'decision', 'createdAt'])
+        .where('paymentId', 'in', received.select('id')),
+      'id',
+    ],
+    reviewsReceived: [
+      db
+        .selectFrom('reviews')
+        .select(['tableId', 'stars', 'body', 'createdAt'])
+        .where('gmId', '=', id)
+        .where('removedAt', 'is', null),
+      'number',
+    ],
+    answers: [
+      db
+        .selectFrom('questions')
+        .select(['tableId', 'answer', 'published', 'answeredAt'])
+        .where('tableId', 'in', tableIds)
+        .where('answer', 'is not', null),
+      'number',
+    ],
   };
 };
 
-export const readOwnData = async (ctx: Context, user: Row<'users'>) => {
-  const lists: Record<string, object[]> = {};
-  for (const queriesFor of [asUser, asPayer, asGm]) {
-    for (const [name, query] of Object.entries(queriesFor(ctx.db, user.id))) {
-      lists[name] = await query.execute();
-    }
-  }
+export const readOwnAccount = async (ctx: Context, user: Row<'users'>) => {
   const {timeZone, lastActiveAt} = user;
   return {
     exportedAt: ctx.clock.now(),
     account: {...(await readMe(ctx, user)), timeZone, lastActiveAt},
-    ...lists,
   };
 };
+
+/** One JSON object, in pieces: the fields of `head`, and then a list for each subject. */
+export async function* ownDataJson(
+  {db}: Context,
+  userId: string,
+  head: object,
+) {
+  yield JSON.stringify(head).slice(0, -1);
+  for (const listsOf of [asUser, asPayer, asGm]) {
+    for (const [name, list] of Object.entries(listsOf(db, userId))) {
+      yield `,"${name}":`;
+      yield* jsonList(...list);
+    }
+  }
+  yield '}';
+}
