@@ -1,6 +1,9 @@
+import {once} from 'node:events';
+import {Manager} from 'socket.io-client';
 import {networkOf} from '../../../server/src/routes/http/network';
 import {buildServer} from '../../../server/src/server';
 import {clientOf} from '../../support/server/client';
+import {connect, urlOf} from '../../support/server/socket';
 import {MINUTE, worldPerTest} from '../../support/server/world';
 
 /** A second server on the same database, behind one proxy. It closes before that is dropped. */
@@ -55,6 +58,54 @@ test("an account's writes are counted together by two servers, and its neighbour
   ]);
   expect((await save(proxied, neighbour)).statusCode).toBe(200);
   expect(await ana.get('/me')).toMatchObject({id: ana.id});
+});
+
+test("an account's reads are counted by each server, with no write to the database", async () => {
+  const [ana, neighbour] = [await world.signIn(), await world.signIn()];
+  const read = (app, {token}) => clientOf(app, token).request('GET', '/me');
+  await world.store.query('delete from rate_limits');
+
+  expect(await statusesOf(6, () => read(world.app, ana))).toEqual([
+    200, 200, 200, 200, 200, 429,
+  ]);
+  expect((await read(world.app, neighbour)).statusCode).toBe(200);
+  expect((await read(proxied, ana)).statusCode).toBe(200);
+  expect((await world.store.query('select from rate_limits')).rowCount).toBe(0);
+  expect((await save(world.app, ana)).statusCode).toBe(200);
+});
+
+test('an account may hold 20 sockets, and try for one 120 times a minute', async () => {
+  const [ana, neighbour] = [await world.signIn(), await world.signIn()];
+  const url = await urlOf(world);
+  const tries = await Promise.allSettled(
+    Array.from({length: 120}, () => connect(url, ana)),
+  );
+
+  expect(tries.filter(({value}) => value)).toHaveLength(20);
+  expect(tries.filter(({reason}) => reason?.data.retryAfterSeconds)).toEqual(
+    [],
+  );
+  await expect(connect(url, ana)).rejects.toMatchObject({
+    data: {code: 'too_many_requests', retryAfterSeconds: expect.any(Number)},
+  });
+  expect((await connect(url, neighbour)).socket.connected).toBe(true);
+});
+
+test('a connection that tries a second token is closed', async () => {
+  const {engine} = new Manager(await urlOf(world), {
+    transports: ['websocket'],
+    reconnection: false,
+  });
+  await once(engine, 'open');
+  const {token} = await world.signIn();
+  const heard = [];
+  engine.on('data', packet => heard.push(packet));
+
+  engine.write('0{"token":"made-up"}');
+  engine.write(`0{"token":"${token}"}`);
+
+  await once(engine, 'close');
+  expect(heard.filter(packet => packet.includes('sid'))).toEqual([]);
 });
 
 test('a refusal says when the allowance starts again', async () => {

@@ -6,7 +6,7 @@ import {authenticate} from '../../flows/accounts/authenticate';
 import {reason, refuseIf} from '../../rules/refusal';
 import type {Viewer} from '../../rules/tables/viewer';
 import {languageIn} from './language';
-import {limitRequest} from './limit-request';
+import {requestLimiter} from './limit-request';
 import type {RateLimit} from './rate-limit';
 
 declare module 'fastify' {
@@ -36,6 +36,7 @@ const PROFILE_NEEDED = reason(
 /** Every route needs a token and a finished profile unless its config says otherwise. */
 export const guardRequests = (app: FastifyInstance) => {
   const {ctx} = app;
+  const limitRequest = requestLimiter(ctx);
   app.decorateRequest('language', 'pt');
   app.decorateRequest('viewer');
   app.addHook('onRequest', async (request, reply) => {
@@ -60,6 +61,6 @@ export const guardRequests = (app: FastifyInstance) => {
         access === 'player' && !request.viewer.displayName && PROFILE_NEEDED,
       );
     }
-    await limitRequest(ctx, request);
+    await limitRequest(request);
   });
 };

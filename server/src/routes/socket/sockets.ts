@@ -11,12 +11,14 @@ import {deliverHere} from '../../notices/table-room';
 import {Refusal, refuseIf, TOO_MANY} from '../../rules/refusal';
 import {describeError} from '../http/errors';
 import {languageIn} from '../http/language';
+import {localRate} from '../http/rate-limit';
 import {onMessageSend} from './chat-events';
 import {relayThrough} from './relay';
 import {takeTurns} from './take-turns';
 
 const MAX_EVENT_BYTES = 32 * 1024;
 const MAX_SOCKETS_AN_ACCOUNT = 20;
+const HANDSHAKES = {times: 120, perSeconds: 60};
 
 /** Unlike a disconnect or a refusal, this makes the phone come back by itself and fetch what it missed. */
 const dropTransport = ({conn}: Pick<Socket, 'conn'>) => conn.close();
@@ -32,7 +34,7 @@ export const createSockets = (http: HttpServer, pool: pg.Pool, log: Logger) => {
   return io;
 };
 
-type Caller = Pick<Socket, 'handshake'>;
+type Caller = Pick<Socket, 'id' | 'handshake'>;
 
 const languageOf = ({handshake: {auth, headers}}: Caller) =>
   languageIn(auth.language ?? headers['accept-language']);
@@ -45,15 +47,25 @@ const viewerOf = (ctx: Context, {handshake: {auth}}: Caller) =>
 export const acceptSockets = (ctx: Context) => {
   const {io, log} = ctx;
   const inFlight = new Set<Promise<unknown>>();
+  const spendHandshake = localRate(HANDSHAKES);
+  const greeted = new WeakSet<Socket['conn']>();
   let isClosing = false;
+  const describeTo = (socket: Caller, error: unknown) =>
+    describeError(error, languageOf(socket), log.child({reqId: socket.id}));
   io.on('deliver', delivery => deliverHere(io, delivery));
 
   io.use(async (socket, next) => {
+    // One try for each connection, which is all that a proxy can count.
+    if (greeted.has(socket.conn)) {
+      return dropTransport(socket);
+    }
+    greeted.add(socket.conn);
     try {
       const viewer = await viewerOf(ctx, socket);
+      await spendHandshake(viewer.id);
+      const tables = await tablesOf(ctx.db, viewer.id).execute();
       const open = io.sockets.adapter.rooms.get(userRoom(viewer.id))?.size ?? 0;
       refuseIf(open >= MAX_SOCKETS_AN_ACCOUNT && TOO_MANY);
-      const tables = await tablesOf(ctx.db, viewer.id).execute();
       await socket.join([
         userRoom(viewer.id),
         tokenRoom(viewer.tokenHash),
@@ -61,7 +73,7 @@ export const acceptSockets = (ctx: Context) => {
       ]);
       next();
     } catch (error) {
-      const {status, body} = describeError(error, languageOf(socket), log);
+      const {status, body} = describeTo(socket, error);
       if (status >= 500) {
         dropTransport(socket);
       }
@@ -85,7 +97,7 @@ export const acceptSockets = (ctx: Context) => {
       }
       const answering = inTurn(async () =>
         onMessageSend(ctx, await viewerOf(ctx, socket), language, args[0]),
-      ).catch(error => describeError(error, language, log).body);
+      ).catch(error => describeTo(socket, error).body);
       inFlight.add(answering);
       const answer = await answering;
       inFlight.delete(answering);
