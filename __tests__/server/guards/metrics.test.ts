@@ -1,10 +1,14 @@
 import {devSettings} from '../../../dev/server/dev-settings';
+import {transact} from '../../../server/src/db/transaction';
+import {startAnnouncements} from '../../../server/src/flows/alerts/announce-table';
+import {tell} from '../../../server/src/notices/tell';
 import {buildServer} from '../../../server/src/server';
 import {dispute, endedSession} from '../../support/server/operator';
 import {DAY, MINUTE, worldPerTest} from '../../support/server/world';
+import {gather} from '../chat/group';
 
 // Nothing listens on it here: the entry point does that.
-const world = worldPerTest({env: {METRICS_PORT: '9464'}});
+const world = worldPerTest({env: {METRICS_PORT: '9464', LOG_LEVEL: 'silent'}});
 
 const scrape = async () => {
   const {body} = await world.metrics.inject('/metrics');
@@ -75,4 +79,39 @@ test('stuck money shows with its amount and its age', async () => {
     'unfinished_money_age_seconds{kind="payouts"}': 0,
     'operator_queue_length{queue="refunds"}': 1,
   });
+});
+
+test('a mail outage shows as lag, though each letter keeps being tried', async () => {
+  const {ana, table} = await gather(world);
+  await transact(world.ctx, work =>
+    tell(work, [ana.id], 'table_alert', {tableId: table.id}),
+  );
+  const lags = async () => {
+    const figures = await scrape();
+    return ['mail', 'bulk_mail'].map(
+      name => figures[`sweep_lag_seconds{sweep="${name}"}`],
+    );
+  };
+  const cut = jest
+    .spyOn(world.mail, 'send')
+    .mockRejectedValue(new Error('down'));
+  await world.advance(10 * MINUTE);
+  expect(await lags()).toEqual([600, 600]);
+
+  cut.mockRestore();
+  await world.advance(10 * MINUTE);
+  expect(await lags()).toEqual([0, 0]);
+});
+
+test('an announcement lags until its last player has been told', async () => {
+  await world.openTable(await world.signUp());
+  const lag = async () =>
+    (await scrape())['sweep_lag_seconds{sweep="announcements"}'];
+  world.clock.set(+world.clock.now() + DAY);
+  await startAnnouncements(world.ctx);
+  world.clock.set(+world.clock.now() + MINUTE);
+  expect(await lag()).toBe(60);
+
+  await world.scheduler.runDue();
+  expect(await lag()).toBe(0);
 });

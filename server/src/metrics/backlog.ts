@@ -3,9 +3,16 @@ import type {Context} from '../context';
 import type {Db} from '../db/connection';
 import type {DB} from '../db/schema';
 
-type Column = {[Table in keyof DB]: [Table, keyof DB[Table]]}[keyof DB];
+type Wait = {
+  [Table in keyof DB]: [
+    Table,
+    since: keyof DB[Table],
+    whileSet?: keyof DB[Table],
+  ];
+}[keyof DB];
 
-const DEADLINES: Record<string, Column> = {
+// A failed try pushes a deadline on, so what is due from its birth is timed from that.
+const WAITS: Record<string, Wait> = {
   movements: ['statementDays', 'fetchAt'],
   charges: ['payments', 'checkAt'],
   tables: ['gameTables', 'wakeAt'],
@@ -13,7 +20,9 @@ const DEADLINES: Record<string, Column> = {
   payouts: ['payouts', 'checkAt'],
   books: ['statementDays', 'compareAt'],
   alerts: ['gameTables', 'announceAt'],
-  mail: ['notices', 'mailAt'],
+  announcements: ['announcements', 'createdAt'],
+  mail: ['notices', 'createdAt', 'mailAt'],
+  bulk_mail: ['notices', 'createdAt', 'bulkMailAt'],
   erasures: ['users', 'eraseAt'],
 };
 
@@ -51,10 +60,10 @@ const readAll = async <Row>({db}: Context, selects: unknown[]) =>
 export const readSweepLags = (ctx: Context) =>
   readAll<{name: string; seconds: number}>(
     ctx,
-    Object.entries(DEADLINES).map(
-      ([name, [table, column]]) => sql`
-        select ${sql.lit(name)} as name, ${secondsSinceOldest(ctx, column)} as seconds
-        from ${sql.table(table)}`,
+    Object.entries(WAITS).map(
+      ([name, [table, since, whileSet = since]]) => sql`
+        select ${sql.lit(name)} as name, ${secondsSinceOldest(ctx, since)} as seconds
+        from ${sql.table(table)} where ${sql.ref(whileSet)} is not null`,
     ),
   );
 

@@ -1,7 +1,9 @@
 import Fastify, {type FastifyInstance} from 'fastify';
 import {collectDefaultMetrics, Gauge, Histogram, Registry} from 'prom-client';
-import {readQueueCounts} from '../views/operator/queues';
+import {countQueues} from '../views/operator/queues';
 import {readSweepLags, readUnfinishedMoney} from './backlog';
+
+const MAX_COUNTED = 999;
 
 const timeRequests = (app: FastifyInstance, registry: Registry) => {
   const latency = new Histogram({
@@ -44,7 +46,7 @@ export const buildMetricsServer = (app: FastifyInstance) => {
   const queue = gauge(
     'vairolar_operator_queue_length',
     'queue',
-    'Cases that wait for an operator, counted up to 999',
+    `Cases that wait for an operator, counted up to ${MAX_COUNTED}`,
   );
 
   const readBacklog = async () => {
@@ -55,8 +57,8 @@ export const buildMetricsServer = (app: FastifyInstance) => {
       amount.labels(name).set(cents);
       age.labels(name).set(seconds);
     }
-    for (const {name, count} of await readQueueCounts(ctx)) {
-      queue.labels(name).set(parseInt(String(count), 10));
+    for (const {name, count} of await countQueues(ctx, MAX_COUNTED)) {
+      queue.labels(name).set(count);
     }
   };
 

@@ -1,79 +1,90 @@
 import {subHours} from 'date-fns/subHours';
-import {sql, type SelectQueryBuilder} from 'kysely';
+import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
 import type {Context} from '../../context';
 import {PAGE_SIZE, pageOf} from '../page';
 
 const SLOW_AFTER_HOURS = 24;
-const MAX_COUNT = 999;
+const MAX_ON_BADGE = 99;
 
 const slowSince = ({clock}: Context) => subHours(clock.now(), SLOW_AFTER_HOURS);
 
 // Subselects and left joins: PostgreSQL skips both when it only counts the rows.
-const nameOf = (userId: string) =>
-  sql`(select display_name from users where id = ${sql.ref(userId)})`;
+const totalsOf = (payments: RawBuilder<unknown>) => [
+  sql`(select count(*) from ${payments})`.as('count'),
+  sql`(select sum(amount_cents) from ${payments})`.as('amountCents'),
+];
 
-const titleOf = (tableId: string) =>
-  sql`(select title from game_tables where id = ${sql.ref(tableId)})`;
+const DISPUTED_IN_SESSION = sql`
+  payments paid join disputes other on other.payment_id = paid.id
+  where paid.session_id = p.session_id and other.status = 'open'`;
 
-const startOf = (sessionId: string) =>
-  sql`(select starts_at from sessions where id = ${sql.ref(sessionId)})`;
+const HELD_IN_SESSION = sql`
+  payments paid where paid.session_id = s.id and paid.status = 'held'`;
 
-const paymentsBySession = ({db}: Context) =>
-  db
-    .selectFrom('payments as p')
-    .select([
-      'p.sessionId as id',
-      startOf('p.sessionId').as('startsAt'),
-      titleOf('p.tableId').as('title'),
-      nameOf('p.gmId').as('gmName'),
-    ])
-    .select(({fn}) => [
-      fn.countAll<number>().as('count'),
-      fn.sum<number>('p.amountCents').as('amountCents'),
-    ])
-    .groupBy(['p.sessionId', 'p.tableId', 'p.gmId']);
+const REPORTS_OF_SUBJECT = sql`
+  reports other where other.status = 'open'
+    and other.subject_id = r.subject_id and other.subject = r.subject`;
 
-/** Everything that waits for an operator, oldest first. Each starts from a partial index. */
+/**
+ * Everything that waits for an operator, oldest first, in the order of a partial index.
+ * A case with several disputes or reports is listed under its first.
+ */
 const QUEUES = {
-  disputes: (ctx: Context) =>
-    paymentsBySession(ctx)
-      .innerJoin('disputes as d', 'd.paymentId', 'p.id')
-      .select(({fn}) => [
-        fn.min('d.createdAt').as('since'),
-        fn.count<number>('d.answeredAt').as('answered'),
+  disputes: ({db}: Context) =>
+    db
+      .selectFrom('disputes as d')
+      .innerJoin('payments as p', 'p.id', 'd.paymentId')
+      .leftJoin('sessions as s', 's.id', 'p.sessionId')
+      .leftJoin('gameTables as t', 't.id', 'p.tableId')
+      .leftJoin('users as u', 'u.id', 'p.gmId')
+      .select(['s.id', 's.startsAt', 't.title', 'u.displayName as gmName'])
+      .select(totalsOf(DISPUTED_IN_SESSION))
+      .select([
+        'd.createdAt as since',
+        sql`(select count(other.answered_at) from ${DISPUTED_IN_SESSION})`.as(
+          'answered',
+        ),
       ])
       .where('d.status', '=', 'open')
-      .orderBy('since')
-      .orderBy('p.sessionId'),
+      .where(
+        sql<boolean>`not exists (
+        select from ${DISPUTED_IN_SESSION} and (other.created_at, other.id) < (d.created_at, d.id))`,
+      )
+      .orderBy('d.createdAt')
+      .orderBy('d.id'),
 
   reports: ({db}: Context) =>
     db
       .selectFrom('reports as r')
+      .leftJoin('users as u', 'u.id', 'r.accusedId')
+      .leftJoin('gameTables as t', 't.id', 'r.tableId')
+      .select(['r.id', 'r.subject', 'u.displayName', 't.title'])
       .select([
-        'r.subject',
-        nameOf('r.accusedId').as('displayName'),
-        titleOf('r.tableId').as('title'),
-      ])
-      .select(({fn}) => [
-        sql<string>`(array_agg(r.id order by r.number))[1]`.as('id'),
-        sql<string[]>`array_agg(distinct r.kind::text)`.as('kinds'),
-        fn.countAll<number>().as('count'),
-        fn.min('r.createdAt').as('since'),
+        'r.createdAt as since',
+        sql`array(select distinct other.kind::text from ${REPORTS_OF_SUBJECT} order by 1)`.as(
+          'kinds',
+        ),
+        sql`(select count(*) from ${REPORTS_OF_SUBJECT})`.as('count'),
       ])
       .where('r.status', '=', 'open')
-      .groupBy(['r.subject', 'r.subjectId', 'r.accusedId', 'r.tableId'])
-      .orderBy(({fn}) => fn.min('r.number')),
+      .where(
+        sql<boolean>`not exists (select from ${REPORTS_OF_SUBJECT} and other.number < r.number)`,
+      )
+      .orderBy('r.number'),
 
-  unconfirmed: (ctx: Context) =>
-    paymentsBySession(ctx)
-      .innerJoin('sessions as s', 's.id', 'p.sessionId')
+  unconfirmed: ({db}: Context) =>
+    db
+      .selectFrom('sessions as s')
+      .leftJoin('gameTables as t', 't.id', 's.tableId')
+      .leftJoin('users as u', 'u.id', 't.gmId')
+      .select(['s.id', 's.startsAt', 't.title', 'u.displayName as gmName'])
+      .select(totalsOf(HELD_IN_SESSION))
       .select('s.overdueAt as since')
-      .groupBy('s.id')
       .where('s.overdueAt', 'is not', null)
       .where('s.settledAt', 'is', null)
       .where('s.status', '=', 'awaiting_confirmation')
-      .where('p.status', '=', 'held')
-      .orderBy('since')
+      .where(sql<boolean>`exists (select from ${HELD_IN_SESSION})`)
+      .orderBy('s.overdueAt')
       .orderBy('s.id'),
 
   refunds: (ctx: Context) =>
@@ -156,20 +167,21 @@ export const readQueue = async (ctx: Context, queue: Queue, skipped = 0) =>
     () => skipped + PAGE_SIZE,
   );
 
-/** Each queue's length as a badge shows it: nothing for none, and "999+" for a great many. */
-export const readQueueCounts = async (ctx: Context) => {
+export const countQueues = async (ctx: Context, upTo: number) => {
   const counts = await ctx.db
     .selectNoFrom(
       QUEUE_NAMES.map(queue => {
-        const rows = rowsOf(ctx, queue)
-          .clearOrderBy()
-          .limit(MAX_COUNT + 1);
+        const rows = rowsOf(ctx, queue).limit(sql.lit(upTo));
         return sql<number>`(select count(*) from ${rows} as waiting)`.as(queue);
       }),
     )
     .executeTakeFirstOrThrow();
-  return QUEUE_NAMES.map(name => ({
-    name,
-    count: counts[name] > MAX_COUNT ? `${MAX_COUNT}+` : counts[name],
-  }));
+  return QUEUE_NAMES.map(name => ({name, count: counts[name]}));
 };
+
+/** Each queue's length as a badge shows it: "99+" for a great many. */
+export const readQueueCounts = async (ctx: Context) =>
+  (await countQueues(ctx, MAX_ON_BADGE + 1)).map(({name, count}) => ({
+    name,
+    count: count > MAX_ON_BADGE ? `${MAX_ON_BADGE}+` : count,
+  }));
