@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import helmet from '@fastify/helmet';
 import Fastify, {type FastifyBaseLogger} from 'fastify';
 import type {Context, Handed} from './context';
-import {openPool, queryBuilderOn} from './db/connection';
+import {openPool, queryBuildersOn} from './db/connection';
 import {createLog} from './log';
 import {buildMetricsServer} from './metrics/metrics';
 import {pages} from './pages/pages';
@@ -11,6 +11,7 @@ import {answerBadPath, answerErrors} from './routes/http/errors';
 import {routes} from './routes/routes';
 import {acceptSockets, createSockets} from './routes/socket/sockets';
 import {createScheduler} from './scheduler/scheduler';
+import {sweepLanes} from './scheduler/sweep';
 
 const MAX_BODY_BYTES = 64 * 1024;
 
@@ -31,15 +32,17 @@ export const buildServer = (handed: Handed) => {
     frameworkErrors: answerBadPath,
     trustProxy: (_, hop) => hop < settings.TRUSTED_PROXIES,
   });
+  const [db, sweepDb] = queryBuildersOn(pool, sweepLanes(settings));
   const ctx: Context = {
     ...handed,
     log,
     pool,
-    db: queryBuilderOn(pool),
+    db,
     io: createSockets(app.server, pool, log),
     wake: sweep => scheduler.wake(sweep),
   };
-  const scheduler = createScheduler(ctx);
+  const sweepCtx = {...ctx, db: sweepDb};
+  const scheduler = createScheduler(sweepCtx);
 
   app.decorate('ctx', ctx);
   // Upgrading requests would break pages served over plain HTTP; HSTS covers the rest.
@@ -59,5 +62,5 @@ export const buildServer = (handed: Handed) => {
     await ctx.io.close();
     await pool.end();
   });
-  return {app, ctx, scheduler, metrics};
+  return {app, ctx, sweepCtx, scheduler, metrics};
 };

@@ -5,10 +5,12 @@ import {openPool, queryBuilderOn} from '../../../server/src/db/connection';
 import {dropSilentConnections} from '../../../server/src/db/drop-silent';
 import {createLog} from '../../../server/src/log';
 import {relayThrough} from '../../../server/src/routes/socket/relay';
+import {SWEEPS} from '../../../server/src/scheduler/sweeps';
 import {buildServer} from '../../../server/src/server';
 import {openSocket} from '../../support/faults/phone';
 import {startProxy} from '../../support/faults/proxy';
 import {until} from '../../support/faults/until';
+import {clientOf} from '../../support/server/client';
 import {urlOf} from '../../support/server/socket';
 import {worldPerTest} from '../../support/server/world';
 
@@ -103,4 +105,33 @@ test('the scheduler comes back after the database fails as a job ends', async ()
   await world.scheduler.stop();
 
   expect(await endings()).toBeGreaterThan(1);
+});
+
+test('sweeps that are all stuck hold a third of the pool, and requests are answered', async () => {
+  const user = await world.signUp();
+  const {app, scheduler} = buildServer({
+    settings: {...world.settings, DATABASE_POOL_SIZE: 6},
+    clock: world.clock,
+    mail: world.mail,
+  });
+  const holder = await world.store.connect();
+  await holder.query(
+    'begin; lock payments, game_tables, refunds, statement_days, notices, emailed_codes',
+  );
+  const stuck = async () =>
+    (
+      await world.store.query(
+        `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+      )
+    ).rowCount;
+
+  const sweeping = Promise.all(Object.keys(SWEEPS).map(scheduler.sweep));
+  await until('sweeps wait for the lock', async () => (await stuck()) >= 2);
+  const me = await clientOf(app, user.token).get('/me');
+  const held = await stuck();
+  holder.release(true);
+  await sweeping;
+  await app.close();
+
+  expect([me.id, held]).toEqual([user.id, 2]);
 });

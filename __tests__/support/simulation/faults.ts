@@ -7,7 +7,7 @@ export const hasDied = fault => fault.statementsLeft <= 0;
  * fault is set, calls are lost, or succeed but time out, or the process dies:
  * from then on no statement of that step reaches the database.
  */
-export const injectFaults = ({ctx, provider}) => {
+export const injectFaults = ({ctx, sweepCtx, provider}) => {
   let fault: {
     lost?: string;
     timesOut?: string;
@@ -30,7 +30,7 @@ export const injectFaults = ({ctx, provider}) => {
     }
   }
 
-  ctx.db = ctx.db.withPlugin({
+  const dying = {
     transformQuery: ({node}) => {
       if (hasDied(fault)) {
         throw new Crash();
@@ -41,7 +41,10 @@ export const injectFaults = ({ctx, provider}) => {
       fault.statementsLeft--;
       return result;
     },
-  });
+  };
+  for (const one of [ctx, sweepCtx]) {
+    one.db = one.db.withPlugin(dying);
+  }
 
   return (next = {}) => (fault = next);
 };

@@ -2,12 +2,14 @@ import {
   CamelCasePlugin,
   Kysely,
   PostgresDialect,
+  type PostgresPool,
   type Selectable,
 } from 'kysely';
 import pg from 'pg';
 import type {Logger} from 'pino';
-import {withNamedStatements} from './named-statements';
 import {dropSilentConnections} from './drop-silent';
+import {withNamedStatements} from './named-statements';
+import {shareOf} from './pool-share';
 import type {DB} from './schema';
 
 export type Db = Kysely<DB>;
@@ -39,8 +41,17 @@ export const openPool = (url: string, size: number, log: Logger) => {
   return dropSilentConnections(pool);
 };
 
-export const queryBuilderOn = (pool: pg.Pool): Db =>
+const builderOn = (pool: PostgresPool): Db =>
   new Kysely<DB>({
-    dialect: new PostgresDialect({pool: withNamedStatements(pool)}),
+    dialect: new PostgresDialect({pool}),
     plugins: [new CamelCasePlugin()],
   });
+
+export const queryBuilderOn = (pool: pg.Pool) =>
+  builderOn(withNamedStatements(pool));
+
+/** One that may use the whole pool, and one that holds at most `share` of its connections. */
+export const queryBuildersOn = (pool: pg.Pool, share: number) => {
+  const named = withNamedStatements(pool);
+  return [builderOn(named), builderOn(shareOf(named, share))] as const;
+};

@@ -1,6 +1,7 @@
 import {subHours} from 'date-fns/subHours';
 import {sql} from 'kysely';
 import type {DB} from '../db/schema';
+import {activeSince} from '../rules/demand';
 import {TOKEN_IDLE_DAYS} from '../steps/accounts/tokens';
 import type {Sweep} from './sweep';
 
@@ -30,6 +31,8 @@ export const prune: Sweep = async ({db, clock}) => {
     deleteBefore('swipes', 'createdAt', daysAgo(30)),
     deleteBefore('notices', 'createdAt', daysAgo(180)),
     deleteBefore('tokens', 'lastUsedAt', daysAgo(TOKEN_IDLE_DAYS)),
+    deleteBefore('demandTallies', 'activeOn', activeSince(now)),
+    deleteBefore('alertPauses', 'endsAt', now),
     deleteBefore('operatorTokens', 'expiresAt', now),
     deleteBefore('rateLimits', 'expire', now.getTime()),
   ]) {

@@ -1,15 +1,12 @@
 import {setTimeout as pause} from 'node:timers/promises';
 import {Logger, parseCronItems, run, type Runner} from 'graphile-worker';
 import type {Context} from '../context';
-import {prune} from './prune';
-import type {Sweep} from './sweep';
 import {SWEEPS} from './sweeps';
 
 const RESTART_MS = 2000;
 
 export const createScheduler = (ctx: Context) => {
-  const sweeps: Record<string, Sweep> = {...SWEEPS, prune};
-  const names = Object.keys(sweeps);
+  const names = Object.keys(SWEEPS);
   const running = new Map<string, Promise<number>>();
   const wanted = new Set<string>();
   let runner: Runner | undefined;
@@ -19,7 +16,7 @@ export const createScheduler = (ctx: Context) => {
     let total = 0;
     try {
       while (wanted.delete(name) && !stopping) {
-        const count = (await sweeps[name]?.(ctx)) ?? 0;
+        const count = (await SWEEPS[name]?.(ctx)) ?? 0;
         if (count) {
           total += count;
           wanted.add(name);

@@ -1,9 +1,14 @@
 import type {Context} from '../context';
 import {claimDue} from '../db/claim-due';
 import type {DB} from '../db/schema';
+import type {Settings} from '../settings';
 
 /** Does one batch of what is due, and answers how much that was. */
 export type Sweep = (ctx: Context) => Promise<number>;
+
+/** The rows that a sweep works on at once, and the connections that all sweeps share. The rest are for requests. */
+export const sweepLanes = (settings: Settings) =>
+  Math.floor(settings.DATABASE_POOL_SIZE / 3);
 
 /** Runs a flow for each row whose deadline column has come. The flow sets the next deadline. */
 export const eachDue =
@@ -24,8 +29,6 @@ export const eachDue =
         );
       }
     };
-    // A third of the pool, so that requests still find a connection.
-    const lanes = Math.floor(ctx.settings.DATABASE_POOL_SIZE / 3);
-    await Promise.all(Array.from({length: lanes}, lane));
+    await Promise.all(Array.from({length: sweepLanes(ctx.settings)}, lane));
     return ids.length;
   };

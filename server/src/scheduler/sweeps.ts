@@ -3,8 +3,6 @@ import {
   announceTable,
   startAnnouncements,
 } from '../flows/alerts/announce-table';
-import {dropEndedPauses} from '../flows/alerts/drop-ended-pauses';
-import {dropOldTallies} from '../flows/demand/drop-old-tallies';
 import {compareBooks} from '../flows/ledger/compare-books';
 import {fetchMovements, planFirstDay} from '../flows/ledger/fetch-movements';
 import {mailNotice} from '../flows/notices/mail-notice';
@@ -13,6 +11,7 @@ import {sendRefund} from '../flows/payments/send-refund';
 import {sendPayout} from '../flows/payouts/send-payout';
 import {withdrawAutomatically} from '../flows/payouts/withdraw-automatically';
 import {wakeTable} from '../flows/tables/wake-table';
+import {prune} from './prune';
 import {eachDue, type Sweep} from './sweep';
 
 const withProvider =
@@ -44,8 +43,7 @@ export const SWEEPS: Record<string, Sweep> = {
   payouts: withProvider(eachDue('payouts', 'checkAt', sendPayout)),
   books: eachDue('statementDays', 'compareAt', compareBooks, 'day'),
   alerts: announceTables,
-  pauses: dropEndedPauses,
-  tallies: dropOldTallies,
   mail: mailNotices,
   erasures: eachDue('users', 'eraseAt', finishErasure),
+  prune,
 };
