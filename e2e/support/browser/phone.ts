@@ -46,6 +46,11 @@ export const reopenScreen = (page: Page) =>
 const showsApp = (page: Page) =>
   page.url().startsWith(process.env.PREVIEW_URL!);
 
+export const themeOf = (page: Page) =>
+  page.evaluate(() =>
+    matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light',
+  );
+
 export const setTheme = async (page: Page, colorScheme: 'light' | 'dark') => {
   await page.emulateMedia({colorScheme});
   if (showsApp(page)) {
@@ -135,16 +140,23 @@ export const newPhone = (
   });
 };
 
+/** React takes a stack trace of each element, for a debugger that nobody opens. Its warnings stay. */
+const skipReactTracing = () => {
+  Object.assign(console, {createTask: undefined, timeStamp: undefined});
+  const trace = Error('react-stack-top-frame');
+  window.Error = new Proxy(Error, {
+    apply: (make, _, given) =>
+      given[0] === trace.message ? trace : make(...given),
+  });
+};
+
 export const startApp = async (
   phone: BrowserContext,
   {screen, params}: PhoneOptions,
 ) => {
   const page = await phone.newPage();
   watchCalls(page);
-  // With these, React records each element for a profiler that nobody opens. Its warnings stay.
-  await page.addInitScript(
-    'delete console.createTask; delete console.timeStamp',
-  );
+  await page.addInitScript(skipReactTracing);
   await page.goto('/');
   await page.waitForFunction(() => remote.screenNames().length > 0);
   if (screen) {

@@ -1,11 +1,16 @@
+import {readFileSync} from 'node:fs';
 import type {Page} from '@playwright/test';
-import axe from 'axe-core';
 import {runAxe} from './run-axe';
+
+const AXE = readFileSync(
+  new URL(import.meta.resolve('axe-core/axe.min.js')),
+  'utf8',
+);
 
 /** Serious and critical faults, by all of axe's rules or only that of contrast. */
 export const accessFaults = async (page: Page, {contrastOnly = false} = {}) => {
   if (!(await page.evaluate(() => 'axe' in window))) {
-    await page.evaluate(axe.source);
+    await page.evaluate(`${AXE}; null`);
   }
   const violations = await page.evaluate(runAxe, contrastOnly);
   return violations
