@@ -106,8 +106,6 @@ export const editTable = (
       .updateTable('gameTables')
       .set({
         ...(await tableColumns(work, {id: gm.id, timeZone}, form)),
-        // The stored count may still include a seat that lapsed as this change began.
-        seatsTaken: members.length,
         minPlayersSince: minimumRose ? work.now : table.minPlayersSince,
       })
       .where('id', '=', tableId)

@@ -1,13 +1,11 @@
 import type {Context} from '../../context';
 import {transact} from '../../db/transaction';
 import {lockTable} from '../../steps/tables/change-table';
-import {saveDerived} from '../../steps/tables/save-derived';
 import {settleTable} from '../../steps/tables/settle-table';
 
 /** Runs the reminders, lapses and releases that have fallen due at a table. */
 export const wakeTable = (ctx: Context, tableId: string) =>
   transact(ctx, async work => {
     await lockTable(work, tableId);
-    const {state, wakeAt} = await settleTable(work, tableId, []);
-    await saveDerived(work, state, wakeAt);
+    await settleTable(work, tableId);
   });

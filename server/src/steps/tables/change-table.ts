@@ -2,7 +2,6 @@ import type {Context} from '../../context';
 import {transact, type Work} from '../../db/transaction';
 import {NOT_THE_GM, refuseIf} from '../../rules/refusal';
 import type {TableState} from '../../rules/tables/table-state';
-import {saveDerived} from './save-derived';
 import {settleTable} from './settle-table';
 
 type Change<Result> = (work: Work, state: TableState) => Promise<Result>;
@@ -28,10 +27,9 @@ export const withTable = async <Result>(
   sessionIds: string[] = [],
 ) => {
   await lockTable(work, tableId);
-  const before = await settleTable(work, tableId, sessionIds);
-  const result = await change(work, before.state);
-  const after = await settleTable(work, tableId, sessionIds);
-  await saveDerived(work, after.state, after.wakeAt);
+  const state = await settleTable(work, tableId, sessionIds);
+  const result = await change(work, state);
+  await settleTable(work, tableId, sessionIds);
   return result;
 };
 

@@ -1,5 +1,4 @@
 import {isDeepStrictEqual} from 'node:util';
-import {tzOffset} from '@date-fns/tz';
 import {tableSlotMask, UTC_OFFSETS} from '@vairolar/core/rules/slots';
 import type {TableStatus} from '../../db/schema';
 import type {Work} from '../../db/transaction';
@@ -10,6 +9,7 @@ import {
   sessionsToCome,
   type TableState,
 } from '../../rules/tables/table-state';
+import {utcOffsetAt} from '../../rules/zones';
 
 const statusOf = (state: TableState): TableStatus => {
   if (state.table.closedAt) {
@@ -31,7 +31,7 @@ export const saveDerived = async (
   const headSessionId = openSessions(state)[0]?.id ?? null;
   // With no head, `headSince` is when the last session ended, and null if it was cancelled.
   const newHeadSince = headSessionId ? now : null;
-  const ownOffset = tzOffset(table.timeZone, nextSessionAt ?? now);
+  const ownOffset = utcOffsetAt(table.timeZone, nextSessionAt ?? now);
   const listed =
     status === 'open' &&
     toCome.length > 0 &&
@@ -51,8 +51,9 @@ export const saveDerived = async (
     announceAt: listed && !table.listed ? now : table.announceAt,
     wakeAt,
   };
-  if (isDeepStrictEqual(table, {...table, ...derived})) {
-    return;
+  const saved = {...table, ...derived};
+  if (isDeepStrictEqual(table, saved)) {
+    return table;
   }
   await work.db
     .updateTable('gameTables')
@@ -62,4 +63,5 @@ export const saveDerived = async (
   if (table.nextSessionAt && !nextSessionAt && status !== 'closed') {
     await tell(work, [table.gmId], 'out_of_sessions', {tableId: table.id});
   }
+  return saved;
 };

@@ -6,6 +6,7 @@ import type {Duty} from '../duties/duty';
 import {quorumDuties} from '../duties/quorum-duties';
 import {seatDuties} from '../duties/seat-duties';
 import {sessionDuties} from '../duties/session-duties';
+import {saveDerived} from './save-derived';
 
 const MAX_DUTIES = 5000;
 
@@ -18,17 +19,23 @@ const nextDuty = (state: TableState) =>
       undefined,
     );
 
-/** Runs what a locked table owes by now, in order of time, so a late sweep ends as a prompt one would. */
+/**
+ * Runs what a locked table owes by now, in order of time, so a late sweep ends as a
+ * prompt one would. Then it stores the derived columns, and answers the state.
+ */
 export const settleTable = async (
   work: Work,
   tableId: string,
-  sessionIds: string[],
+  sessionIds: string[] = [],
 ) => {
   for (let count = 0; count < MAX_DUTIES; count++) {
     const state = await loadTableState(work.db, work.now, tableId, sessionIds);
     const duty = nextDuty(state);
     if (!duty || duty.at > work.now) {
-      return {state, wakeAt: duty?.at ?? null};
+      return {
+        ...state,
+        table: await saveDerived(work, state, duty?.at ?? null),
+      };
     }
     await duty.run(work);
   }
