@@ -1,5 +1,6 @@
+import type {UsdtNetwork} from '@vairolar/core/rules/payouts';
 import type {Card, Payments, Webhook} from '../../../server/src/ports/payments';
-import type {Network, Payouts} from '../../../server/src/ports/payouts';
+import type {Payouts} from '../../../server/src/ports/payouts';
 
 /** An adapter, and the things that only its provider's test environment can do. */
 export type Sandbox = {
@@ -11,6 +12,6 @@ export type Sandbox = {
   webhookAbout: (chargeId: string) => Promise<Webhook>;
   cards: {approved: Card; declined: Card};
   pixKeys: {accepted: string; refused: string};
-  usdtAddresses: Record<Network, string>;
+  usdtAddresses: Record<UsdtNetwork, string>;
   close: () => Promise<unknown>;
 };

@@ -16,7 +16,7 @@ import {confirmSession} from '../../../server/src/flows/sessions/confirm-session
 import {moveSession} from '../../../server/src/flows/sessions/move-session';
 import {runAnyway} from '../../../server/src/flows/sessions/run-anyway';
 import {skipSession} from '../../../server/src/flows/sessions/skip-session';
-import {closeTable} from '../../../server/src/flows/tables/close-table';
+import {closeOwnTable} from '../../../server/src/flows/tables/close-table';
 import {createTable} from '../../../server/src/flows/tables/create-table';
 import {editTable} from '../../../server/src/flows/tables/edit-table';
 import {HOME, tableForm} from '../server/forms';
@@ -97,7 +97,7 @@ export const TABLE_MOVES = {
   close: [
     1,
     liveTable,
-    ({ctx}, table) => closeTable(ctx, table.gm_id, table.id),
+    ({ctx}, table) => closeOwnTable(ctx, table.gm_id, table.id),
   ],
   addSessions: [
     14,

@@ -1,12 +1,10 @@
 import {feeFor} from '@vairolar/core/rules/money';
 import type {RefundReason} from '../db/schema';
 import type {Work} from '../db/transaction';
+import {netOf} from '../rules/money/amounts';
 import {transfer} from './ledger';
 import {setPaymentStatus, type Payment} from './payment-status';
 import {oweRefund} from './refunds';
-
-export const netOf = (payment: Pick<Payment, 'amountCents' | 'feeCents'>) =>
-  payment.amountCents - payment.feeCents;
 
 /** Takes an arrival into the hold, and fixes the fee. */
 export const holdPayment = async (
@@ -26,7 +24,7 @@ export const holdPayment = async (
     key,
     from: 'outside',
     to: 'held',
-    cents: netOf(held),
+    cents: netOf([held]),
     gmId: held.gmId,
   });
   await transfer(work, {
@@ -55,7 +53,7 @@ const leaveHold = async (
     key,
     from: 'held',
     to: EXITS[status].net,
-    cents: netOf(payment),
+    cents: netOf([payment]),
     gmId,
   });
   await transfer(work, {

@@ -3,8 +3,8 @@ import {
   announceTable,
   startAnnouncements,
 } from '../flows/alerts/announce-table';
-import {compareBooks} from '../flows/ledger/compare-books';
-import {fetchMovements, planFirstDay} from '../flows/ledger/fetch-movements';
+import {compareBooks} from '../flows/books/compare-books';
+import {fetchMovements, planFirstDay} from '../flows/books/fetch-movements';
 import {mailNotice} from '../flows/notices/mail-notice';
 import {checkCharge} from '../flows/payments/check-charge';
 import {sendRefund} from '../flows/payments/send-refund';

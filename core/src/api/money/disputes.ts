@@ -16,7 +16,7 @@ export const MAX_REASON_LENGTH = 2000;
 
 export const reasonText = paragraphs(1, MAX_REASON_LENGTH);
 
-const dispute = v.object({
+export const dispute = v.object({
   id: v.string(),
   paymentId: v.string(),
   openedBy: v.string(),

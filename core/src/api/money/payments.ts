@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import {endpoint} from '../../endpoint';
 import {afterNumber, byId, instant, listOf, uuid} from '../../fields/common';
 import {priceCents} from '../../fields/money';
+import {dispute} from './disputes';
 
 export const PAYMENT_METHODS = ['pix', 'card'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
@@ -55,13 +56,7 @@ export const refundAsFavour = endpoint({
   reply: payment,
 });
 
-const paidTable = v.object({title: v.string(), systemId: v.string()});
-
-const paidSession = v.object({
-  id: v.string(),
-  startsAt: instant,
-  utcOffsetMin: v.number(),
-});
+const {table: paidTable, session: paidSession} = dispute.entries;
 
 const bill = v.object({
   session: paidSession,
@@ -116,9 +111,7 @@ const listedPayment = v.object({
   table: paidTable,
   session: paidSession,
   refunds: v.array(refund),
-  disputeStatus: v.nullable(
-    v.picklist(['open', 'resolved_release', 'resolved_refund']),
-  ),
+  disputeStatus: v.nullable(dispute.entries.status),
   actions: v.array(v.picklist(['pay', 'dispute'])),
 });
 export type ListedPayment = v.InferOutput<typeof listedPayment>;

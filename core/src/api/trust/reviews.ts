@@ -8,10 +8,10 @@ import {person} from '../accounts/accounts';
 export const STARS = [1, 2, 3, 4, 5] as const;
 export const MAX_REVIEW_LENGTH = 300;
 
-const verdict = v.object({stars: v.number(), body: v.string()});
+const rating = v.object({stars: v.number(), body: v.string()});
 
 const review = v.object({
-  ...verdict.entries,
+  ...rating.entries,
   id: v.string(),
   author: person,
   createdAt: instant,
@@ -32,7 +32,7 @@ export const getOwnReview = endpoint({
   path: '/tables/:id/review',
   summary: "The viewer's review at a table where they have played, if any",
   params: byId,
-  reply: v.object({gm: person, review: v.nullable(verdict)}),
+  reply: v.object({gm: person, review: v.nullable(rating)}),
 });
 
 export const rateGm = endpoint({

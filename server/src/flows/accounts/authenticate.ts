@@ -3,7 +3,7 @@ import {subHours} from 'date-fns/subHours';
 import type {Context} from '../../context';
 import {prepared} from '../../db/prepared';
 import {Refusal, SIGNED_OUT} from '../../rules/refusal';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {hashToken, TOKEN_IDLE_DAYS} from '../../steps/accounts/tokens';
 
 const findTokenOwner = prepared({hash: 'bytea'}, (input, db) =>

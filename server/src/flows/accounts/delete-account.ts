@@ -14,6 +14,7 @@ import {
 } from '../../steps/accounts/leave-all-tables';
 import {endAllTokens} from '../../steps/accounts/tokens';
 import {queueLastPayout} from '../../steps/payouts/close-wallet';
+import {closeTable} from '../../steps/tables/close-table';
 
 /**
  * Takes the locks in the order that payments do. The tables' keep money from being
@@ -64,7 +65,7 @@ export const deleteAccount = (ctx: Context, userId: string) =>
         obstacles,
       });
     }
-    await leaveAllTables(work, userId);
+    await leaveAllTables(work, userId, closeTable);
     await queueLastPayout(work, userId);
     await endAllTokens(work, userId);
     await eraseProfile(work, userId);

@@ -1,7 +1,7 @@
 import type {Context} from '../../context';
 import {transact} from '../../db/transaction';
 import {tokenRoom} from '../../notices/rooms';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {endAllTokens} from '../../steps/accounts/tokens';
 
 export const signOutHere = async ({db, io}: Context, {tokenHash}: Viewer) => {

@@ -2,7 +2,7 @@ import type {Context} from '../../context';
 import {paymentById} from '../../db/find';
 import {aboutPayment} from '../../notices/tell';
 import {reason, Refusal, refuseIf} from '../../rules/refusal';
-import {settleDispute, type Outcome} from '../../steps/disputes/settle-dispute';
+import {settleDispute, type Ruling} from '../../steps/disputes/settle-dispute';
 import {partiesTo, refuseIfParty} from '../../steps/operator/impartiality';
 import {logAction, type Warrant} from '../../steps/operator/log-action';
 import {ALREADY_DECIDED} from '../../steps/operator/stale-reasons';
@@ -20,7 +20,7 @@ export const decideDispute = async (
   ctx: Context,
   warrant: Warrant,
   paymentId: string,
-  outcome: Outcome,
+  ruling: Ruling,
 ) => {
   const {sessionId} = await paymentById(ctx.db, paymentId);
   await changeSession(ctx, sessionId, async (work, state, session) => {
@@ -29,11 +29,9 @@ export const decideDispute = async (
     if (payment?.disputeStatus !== 'open') {
       throw new Refusal(ALREADY_DECIDED);
     }
-    refuseIf(
-      outcome === 'release' && payment.status !== 'held' && CHARGED_BACK,
-    );
-    await settleDispute(work, payment, outcome, warrant.reason);
-    await logAction(work, warrant, `${outcome}_payment`, {
+    refuseIf(ruling === 'release' && payment.status !== 'held' && CHARGED_BACK);
+    await settleDispute(work, payment, ruling, warrant.reason);
+    await logAction(work, warrant, `${ruling}_payment`, {
       ...aboutPayment(payment),
       userId: payment.userId,
     });

@@ -1,13 +1,14 @@
 import type {Context} from '../../context';
 import type {Work} from '../../db/transaction';
 import {aboutSession, tell} from '../../notices/tell';
+import {totalOf} from '../../rules/money/amounts';
 import {refuseIf} from '../../rules/refusal';
 import {
   heldPayments,
   type Session,
   type TableState,
 } from '../../rules/tables/table-state';
-import {settleDispute, type Outcome} from '../../steps/disputes/settle-dispute';
+import {settleDispute, type Ruling} from '../../steps/disputes/settle-dispute';
 import {partiesTo, refuseIfParty} from '../../steps/operator/impartiality';
 import {logAction, type Warrant} from '../../steps/operator/log-action';
 import {
@@ -40,7 +41,7 @@ export const ruleOnSession = (
   ctx: Context,
   warrant: Warrant,
   sessionId: string,
-  outcome: Outcome,
+  ruling: Ruling,
   seenDisputed?: string,
 ) =>
   changeSession(ctx, sessionId, async (work, state, session) => {
@@ -56,11 +57,11 @@ export const ruleOnSession = (
         CASE_CHANGED,
     );
 
-    const {action, notice, settle} = RULINGS[outcome];
+    const {action, notice, settle} = RULINGS[ruling];
     const {id: tableId, gmId} = state.table;
     const held = heldPayments(session);
     for (const payment of disputed) {
-      await settleDispute(work, payment, outcome, warrant.reason);
+      await settleDispute(work, payment, ruling, warrant.reason);
     }
     // A session that its GM cancelled stays cancelled: everyone else has had their refund.
     if (session.status !== 'cancelled') {
@@ -79,6 +80,6 @@ export const ruleOnSession = (
       tableId,
       sessionId,
       userId: gmId,
-      amountCents: held.reduce((sum, one) => sum + one.amountCents, 0),
+      amountCents: totalOf(held),
     });
   });

@@ -2,7 +2,7 @@ import type {Context} from '../../context';
 import {transact} from '../../db/transaction';
 import {tell} from '../../notices/tell';
 import {Refusal} from '../../rules/refusal';
-import {closeTable} from '../../steps/operator/close-table';
+import {closeAsOperator} from '../../steps/operator/close-as-operator';
 import {refuseIfParty} from '../../steps/operator/impartiality';
 import {logAction, type Warrant} from '../../steps/operator/log-action';
 import {ALREADY_DECIDED} from '../../steps/operator/stale-reasons';
@@ -36,8 +36,8 @@ export const markSuspended = (
   suspends: boolean,
 ) => transact(ctx, work => setSuspended(work, warrant, userId, suspends));
 
-export const takeTableDown = (
+export const closeUsersTable = (
   ctx: Context,
   warrant: Warrant,
   tableId: string,
-) => transact(ctx, work => closeTable(work, warrant, tableId));
+) => transact(ctx, work => closeAsOperator(work, warrant, tableId));

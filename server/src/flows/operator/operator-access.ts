@@ -40,10 +40,6 @@ export const signOperatorIn = async (
   const now = ctx.clock.now();
   const token = newToken();
   await ctx.db
-    .deleteFrom('operatorTokens')
-    .where('expiresAt', '<=', now)
-    .execute();
-  await ctx.db
     .insertInto('operatorTokens')
     .values({
       hash: hashToken(token),

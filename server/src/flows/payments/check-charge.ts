@@ -3,7 +3,7 @@ import {subSeconds} from 'date-fns/subSeconds';
 import type {Context} from '../../context';
 import {paymentById} from '../../db/find';
 import type {Work} from '../../db/transaction';
-import {recordChargeback} from '../../money/arrivals';
+import {recordChargeback} from '../../money/chargebacks';
 import {
   failPayment,
   nextCheckAt,

@@ -4,7 +4,7 @@ import {notFound} from '../../db/find';
 import {transact} from '../../db/transaction';
 import {tell} from '../../notices/tell';
 import {refuseIf} from '../../rules/refusal';
-import {closeTable} from '../../steps/operator/close-table';
+import {closeAsOperator} from '../../steps/operator/close-as-operator';
 import {refuseIfParty} from '../../steps/operator/impartiality';
 import {logAction, type Warrant} from '../../steps/operator/log-action';
 import {
@@ -57,7 +57,7 @@ export const decideReport = (
       await logAction(work, warrant, 'remove_content', {userId, tableId});
     }
     if (measures.includes('close_table') && tableId) {
-      await closeTable(work, warrant, tableId);
+      await closeAsOperator(work, warrant, tableId);
     }
     if (measures.includes('suspend')) {
       await setSuspended(work, warrant, userId, true);

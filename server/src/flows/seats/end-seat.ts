@@ -1,6 +1,6 @@
 import {reason, refuseIf} from '../../rules/refusal';
 import {isLive} from '../../rules/tables/seats';
-import {endMembership} from '../../steps/seats/end-membership';
+import {backOut, endMembership} from '../../steps/seats/end-membership';
 import {membershipFlow} from '../../steps/seats/membership-flow';
 
 const NOT_SEATED = reason(
@@ -10,18 +10,7 @@ const NOT_SEATED = reason(
   'This player has no seat yet. Decline the request instead.',
 );
 
-export const leaveTable = membershipFlow(
-  'player',
-  async (work, state, membership) =>
-    isLive(membership)
-      ? endMembership(
-          work,
-          state,
-          membership,
-          membership.status === 'accepted' ? 'left' : 'withdrawn',
-        )
-      : membership,
-);
+export const leaveTable = membershipFlow('player', backOut);
 
 export const removePlayer = membershipFlow(
   'gm',

@@ -1,6 +1,6 @@
 import type {Context} from '../../context';
 import {changeOwnTable} from '../../steps/tables/change-table';
-import {shutTable} from '../../steps/tables/shut-table';
+import {closeTable} from '../../steps/tables/close-table';
 
-export const closeTable = (ctx: Context, gmId: string, tableId: string) =>
-  changeOwnTable(ctx, gmId, tableId, shutTable);
+export const closeOwnTable = (ctx: Context, gmId: string, tableId: string) =>
+  changeOwnTable(ctx, gmId, tableId, closeTable);

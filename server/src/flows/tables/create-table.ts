@@ -3,7 +3,7 @@ import type {NewTableForm} from '@vairolar/core/api/tables/table-form';
 import type {Context} from '../../context';
 import {transact} from '../../db/transaction';
 import {ID_TAKEN, PAYMENTS_UNAVAILABLE, refuseIf} from '../../rules/refusal';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {scheduleSessions} from '../../steps/sessions/schedule-sessions';
 import {withTable} from '../../steps/tables/change-table';
 import {secretColumns, tableColumns} from '../../steps/tables/table-columns';

@@ -13,7 +13,7 @@ import {
   sessionsToCome,
   type TableState,
 } from '../../rules/tables/table-state';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {allowFreeSkip} from '../../steps/payments/allow-free-skip';
 import {logSessionChange} from '../../steps/sessions/update-session';
 import {changeOwnTable} from '../../steps/tables/change-table';

@@ -15,10 +15,10 @@ export const rateGm = async (
   {db, clock}: Context,
   userId: string,
   tableId: string,
-  verdict: NewReview,
+  rating: NewReview,
 ) => {
   const gm = await gmPlayedWith(db, userId, tableId);
-  const review = {...verdict, userId, tableId};
+  const review = {...rating, userId, tableId};
   await db
     .insertInto('reviews')
     .values({...review, gmId: gm.id, createdAt: clock.now()})

@@ -6,7 +6,7 @@ import {ruleOnSession} from '../../flows/disputes/rule-on-session';
 import {
   markFounder,
   markSuspended,
-  takeTableDown,
+  closeUsersTable,
 } from '../../flows/operator/manage-user';
 import {decideReport, MEASURES} from '../../flows/reports/decide-report';
 import {NOT_FOUND, reason, Refusal, refuseIf} from '../../rules/refusal';
@@ -81,7 +81,7 @@ export const casePages = async (app: FastifyInstance) => {
       unmark_founder: (warrant, {id}) => markFounder(ctx, warrant, id, false),
       suspend: (warrant, {id}) => markSuspended(ctx, warrant, id, true),
       reinstate: (warrant, {id}) => markSuspended(ctx, warrant, id, false),
-      close_table: (warrant, {id}) => takeTableDown(ctx, warrant, id),
+      close_table: (warrant, {id}) => closeUsersTable(ctx, warrant, id),
     },
   });
 };

@@ -4,7 +4,7 @@ import type {Language} from '@vairolar/core/language';
 import type {Context} from '../../context';
 import {authenticate} from '../../flows/accounts/authenticate';
 import {reason, refuseIf} from '../../rules/refusal';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {languageIn} from './language';
 import {requestLimiter} from './limit-request';
 import type {RateLimit} from './rate-limit';

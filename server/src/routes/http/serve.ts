@@ -5,7 +5,7 @@ import type {AnswerOf, CleanRequestOf, Endpoint} from '@vairolar/core/endpoint';
 import type {Language} from '@vairolar/core/language';
 import type {Context} from '../../context';
 import {reason, Refusal} from '../../rules/refusal';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import type {RateLimit} from './rate-limit';
 
 const INVALID_INPUT = reason(

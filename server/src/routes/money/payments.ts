@@ -4,8 +4,8 @@ import {pollCharge} from '../../flows/payments/check-charge';
 import {refundAsFavour} from '../../flows/payments/refund-as-favour';
 import {startPayment} from '../../flows/payments/start-payment';
 import {readPayment, toPayment} from '../../views/payments/payment';
-import {readCheckout} from '../../views/payments/payment-checkout';
-import {readPaymentHistory} from '../../views/payments/payment-history';
+import {readCheckout} from '../../views/payments/checkout';
+import {readPaymentHistory} from '../../views/payments/history';
 import {serve} from '../http/serve';
 
 export const paymentRoutes = async (app: FastifyInstance) => {

@@ -4,7 +4,7 @@ import type {Language} from '@vairolar/core/language';
 import type {Context} from '../../context';
 import {sendMessage} from '../../flows/chat/send-message';
 import {deliverMessage} from '../../notices/table-room';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {toMessage} from '../../views/chat/messages';
 import {spendRate} from '../http/rate-limit';
 import {cleanInput} from '../http/serve';

@@ -1,7 +1,7 @@
 import type {FastifyInstance} from 'fastify';
 import * as api from '@vairolar/core/api/tables/tables';
 import {addSessions} from '../../flows/sessions/add-sessions';
-import {closeTable} from '../../flows/tables/close-table';
+import {closeOwnTable} from '../../flows/tables/close-table';
 import {createTable} from '../../flows/tables/create-table';
 import {editTable} from '../../flows/tables/edit-table';
 import {previewClosing} from '../../views/payments/refund-previews';
@@ -32,7 +32,7 @@ export const tableRoutes = async (app: FastifyInstance) => {
   });
 
   serve(app, api.closeTable, async ({ctx, viewer, params}) => {
-    await closeTable(ctx, viewer.id, params.id);
+    await closeOwnTable(ctx, viewer.id, params.id);
     return readTable(ctx, viewer, params.id);
   });
 

@@ -1,7 +1,5 @@
-import {max} from 'date-fns/max';
 import type {Row} from '../../db/connection';
-import {releaseAtOf} from '../tables/confirmation';
-import {endOf} from '../tables/table-state';
+import {expectedReleaseAt} from '../tables/confirmation';
 
 const MAX_OBSTACLES = 50;
 
@@ -24,9 +22,7 @@ const toObstacle = (session: SessionWithMoney, now: Date) =>
     clearsAt:
       session.isDisputed || session.status === 'disputed'
         ? null
-        : releaseAtOf({
-            gmConfirmedAt: session.gmConfirmedAt ?? max([endOf(session), now]),
-          }),
+        : expectedReleaseAt(session, now),
   }) as const;
 
 const slowness = ({clearsAt}: {clearsAt: Date | null}) =>

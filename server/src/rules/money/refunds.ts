@@ -11,11 +11,19 @@ import {
   type SessionPayment,
   type TableState,
 } from '../tables/table-state';
+import {totalOf} from './amounts';
 
 export const SKIP_NOTICE_HOURS = 24;
 
 /** Which held payments a change gives back, and which stay held. */
-export type RefundPlan = {refunded: SessionPayment[]; kept: SessionPayment[]};
+type RefundPlan = {refunded: SessionPayment[]; kept: SessionPayment[]};
+
+/** A plan as the screen states it before the user confirms. */
+export const previewOf = ({refunded, kept}: RefundPlan) => ({
+  refundCents: totalOf(refunded),
+  refundedPlayers: new Set(refunded.map(payment => payment.userId)).size,
+  keptCents: totalOf(kept),
+});
 
 const split = (
   sessions: Session[],

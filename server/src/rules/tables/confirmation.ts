@@ -1,11 +1,20 @@
 import {addHours} from 'date-fns/addHours';
-import {attendanceOf, heldPayments, type Session} from './table-state';
+import {max} from 'date-fns/max';
+import type {Row} from '../../db/connection';
+import {attendanceOf, endOf, heldPayments, type Session} from './table-state';
 
 const DISPUTE_WINDOW_HOURS = 48;
 
 export const releaseAtOf = (session: Pick<Session, 'gmConfirmedAt'>) =>
   session.gmConfirmedAt &&
   addHours(session.gmConfirmedAt, DISPUTE_WINDOW_HOURS);
+
+/** Supposes that a GM who has not confirmed does so as soon as they can. */
+export const expectedReleaseAt = (session: Row<'sessions'>, now: Date) =>
+  addHours(
+    session.gmConfirmedAt ?? max([endOf(session), now]),
+    DISPUTE_WINDOW_HOURS,
+  );
 
 export const hasOpenDispute = (session: Session) =>
   session.payments.some(payment => payment.disputeStatus === 'open');

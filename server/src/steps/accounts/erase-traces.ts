@@ -1,4 +1,4 @@
-import type {Db} from '../../db/connection';
+import {tablesRunBy} from '../../db/tables/tables-of';
 import type {Work} from '../../db/transaction';
 
 const OWN_ROWS = [
@@ -10,9 +10,6 @@ const OWN_ROWS = [
   'alertPauses',
   'recordEntries',
 ] as const;
-
-const tablesRunBy = (db: Db, gmId: string) =>
-  db.selectFrom('gameTables').select('id').where('gmId', '=', gmId);
 
 const ownRows = ({db}: Work, userId: string) => [
   ...OWN_ROWS.map(table => db.deleteFrom(table).where('userId', '=', userId)),

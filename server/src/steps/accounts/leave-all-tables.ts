@@ -1,9 +1,8 @@
 import {latestMembership, stopWaiting} from '../../db/tables/seats';
 import type {Work} from '../../db/transaction';
-import {isLive} from '../../rules/tables/seats';
-import {endMembership} from '../seats/end-membership';
+import type {TableState} from '../../rules/tables/table-state';
+import {backOut} from '../seats/end-membership';
 import {withTable} from '../tables/change-table';
-import {shutTable} from '../tables/shut-table';
 
 /** Locks every table that a user runs, sits at, has asked to join or waits for. */
 export const lockTablesOf = ({db}: Work, userId: string) =>
@@ -40,7 +39,7 @@ export const lockTablesOf = ({db}: Work, userId: string) =>
 export const leaveAllTables = async (
   work: Work,
   userId: string,
-  atOwnTable: typeof shutTable = shutTable,
+  atOwnTable: (work: Work, state: TableState) => Promise<void>,
 ) => {
   for (const {id} of await lockTablesOf(work, userId)) {
     await stopWaiting(work.db, id, userId);
@@ -49,9 +48,8 @@ export const leaveAllTables = async (
         return atOwnTable(work, state);
       }
       const membership = await latestMembership(work.db, id, userId);
-      if (membership && isLive(membership)) {
-        const why = membership.status === 'accepted' ? 'left' : 'withdrawn';
-        await endMembership(work, state, membership, why);
+      if (membership) {
+        await backOut(work, state, membership);
       }
     });
   }

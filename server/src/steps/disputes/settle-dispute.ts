@@ -3,17 +3,17 @@ import {refundPayments, releasePayment} from '../../money/hold';
 import {aboutPayment, tell} from '../../notices/tell';
 import type {SessionPayment} from '../../rules/tables/table-state';
 
-export type Outcome = 'release' | 'refund';
+export type Ruling = 'release' | 'refund';
 
 /** Ends an open dispute. One whose payment was charged back meanwhile can only end as a refund. */
 export const settleDispute = async (
   work: Work,
   payment: SessionPayment,
-  outcome: Outcome,
+  ruling: Ruling,
   decision: string,
 ) => {
   const isHeld = payment.status === 'held';
-  const releases = isHeld && outcome === 'release';
+  const releases = isHeld && ruling === 'release';
   await work.db
     .updateTable('disputes')
     .set({

@@ -1,8 +1,13 @@
+import {tablesRunBy} from '../../db/tables/tables-of';
 import type {Work} from '../../db/transaction';
 import {tell} from '../../notices/tell';
 import {graceFrom} from '../../rules/tables/dues';
 import {Refusal} from '../../rules/refusal';
-import {playerIds, sessionsToCome} from '../../rules/tables/table-state';
+import {
+  playerIds,
+  sessionsToCome,
+  type TableState,
+} from '../../rules/tables/table-state';
 import {leaveAllTables} from '../accounts/leave-all-tables';
 import {endAllTokens} from '../accounts/tokens';
 import {lockTable, withTable} from '../tables/change-table';
@@ -29,32 +34,26 @@ const renewGrace = async (work: Work, tableId: string) => {
     .execute();
 };
 
-// Entering a table is what lists or unlists it.
-const visitOwnTables = async (
-  work: Work,
-  gmId: string,
-  news: 'gm_suspended' | 'gm_reinstated',
-) => {
-  const tables = await work.db
-    .selectFrom('gameTables')
-    .select('id as tableId')
-    .where('gmId', '=', gmId)
+const tellPlayers =
+  (news: 'gm_suspended' | 'gm_reinstated') =>
+  async (work: Work, state: TableState) => {
+    if (sessionsToCome(state).length > 0) {
+      await tell(work, playerIds(state), news, {tableId: state.table.id});
+    }
+  };
+
+const resumeTables = async (work: Work, gmId: string) => {
+  const tables = await tablesRunBy(work.db, gmId)
     .where('closedAt', 'is', null)
     .orderBy('id')
     .execute();
-  for (const {tableId} of tables) {
-    if (news === 'gm_reinstated') {
-      await renewGrace(work, tableId);
-    }
-    await withTable(work, tableId, async (_, state) => {
-      if (sessionsToCome(state).length > 0) {
-        await tell(work, playerIds(state), news, {tableId});
-      }
-    });
+  for (const {id} of tables) {
+    await renewGrace(work, id);
+    await withTable(work, id, tellPlayers('gm_reinstated'));
   }
 };
 
-/** Payouts need no step here: they wait for as long as `suspendedAt` is set. */
+/** Entering a GM's tables is what lists or unlists them. Payouts wait for as long as `suspendedAt` is set. */
 export const setSuspended = async (
   work: Work,
   warrant: Warrant,
@@ -71,10 +70,14 @@ export const setSuspended = async (
     .executeTakeFirstOrThrow(() => new Refusal(CASE_CHANGED));
   if (suspends) {
     await endAllTokens(work, userId);
-    await leaveAllTables(work, userId, async () => {});
+    await leaveAllTables(work, userId, tellPlayers('gm_suspended'));
+  } else {
+    await resumeTables(work, userId);
   }
-  const change = suspends ? 'suspended' : 'reinstated';
-  await visitOwnTables(work, userId, `gm_${change}`);
-  await tell(work, [userId], `account_${change}`);
+  await tell(
+    work,
+    [userId],
+    suspends ? 'account_suspended' : 'account_reinstated',
+  );
   await logAction(work, warrant, suspends ? 'suspend' : 'reinstate', {userId});
 };

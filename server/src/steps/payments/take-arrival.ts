@@ -1,8 +1,13 @@
 import {updateMembership} from '../../db/tables/seats';
 import type {Work} from '../../db/transaction';
-import {recordArrival, returnArrival} from '../../money/arrivals';
 import {holdPayment} from '../../money/hold';
-import {cancelPending, type Payment} from '../../money/payment-status';
+import {transfer} from '../../money/ledger';
+import {
+  cancelPending,
+  setPaymentStatus,
+  type Payment,
+} from '../../money/payment-status';
+import {oweRefund} from '../../money/refunds';
 import {aboutPayment, aboutSession, tell} from '../../notices/tell';
 import type {Arrival} from '../../ports/payments';
 import {whyNot} from '../../rules/tables/session-actions';
@@ -27,6 +32,46 @@ const buysTheSession = (
   (payment.status === 'pending' ||
     (payment.status === 'failed' &&
       !attendanceOf(session, payment.userId)?.skippedAt));
+
+/** Answers false when this arrival has been recorded before. */
+const recordArrival = async (
+  work: Work,
+  payment: Payment,
+  {endToEndId, amountCents}: Arrival,
+  held: boolean,
+) =>
+  Boolean(
+    await work.db
+      .insertInto('arrivals')
+      .values({
+        endToEndId,
+        amountCents,
+        held,
+        paymentId: payment.id,
+        createdAt: work.now,
+      })
+      .onConflict(conflict => conflict.doNothing())
+      .returning('endToEndId')
+      .executeTakeFirst(),
+  );
+
+/** Sends back money that came late, twice or in the wrong amount. It never touches the GM. */
+const returnArrival = async (
+  work: Work,
+  payment: Payment,
+  arrival: Arrival,
+) => {
+  await transfer(work, {
+    key: `arrival:${arrival.endToEndId}`,
+    from: 'outside',
+    to: 'refunds_due',
+    cents: arrival.amountCents,
+  });
+  await oweRefund(work, payment, arrival, 'bought_nothing');
+  return payment.heldAt
+    ? payment
+    : setPaymentStatus(work, payment, {status: 'refunded'});
+};
 
 const secureSeat = async (
   work: Work,

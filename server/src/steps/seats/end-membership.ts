@@ -8,6 +8,7 @@ import type {Kind} from '../../notices/kinds/kinds';
 import {tableRoom, userRoom} from '../../notices/rooms';
 import {tell} from '../../notices/tell';
 import {whenSeatEnds} from '../../rules/money/refunds';
+import {isLive} from '../../rules/tables/seats';
 import type {TableState} from '../../rules/tables/table-state';
 
 type Membership = Row<'memberships'>;
@@ -67,3 +68,18 @@ export const endMembership = async (
     endedAt: work.now,
   });
 };
+
+/** The player's own choice: leaves a seat, or withdraws a request. */
+export const backOut = async (
+  work: Work,
+  state: TableState,
+  membership: Membership,
+) =>
+  isLive(membership)
+    ? endMembership(
+        work,
+        state,
+        membership,
+        membership.status === 'accepted' ? 'left' : 'withdrawn',
+      )
+    : membership;

@@ -1,6 +1,7 @@
 import type {Work} from '../../db/transaction';
-import {netOf, releasePayment} from '../../money/hold';
+import {releasePayment} from '../../money/hold';
 import {aboutSession, tell} from '../../notices/tell';
+import {netOf} from '../../rules/money/amounts';
 import {
   heldPayments,
   type Session,
@@ -18,14 +19,14 @@ export const confirmAndRelease = async (
     status: 'confirmed',
     settledAt: work.now,
   });
-  let amountCents = 0;
-  for (const payment of heldPayments(session)) {
-    amountCents += netOf(await releasePayment(work, payment));
+  const held = heldPayments(session);
+  for (const payment of held) {
+    await releasePayment(work, payment);
   }
-  if (amountCents > 0) {
+  if (held.length > 0) {
     await tell(work, [state.table.gmId], 'payment_released', {
       ...aboutSession(session),
-      amountCents,
+      amountCents: netOf(held),
     });
   }
 };

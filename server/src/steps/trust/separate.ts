@@ -2,15 +2,13 @@ import type {NoticeScreen} from '@vairolar/core/api/messages/notices';
 import {anyOf} from '../../db/any-of';
 import type {Db} from '../../db/connection';
 import {latestMembership, stopWaiting} from '../../db/tables/seats';
+import {tablesRunBy} from '../../db/tables/tables-of';
 import type {Work} from '../../db/transaction';
 import {KINDS} from '../../notices/kinds/kinds';
-import {endMembership} from '../seats/end-membership';
+import {backOut, endMembership} from '../seats/end-membership';
 import {withTable} from '../tables/change-table';
 
 const TABLE_SCREENS: NoticeScreen[] = ['table', 'checkout', 'questions'];
-
-const tablesRunBy = (db: Db, ...gmIds: string[]) =>
-  db.selectFrom('gameTables').select('id').where('gmId', '=', anyOf(gmIds));
 
 /** A GM's tables at which a player has a seat, a request or a place in line. */
 const tiesOf = (db: Db, userId: string, gmId: string) =>
@@ -64,11 +62,10 @@ export const separate = async (
     await withTable(work, tableId, async (_, state) => {
       await stopWaiting(db, tableId, userId);
       const membership = await latestMembership(db, tableId, userId);
-      if (membership?.status === 'accepted') {
-        const reason = userId === blockerId ? 'left' : 'removed';
-        await endMembership(work, state, membership, reason);
-      } else if (membership?.status === 'requested') {
-        await endMembership(work, state, membership, 'withdrawn');
+      if (membership?.status === 'accepted' && userId === blockedId) {
+        await endMembership(work, state, membership, 'removed');
+      } else if (membership) {
+        await backOut(work, state, membership);
       }
     });
   }

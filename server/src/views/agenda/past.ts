@@ -4,7 +4,7 @@ import {estrangedFrom} from '../../db/trust/blocks';
 import type {Db} from '../../db/connection';
 import {loadTableStates} from '../../db/tables/table-state';
 import {sessionIn} from '../../rules/tables/table-state';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {pageOf} from '../page';
 import {sessionsAsSeenBy} from '../tables/sessions';
 

@@ -2,10 +2,10 @@ import type {Context} from '../../context';
 import {estrangedFrom} from '../../db/trust/blocks';
 import {loadTableStates} from '../../db/tables/table-state';
 import {openSessions} from '../../rules/tables/table-state';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {readCards} from '../tables/cards';
-import {nextPaymentOf, toWhereabouts} from '../tables/detail';
-import {sessionsAsSeenBy} from '../tables/sessions';
+import {nextPaymentOf, sessionsAsSeenBy} from '../tables/sessions';
+import {toWhereabouts} from '../tables/whereabouts';
 
 const MAX_SEATS_SHOWN = 100;
 const UPCOMING_SHOWN = 4;

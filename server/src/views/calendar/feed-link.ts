@@ -1,12 +1,13 @@
-import {createHmac, timingSafeEqual} from 'node:crypto';
+import {timingSafeEqual} from 'node:crypto';
 import type {Context} from '../../context';
 import {notFound} from '../../db/find';
+import {keyedHash} from '../../db/keyed-hash';
 import {NOT_FOUND, refuseIf} from '../../rules/refusal';
 
 export const SIGNATURE_LENGTH = 32;
 
-const readOwner = async ({db, settings}: Context, userId: string) => {
-  const {language, count} = await db
+const readOwner = async (ctx: Context, userId: string) => {
+  const {language, count} = await ctx.db
     .selectFrom('users')
     .leftJoin('calendarResets', 'calendarResets.userId', 'users.id')
     .select(['language', 'count'])
@@ -14,9 +15,8 @@ const readOwner = async ({db, settings}: Context, userId: string) => {
     .where('deletedAt', 'is', null)
     .where('suspendedAt', 'is', null)
     .executeTakeFirstOrThrow(notFound);
-  const signature = createHmac('sha256', settings.SECRET_KEY)
-    .update(`calendar ${userId} ${count ?? 0}`)
-    .digest('hex')
+  const signature = keyedHash(ctx, `calendar ${userId} ${count ?? 0}`)
+    .toString('hex')
     .slice(0, SIGNATURE_LENGTH);
   return {id: userId, language, signature};
 };

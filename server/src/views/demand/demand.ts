@@ -5,7 +5,7 @@ import {SLOT_COUNT} from '@vairolar/core/rules/slots';
 import type {Context} from '../../context';
 import {prepared} from '../../db/prepared';
 import {activeSince, cellTimes} from '../../rules/demand';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {ownCard} from '../gm/own-card';
 
 const eachSlot = <Value>(valueOf: (slot: number) => Value) =>

@@ -1,10 +1,10 @@
 import type {Context} from '../../context';
 import {notFound} from '../../db/find';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {shownOffsets} from '../../rules/zones';
 import {toPerson} from '../accounts/people';
 
-const readPerson = async (ctx: Context, id: string) =>
+const readParty = async (ctx: Context, id: string) =>
   toPerson(
     ctx,
     await ctx.db
@@ -36,8 +36,8 @@ export const readDispute = async (
   const canAnswer = isGm && row.status === 'open' && !row.answeredAt;
   return {
     ...row,
-    payer: await readPerson(ctx, row.openedBy),
-    gm: await readPerson(ctx, row.gmId),
+    payer: await readParty(ctx, row.openedBy),
+    gm: await readParty(ctx, row.gmId),
     table: row,
     session: {
       id: row.sessionId,

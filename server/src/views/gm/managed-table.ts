@@ -11,7 +11,7 @@ import {
   type Member,
   type TableState,
 } from '../../rules/tables/table-state';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {countUnanswered} from '../trust/questions';
 import {ownCard} from './own-card';
 import {readPlayers} from './players';
@@ -19,7 +19,7 @@ import {toGmSession} from './sessions';
 
 const NO_RECORD = {sessions: 0, skipped: 0, absent: 0};
 
-const readRecords = (db: Db, state: TableState) =>
+const countTurnouts = (db: Db, state: TableState) =>
   db
     .selectFrom('sessions as s')
     .innerJoin('attendance as a', 'a.sessionId', 's.id')
@@ -65,7 +65,7 @@ export const readManagedTable = async (
   const state = await loadTableState(db, clock.now(), tableId);
   const [players, records, {waiting}, unansweredAt] = await Promise.all([
     readPlayers(ctx, playerIds(state)),
-    readRecords(db, state),
+    countTurnouts(db, state),
     countWaiting(db, tableId),
     countUnanswered(db, gm.id, [tableId]),
   ]);

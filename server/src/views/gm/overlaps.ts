@@ -1,11 +1,10 @@
-import {tzOffset} from '@date-fns/tz';
 import {max} from 'date-fns/max';
 import type {OverlapQuery} from '@vairolar/core/api/tables/gm';
 import {cityById} from '../../catalog/cities';
 import type {Context} from '../../context';
 import {endOf} from '../../rules/tables/table-state';
-import type {Viewer} from '../../rules/tables/viewer';
-import {instantAt} from '../../rules/zones';
+import type {Viewer} from '../../rules/accounts/viewer';
+import {instantAt, utcOffsetAt} from '../../rules/zones';
 import {ownCard} from './own-card';
 
 const MAX_SESSIONS_COMPARED = 5000;
@@ -42,7 +41,7 @@ export const findOverlaps = async (
       : session !== moving,
   );
   return {
-    utcOffsetMin: tzOffset(timeZone, planned[0]?.startsAt ?? now),
+    utcOffsetMin: utcOffsetAt(timeZone, planned[0]?.startsAt ?? now),
     overlaps: planned.flatMap(({date, startsAt, endsAt}) => {
       const other = staying.find(
         session => session.startsAt < endsAt && endOf(session) > startsAt,

@@ -1,7 +1,7 @@
 import type {Context} from '../../context';
 import {notFound} from '../../db/find';
 import {NOT_THE_GM, refuseIf} from '../../rules/refusal';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {readCards} from '../tables/cards';
 
 /** A table's card, or a refusal for anyone but its GM. */

@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 import type {Context} from '../../context';
 import {anyOf} from '../../db/any-of';
 import type {Db} from '../../db/connection';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {profileMaker} from '../accounts/people';
 import {pageOf} from '../page';
 import {matchOf} from '../tables/cards';

@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import type {Context} from '../../context';
 import {loadTableState} from '../../db/tables/table-state';
+import {netOf} from '../../rules/money/amounts';
 import {sessionsInScope} from '../../rules/money/refunds';
 import {
   playerIds,
@@ -10,7 +11,7 @@ import {
   type Session,
   type TableState,
 } from '../../rules/tables/table-state';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {pageOf} from '../page';
 import {loadSession, sessionsAsSeenBy} from '../tables/sessions';
 import {readAttendees} from './attendees';
@@ -19,9 +20,7 @@ import {ownCard} from './own-card';
 const SETTLED_PAGE_SIZE = 10;
 
 const netCents = (session: Session, status: 'held' | 'released') =>
-  session.payments
-    .filter(payment => payment.status === status)
-    .reduce((sum, {amountCents, feeCents}) => sum + amountCents - feeCents, 0);
+  netOf(session.payments.filter(payment => payment.status === status));
 
 export const toGmSession = (
   state: TableState,

@@ -3,7 +3,7 @@ import type {Context} from '../../context';
 import type {Db} from '../../db/connection';
 import {loadTableStates} from '../../db/tables/table-state';
 import {openSessions} from '../../rules/tables/table-state';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {PAGE_SIZE, pageOf} from '../page';
 import {readCards} from '../tables/cards';
 import {countRequests} from './requests';
@@ -13,7 +13,7 @@ import {toGmSession} from './sessions';
 const BY_NEXT_SESSION = sql`coalesce((select starts_at from sessions where id = head_session_id), 'infinity'), id`;
 const BY_LAST_CLOSED = sql`-extract(epoch from closed_at), id`;
 
-const tablesOf = (db: Db, gmId: string, closed: boolean) =>
+const gmTables = (db: Db, gmId: string, closed: boolean) =>
   db
     .selectFrom('gameTables')
     .where('gmId', '=', gmId)
@@ -26,7 +26,7 @@ const readPage = async (
   after?: string,
 ) => {
   const order = closed ? BY_LAST_CLOSED : BY_NEXT_SESSION;
-  const rows = await tablesOf(ctx.db, gm.id, closed)
+  const rows = await gmTables(ctx.db, gm.id, closed)
     .select('id')
     .$if(after !== undefined, query =>
       query.where(
@@ -57,7 +57,7 @@ export const readGmTables = async (
   const [states, requestsAt, {closedCount}] = await Promise.all([
     loadTableStates(db, clock.now(), tableIds),
     countRequests(db, tableIds),
-    tablesOf(db, gm.id, true)
+    gmTables(db, gm.id, true)
       .select(eb => eb.fn.countAll<number>().as('closedCount'))
       .executeTakeFirstOrThrow(),
   ]);

@@ -11,7 +11,7 @@ import {
   type Session,
   type TableState,
 } from '../../rules/tables/table-state';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {countUnanswered} from '../trust/questions';
 import {countRequests} from './requests';
 import {toGmSession} from './sessions';

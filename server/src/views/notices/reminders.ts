@@ -4,7 +4,7 @@ import {loadTableStates} from '../../db/tables/table-state';
 import {tablesOf} from '../../db/tables/tables-of';
 import {owedReminders} from '../../rules/tables/reminders';
 import {openSessions} from '../../rules/tables/table-state';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 
 // An iPhone keeps only 64 scheduled notifications for each app.
 const MAX_REMINDERS = 60;

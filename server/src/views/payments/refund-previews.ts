@@ -4,25 +4,16 @@ import {membershipById} from '../../db/find';
 import {loadTableState} from '../../db/tables/table-state';
 import {
   graceAfterSkip,
+  previewOf,
   sessionsInScope,
   whenCancelled,
   whenPlayerBacksOut,
   whenSeatEnds,
-  type RefundPlan,
 } from '../../rules/money/refunds';
 import {NOT_FOUND, NOT_THE_GM, refuseIf} from '../../rules/refusal';
 import {whyNot} from '../../rules/tables/session-actions';
 import {memberOf, sessionsToCome} from '../../rules/tables/table-state';
 import {loadSession} from '../tables/sessions';
-
-const sum = (payments: RefundPlan['kept']) =>
-  payments.reduce((total, payment) => total + payment.amountCents, 0);
-
-const summarise = ({refunded, kept}: RefundPlan) => ({
-  refundCents: sum(refunded),
-  refundedPlayers: new Set(refunded.map(payment => payment.userId)).size,
-  keptCents: sum(kept),
-});
 
 export const previewSessionRefund = async (
   ctx: Context,
@@ -34,11 +25,11 @@ export const previewSessionRefund = async (
   const member = memberOf(state, userId);
   refuseIf(whyNot(member ? 'skip' : 'cancel', state, session, userId));
   if (!member) {
-    return summarise(whenCancelled(sessionsInScope(state, session, scope)));
+    return previewOf(whenCancelled(sessionsInScope(state, session, scope)));
   }
   const plan = whenPlayerBacksOut(state, [session], userId);
   return {
-    ...summarise(plan),
+    ...previewOf(plan),
     seatLapsesAt: graceAfterSkip(state, member, plan),
   };
 };
@@ -52,7 +43,7 @@ export const previewUnseating = async (
   const state = await loadTableState(db, clock.now(), membership.tableId);
   const isOwn = membership.userId === userId;
   refuseIf(!isOwn && state.table.gmId !== userId && NOT_FOUND);
-  return summarise(whenSeatEnds(state, membership.userId, isOwn));
+  return previewOf(whenSeatEnds(state, membership.userId, isOwn));
 };
 
 export const previewClosing = async (
@@ -62,5 +53,5 @@ export const previewClosing = async (
 ) => {
   const state = await loadTableState(db, clock.now(), tableId);
   refuseIf(state.table.gmId !== userId && NOT_THE_GM);
-  return summarise(whenCancelled(sessionsToCome(state)));
+  return previewOf(whenCancelled(sessionsToCome(state)));
 };

@@ -1,8 +1,8 @@
-import {max} from 'date-fns/max';
 import {sql} from 'kysely';
 import type {Context} from '../../context';
 import type {Row} from '../../db/connection';
-import {releaseAtOf} from '../../rules/tables/confirmation';
+import {totalOf} from '../../rules/money/amounts';
+import {expectedReleaseAt} from '../../rules/tables/confirmation';
 import {endOf} from '../../rules/tables/table-state';
 
 const waitOf = (session: Row<'sessions'>, now: Date) => {
@@ -10,13 +10,10 @@ const waitOf = (session: Row<'sessions'>, now: Date) => {
   if (session.status === 'disputed' || session.status === 'cancelled') {
     return {waitsOn: 'dispute', expectedAt: null} as const;
   }
-  if (session.gmConfirmedAt) {
-    return {waitsOn: 'window', expectedAt: releaseAtOf(session)} as const;
-  }
-  const end = endOf(session);
+  const unconfirmed = endOf(session) > now ? 'session' : 'confirmation';
   return {
-    waitsOn: end > now ? 'session' : 'confirmation',
-    expectedAt: releaseAtOf({gmConfirmedAt: max([end, now])}),
+    waitsOn: session.gmConfirmedAt ? 'window' : unconfirmed,
+    expectedAt: expectedReleaseAt(session, now),
   } as const;
 };
 
@@ -46,9 +43,7 @@ export const readReleases = async ({db, clock}: Context, gmId: string) => {
     }))
     .sort((a, b) => timeOf(a) - timeOf(b));
   const centsWaitingOn = (what: 'confirmation' | 'dispute') =>
-    releases
-      .filter(({waitsOn}) => waitsOn === what)
-      .reduce((sum, {amountCents}) => sum + amountCents, 0);
+    totalOf(releases.filter(({waitsOn}) => waitsOn === what));
   return {
     nextRelease: releases[0] ?? null,
     unconfirmedCents: centsWaitingOn('confirmation'),

@@ -1,4 +1,4 @@
-import {tz, tzOffset} from '@date-fns/tz';
+import {tz} from '@date-fns/tz';
 import {addMonths} from 'date-fns/addMonths';
 import {sql, type NotNull} from 'kysely';
 import type {StatementAmounts} from '@vairolar/core/api/money/payouts';
@@ -9,6 +9,7 @@ import {
   bankingDayOf,
   startOfBankingDay,
 } from '../../rules/money/banking-days';
+import {utcOffsetAt} from '../../rules/zones';
 
 const NOTHING: StatementAmounts = {
   grossCents: 0,
@@ -99,7 +100,7 @@ export const readStatement = async (
     month,
     firstMonth: monthOf(gm.createdAt),
     lastMonth: monthOf(clock.now()),
-    utcOffsetMin: tzOffset(BANKING_ZONE, startOf(month)),
+    utcOffsetMin: utcOffsetAt(BANKING_ZONE, startOf(month)),
     lines,
     totals: lines.reduce(add, NOTHING),
   };

@@ -1,7 +1,7 @@
 import type {TableAction} from '@vairolar/core/api/tables/tables';
 import type {Context} from '../../context';
 import {areEstranged} from '../../db/trust/blocks';
-import type {Db, Row} from '../../db/connection';
+import type {Db} from '../../db/connection';
 import {notFound} from '../../db/find';
 import {latestMembership, waitlistPosition} from '../../db/tables/seats';
 import {loadTableState} from '../../db/tables/table-state';
@@ -11,10 +11,11 @@ import {
   whyNotRequest,
   whyNotWait,
 } from '../../rules/tables/seats';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {readProfile} from '../accounts/people';
 import {readCards} from './cards';
-import {sessionsAsSeenBy} from './sessions';
+import {nextPaymentOf, sessionsAsSeenBy} from './sessions';
+import {toWhereabouts} from './whereabouts';
 
 const SETTLED_SESSIONS_SHOWN = 30;
 
@@ -29,32 +30,6 @@ const latestSettledIds = async (db: Db, tableId: string) => {
     .limit(SETTLED_SESSIONS_SHOWN)
     .execute();
   return sessions.map(session => session.id);
-};
-
-/** Only for the GM and accepted members. */
-export const toWhereabouts = (
-  table: Pick<Row<'gameTables'>, 'cityId' | 'district'>,
-  {address, lat, lng, linkNote}: Row<'tableSecrets'>,
-) =>
-  address !== null && lat !== null && lng !== null && table.cityId
-    ? {
-        place: {
-          address,
-          lat,
-          lng,
-          cityId: table.cityId,
-          district: table.district,
-        },
-      }
-    : {linkNote: linkNote ?? undefined};
-
-type SeenSession = ReturnType<ReturnType<typeof sessionsAsSeenBy>>;
-
-export const nextPaymentOf = (sessions: SeenSession[]) => {
-  const toPay = sessions.find(
-    ({actions, mine}) => actions.includes('pay') && mine?.standing === 'unpaid',
-  );
-  return toPay ? {sessionId: toPay.id, dueAt: toPay.mine?.dueAt ?? null} : null;
 };
 
 export const readTable = async (

@@ -13,7 +13,7 @@ import {
   type Session,
   type TableState,
 } from '../../rules/tables/table-state';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {shownOffsets} from '../../rules/zones';
 
 /** Where one player stands for each session of a table; null where they have no part in it. */
@@ -48,6 +48,15 @@ export const sessionsAsSeenBy = (state: TableState, viewer: Viewer) => {
     mine: partIn(session),
     actions: sessionActions(state, session, viewer.id),
   });
+};
+
+type SeenSession = ReturnType<ReturnType<typeof sessionsAsSeenBy>>;
+
+export const nextPaymentOf = (sessions: SeenSession[]) => {
+  const toPay = sessions.find(
+    ({actions, mine}) => actions.includes('pay') && mine?.standing === 'unpaid',
+  );
+  return toPay ? {sessionId: toPay.id, dueAt: toPay.mine?.dueAt ?? null} : null;
 };
 
 export const loadSession = async ({db, clock}: Context, sessionId: string) => {

@@ -4,8 +4,8 @@ import type {Context} from '../../context';
 import {blockedBy} from '../../db/trust/blocks';
 import {loadTableStates} from '../../db/tables/table-state';
 import {tablesOf} from '../../db/tables/tables-of';
-import {whenSeatEnds} from '../../rules/money/refunds';
-import type {SessionPayment, TableState} from '../../rules/tables/table-state';
+import {previewOf, whenSeatEnds} from '../../rules/money/refunds';
+import type {TableState} from '../../rules/tables/table-state';
 import {toPerson} from '../accounts/people';
 import {PAGE_SIZE, pageOf} from '../page';
 
@@ -51,9 +51,6 @@ export const readBlockable = async (
   return other ? toPerson(ctx, other) : null;
 };
 
-const centsOf = (payments: SessionPayment[]) =>
-  payments.reduce((cents, {amountCents}) => cents + amountCents, 0);
-
 const toSharedTable = (
   state: TableState,
   userId: string,
@@ -69,8 +66,7 @@ const toSharedTable = (
     id,
     title,
     outcome: leaves ? 'leave' : 'remove',
-    refundCents: centsOf(plan.refunded),
-    keptCents: centsOf(plan.kept),
+    ...previewOf(plan),
   };
 };
 

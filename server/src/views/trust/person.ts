@@ -1,7 +1,7 @@
 import type {Context} from '../../context';
 import {blockedBy, estrangedFrom} from '../../db/trust/blocks';
 import {notFound} from '../../db/find';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {readProfile} from '../accounts/people';
 import {readCards} from '../tables/cards';
 import {readRecords} from './records';

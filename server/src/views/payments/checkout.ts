@@ -16,7 +16,7 @@ import {
   type Session,
   type TableState,
 } from '../../rules/tables/table-state';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {shownOffsets} from '../../rules/zones';
 import {partOf} from '../tables/sessions';
 import {toPayment} from './payment';

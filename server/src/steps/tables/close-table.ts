@@ -5,7 +5,7 @@ import {endMembership} from '../seats/end-membership';
 import {cancelSessions} from '../sessions/cancel-sessions';
 
 /** Cancels and refunds every session to come, and ends every seat, request and wait. */
-export const shutTable = async (work: Work, state: TableState) => {
+export const closeTable = async (work: Work, state: TableState) => {
   const {db, now} = work;
   const tableId = state.table.id;
   if (state.table.closedAt) {

@@ -4,7 +4,7 @@ import type {Db, Row} from '../../db/connection';
 import {loadTableStates} from '../../db/tables/table-state';
 import {whyNot} from '../../rules/tables/session-actions';
 import {heldPaymentOf} from '../../rules/tables/table-state';
-import type {Viewer} from '../../rules/tables/viewer';
+import type {Viewer} from '../../rules/accounts/viewer';
 import {shownOffsets} from '../../rules/zones';
 import {PAGE_SIZE, pageOf} from '../page';
 import {toPayment} from './payment';
