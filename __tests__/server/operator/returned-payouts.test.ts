@@ -71,6 +71,18 @@ test.each([
   },
 );
 
+test('automatic withdrawal does not send a refused last payout again every day', async () => {
+  const gm = await gmWith(world, 5000, CLOSED);
+  await gm.put('/wallet', {autoWithdraw: true});
+  const send = jest.spyOn(world.provider.payouts, 'send');
+
+  await gm.delete('/me');
+  await world.advance(HOUR);
+  await world.advance(DAY);
+
+  expect(send).toHaveBeenCalledTimes(1);
+});
+
 test('with no new destination it goes to the old one at once', async () => {
   world.provider.behaviour.payouts = 'rejected';
   const gm = await goneGm(PIX);

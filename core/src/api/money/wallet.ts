@@ -84,7 +84,7 @@ export const walletChange = v.pipe(
     },
   ),
 );
-export type WalletChange = v.InferOutput<typeof walletChange>;
+export type WalletChange = Partial<v.InferOutput<typeof walletChange>>;
 
 export const saveWallet = endpoint({
   method: 'PUT',

@@ -1,9 +1,12 @@
 import type {Work} from '../../db/transaction';
 import {lockWallet, queuePayout} from '../../money/payouts';
+import {changeWallet} from './change-wallet';
 
 /** Pays out whatever is available, however little. Refuses with `no_destination` if it has nowhere to go. */
 export const queueLastPayout = async (work: Work, gmId: string) => {
   const wallet = await lockWallet(work, gmId);
+  // Should it come back, it waits for an operator instead of going to the same key every day.
+  await changeWallet(work, wallet, {autoWithdraw: false});
   if (wallet.availableCents > 0) {
     await queuePayout(work, wallet, {
       amountCents: wallet.availableCents,
@@ -25,7 +28,6 @@ export const eraseDestination = async (work: Work, gmId: string) => {
       pixKeyKind: null,
       pixKey: null,
       usdtAddress: null,
-      autoWithdraw: false,
     })
     .where('gmId', '=', gmId)
     .execute();
