@@ -98,8 +98,9 @@ const commitIntent = (ctx: Context, userId: string, order: PaymentOrder) =>
         expiresAt: addMinutes(now, CHARGE_LIFE_MIN),
         checkAt: nextCheckAt(now),
       })
+      .onConflict(conflict => conflict.column('id').doNothing())
       .returningAll()
-      .executeTakeFirstOrThrow();
+      .executeTakeFirstOrThrow(() => new Refusal(ID_TAKEN));
   });
 
 const issueCharge = async (ctx: Context, payment: Payment) => {
