@@ -1,4 +1,17 @@
+import {Refusal} from '../../../server/src/rules/refusal';
+
 export class Crash extends Error {}
+
+export const attempt = async act => {
+  try {
+    return (await act()) === 'idle' ? 'idle' : 'done';
+  } catch (error) {
+    if (error instanceof Refusal || error instanceof Crash) {
+      return error instanceof Crash ? 'crashed' : 'refused';
+    }
+    throw error;
+  }
+};
 
 export const hasDied = fault => fault.statementsLeft <= 0;
 

@@ -2,7 +2,10 @@ import {paymentById} from '../../../server/src/db/find';
 import {decideDispute} from '../../../server/src/flows/disputes/decide-dispute';
 import {openDispute} from '../../../server/src/flows/disputes/open-dispute';
 import {ruleOnSession} from '../../../server/src/flows/disputes/rule-on-session';
-import {retryRefund} from '../../../server/src/flows/operator/stuck-refund';
+import {
+  refundByHand,
+  retryRefund,
+} from '../../../server/src/flows/operator/stuck-refund';
 import {refundAsFavour} from '../../../server/src/flows/payments/refund-as-favour';
 import {sendCard} from '../../../server/src/flows/payments/send-card';
 import {startPayment} from '../../../server/src/flows/payments/start-payment';
@@ -85,6 +88,7 @@ const SWEPT_CALLS = {
   withdrawals: [],
   payouts: ['quote', 'send', 'send', 'get'],
   books: [],
+  erasures: [],
 };
 
 export const MONEY_SWEEPS = Object.keys(SWEPT_CALLS);
@@ -180,6 +184,12 @@ export const MONEY_MOVES = {
     20,
     one('refunds', is('stuck')),
     ({ctx}, {id}) => retryRefund(ctx, WARRANT, id),
+    ['getRefund'],
+  ],
+  refundByHand: [
+    10,
+    one('refunds', is('stuck')),
+    ({ctx}, {id}) => refundByHand(ctx, WARRANT, id, 'TED 0042'),
     ['getRefund'],
   ],
   withdraw: [

@@ -13,6 +13,9 @@ const SNAPSHOT = `select
   ${list(`select m.id, charge_id, p.status from dev.movements m join payments p on p.provider_ref = charge_id
           where kind = 'arrival' order by m.number`)} as arrivals,
   ${list(`select gm_id, available_cents from wallets order by gm_id`)} as wallets,
+  ${list(`select id, suspended_at is not null as suspended, deleted_at is not null as deleted,
+            available_cents + sending_cents > 0 as is_owed, held_cents
+          from users left join wallets on gm_id = id order by id`)} as users,
   ${list(`select id, status from refunds order by id`)} as refunds`;
 
 /** What there is to act on, in an order that repeats with the seed. */

@@ -46,7 +46,7 @@ const rollForm = ({dice, ctx}) =>
     }),
   );
 
-const gmOf = (play, table) => play.gms.find(gm => gm.id === table.gm_id);
+const asGm = id => ({id, timeZone: 'America/Sao_Paulo'});
 
 /** A member with one of their table's sessions, the sooner the likelier. */
 export const seatedAt = fits => play => {
@@ -86,13 +86,13 @@ export const TABLE_MOVES = {
       gms.find(gm =>
         tables.filter(is('open', 'full')).every(({gm_id}) => gm_id !== gm.id),
       ),
-    (play, gm) => createTable(play.ctx, gm, rollForm(play)),
+    (play, gm) => createTable(play.ctx, asGm(gm.id), rollForm(play)),
   ],
   edit: [
     4,
     liveTable,
     (play, table) =>
-      editTable(play.ctx, gmOf(play, table), table.id, rollForm(play)),
+      editTable(play.ctx, asGm(table.gm_id), table.id, rollForm(play)),
   ],
   close: [
     1,
