@@ -1,6 +1,7 @@
 import {expect} from '@playwright/test';
+import {untilLoaded} from '../support/browser/settle';
 import {shot, shotStates} from '../support/catalogue/shot';
-import {button} from '../support/hands';
+import {button, fill, hold, sees, tap} from '../support/hands';
 import {topCard} from '../support/steps';
 import {test} from '../support/test';
 
@@ -53,17 +54,24 @@ test('discover', async ({signIn, newUser, newTable, system}) => {
 
   await expect(topCard(page)).toBeVisible();
   await shot(page, 'card');
-  await button(page, 'Passar').click();
+  await tap(page, 'Pedir vaga');
+  // A toast stays for as long as a finger drags it.
+  await hold(page.getByText('Pedido de vaga enviado'), 0, 24);
+  await shot(page, 'toast', {toast: true});
+  await page.mouse.up();
   await shot(page, 'card-longest');
-  await button(page, 'Passar').click();
   await page.context().setOffline(true);
-  await shot(page, 'card-online-saved');
+  await tap(page, 'Passar');
+  await sees(page, '1 escolha na fila');
+  await shot(page, 'card-offline');
   await page.context().setOffline(false);
+  await untilLoaded(page);
 
-  await button(page, 'Filtros').click();
+  await tap(page, 'Filtros');
   await page.getByRole('tab', {name: 'Presencial'}).click();
+  await fill(page, 'Preço máximo', '40');
   await shot(page, 'filters');
-  await button(page, 'Ver mesas').click();
+  await tap(page, 'Ver mesas');
   await expect(button(page, /Presencial e online/)).toBeVisible();
   await shot(page, 'empty');
 

@@ -1,5 +1,6 @@
 import {openScreen} from '../support/browser/phone';
 import {shot, shotStates} from '../support/catalogue/shot';
+import {button, tap} from '../support/hands';
 import {test} from '../support/test';
 
 const LONGEST_NAMED_TOWN = '5105507';
@@ -10,13 +11,13 @@ test('saved alerts', async ({signIn, newUser, newTable}) => {
     profile: {cityId: LONGEST_NAMED_TOWN},
   });
   await shot(page, 'alerts-empty');
-  await page.getByRole('button', {name: 'Descobrir mesas'}).click();
+  await tap(page, 'Descobrir mesas');
   await shot(page, 'deck-offer');
 
   await newTable(await newUser(), {format: 'in_person'});
   await openScreen(page, 'TableMap');
-  await page.getByRole('button', {name: 'Me avise'}).click();
-  await page.getByRole('button', {name: 'Alerta ativo'}).waitFor();
+  await tap(page, 'Me avise');
+  await button(page, 'Alerta ativo').waitFor();
   await shot(page, 'map-saved');
 
   await api.post('/alerts', {

@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 import {movedBy} from '@vairolar/core/rules/geo';
 import {shot, shotStates} from '../support/catalogue/shot';
-import {button, drag} from '../support/hands';
+import {button, drag, tap} from '../support/hands';
 import {test} from '../support/test';
 
 const BELO_HORIZONTE = '3106200';
@@ -36,18 +36,18 @@ test('map', async ({signIn, newUser, newTable}) => {
 
   await expect(button(page, 'Permitir')).toBeVisible();
   await shot(page, 'location-denied');
-  await button(page, 'Ver lista').click();
+  await tap(page, 'Ver lista');
   await shot(page, 'list');
-  await button(page, 'Ver mapa').click();
+  await tap(page, 'Ver mapa');
 
   const {lat, lng} = movedBy(gm.me.city, -50, 45);
   await page.context().setGeolocation({latitude: lat, longitude: lng});
   await page.context().grantPermissions(['geolocation']);
-  await button(page, 'Permitir').click();
+  await tap(page, 'Permitir');
   await expect(button(page, 'Ver no mapa')).toBeVisible();
   await shot(page, 'empty');
 
-  await button(page, 'Ver no mapa').click();
+  await tap(page, 'Ver no mapa');
   await expect(button(page, 'O Trem das Almas')).toBeVisible();
   await drag(page.getByTestId('map'), 70, 0);
   await shot(page, 'panned');
