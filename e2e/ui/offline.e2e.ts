@@ -57,11 +57,11 @@ test('swipes made offline outlast a restart and go out once, in order, past a re
   await expect(topCard(page)).toContainText('Sobrando');
   await page.context().setOffline(true);
   await expect(
-    page.getByText(/Salvo (agora|há).*3 escolhas na fila/),
+    page.getByText(/Última atualização há.*3 escolhas na fila/),
   ).toBeVisible();
   await page.getByRole('tab', {name: 'Mapa'}).click();
   await expect(mapRow).toBeVisible();
-  await expect(page.getByText(/Salvo (agora|há)/)).toBeVisible();
+  await expect(page.getByText(/Última atualização há/)).toBeVisible();
 
   await seat(gm, await newUser(), filling);
   await openScreen(page, 'Settings');

@@ -115,7 +115,7 @@ test('tables stay readable offline, and an ended seat is forgotten once online',
   await sees(page, 'Horários em comum: 1/1');
 
   await openScreen(page, 'MyTables');
-  await sees(page, /^Salvo /);
+  await sees(page, /^Última atualização /);
   await page.context().setOffline(true);
   await tap(page, new RegExp(`^${table.title}`));
   await tap(page, 'Copiar endereço');

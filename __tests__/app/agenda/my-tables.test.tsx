@@ -160,7 +160,7 @@ test('after a cold start offline, the address is there, also in a table never op
 
   await restart({apiUrl: await stoppedServerUrl()});
   await press('My tables', 'tab');
-  await screen.findByText(/^Saved /);
+  await screen.findByText(/^Last updated /);
   await press(/A Maldição do Farol/);
 
   await screen.findByText(/appear as soon as the table loads/);

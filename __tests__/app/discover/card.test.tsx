@@ -80,7 +80,7 @@ test('filters are counted and kept, and a widening replaces them', async () => {
     );
 
   await press('Filters');
-  await type('Highest price', ' R$ 0 ');
+  await type('Maximum price', ' R$ 0 ');
   await press('Public venues only', 'switch');
   await press('Show tables');
   calls.length = 0;

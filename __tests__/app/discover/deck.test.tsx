@@ -187,7 +187,7 @@ test('after a cold start offline, the saved deck says its age and queues swipes'
   expect(screen.getByText('First')).toBeOnTheScreen();
   await screen.findByText("You're offline");
   await press('Request seat');
-  expect(screen.getByText(/^Saved .*1 swipe queued/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Last updated .*1 swipe queued/)).toBeOnTheScreen();
 
   await restart({apiUrl});
   await screen.findByText('Seat request sent');

@@ -1,3 +1,4 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {
   act,
   fireEventAsync,
@@ -9,7 +10,7 @@ import {testUser} from '../../support/app/test-user';
 import {cardOf} from '../discover/cards';
 import {press, restart, stoppedServerUrl} from '../shell/steps';
 
-const BANNER = 'Allow your location';
+const BANNER = 'Share your location';
 const CITY = {lat: testUser.city.lat, lng: testUser.city.lng};
 const AROUND_EAST = {north: -23.53, south: -23.57, east: -46.56, west: -46.6};
 const tables = [
@@ -55,9 +56,25 @@ test('allowed but with no fix, it shows the city with no banner and no skeleton'
   expect(screen.queryByRole('progressbar')).toBeNull();
 });
 
+test('a map that changes size frames the circle again, unless the user has panned away', async () => {
+  await openMap({status: 'no_fix'});
+  await screen.findByText('2 tables here');
+  const map = () => screen.getByTestId('map');
+  const movesAt = async (height: number) => {
+    const before = map().props.camera;
+    await fireEventAsync(map(), 'layout', {nativeEvent: {layout: {height}}});
+    return map().props.camera !== before;
+  };
+
+  expect(await movesAt(500)).toBe(true);
+  await fireEventAsync(map(), 'areaChange', AROUND_EAST);
+  await act(() => sleep(300));
+  expect(await movesAt(450)).toBe(false);
+});
+
 test('a dense area says that more exist, and zooming in narrows the list and the search', async () => {
   const {calls} = await openMap({status: 'no_fix'}, {more: true});
-  await screen.findByText(/More exist/);
+  await screen.findByText(/There are more/);
 
   await fireEventAsync(screen.getByTestId('map'), 'areaChange', AROUND_EAST);
   expect(screen.getByText('East')).toBeOnTheScreen();
@@ -95,7 +112,7 @@ test('an empty area names the nearest town with a table, and goes there', async 
   );
 
   await screen.findByText(/Campinas, SP, 84\skm away/);
-  await press('Show on the map');
+  await press('Show on map');
   await expectCentre(pin);
 });
 
@@ -133,6 +150,6 @@ test('after a cold start offline somewhere else, the saved list shows with its a
     east: -59.9,
     west: -60.1,
   });
-  expect(await screen.findByText(/^Saved /)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Last updated /)).toBeOnTheScreen();
   expect(screen.getByText('West')).toBeOnTheScreen();
 });

@@ -1,7 +1,13 @@
 import {act, screen} from '@testing-library/react-native';
 import palette from '@vairolar/core/palette.json';
 import {colorScheme} from 'nativewind';
-import {BackHandler, Platform, processColor, StyleSheet} from 'react-native';
+import {
+  BackHandler,
+  Dimensions,
+  Platform,
+  processColor,
+  StyleSheet,
+} from 'react-native';
 import {chooseLanguage} from '~/store/language';
 import {renderApp} from '../../support/app/render-app';
 import {press, restart} from './steps';
@@ -14,6 +20,18 @@ test('the role tab swaps the segments, and is remembered', async () => {
 
   expect(await screen.findByRole('tab', {name: 'Mesas'})).toBeSelected();
   expect(screen.queryByRole('tab', {name: 'Descobrir'})).toBeNull();
+});
+
+test('with large text, only the chosen segment shows its label, and all keep their names', async () => {
+  await renderApp();
+  expect(await screen.findByText('Minhas mesas')).toBeOnTheScreen();
+
+  await act(async () =>
+    Dimensions.set({window: {...Dimensions.get('window'), fontScale: 2}}),
+  );
+  expect(screen.getByText('Descobrir')).toBeOnTheScreen();
+  expect(screen.queryByText('Minhas mesas')).toBeNull();
+  expect(screen.getByRole('tab', {name: 'Minhas mesas'})).toBeOnTheScreen();
 });
 
 test("opening a GM's segment switches the role", async () => {

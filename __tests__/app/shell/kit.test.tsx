@@ -9,6 +9,8 @@ import ScreenBoundary from '~/component/States/ScreenBoundary';
 import TableRow from '~/component/TableRow';
 import Text from '~/component/Text';
 import {serverNow} from '~/store/clock';
+import {$online} from '~/store/connection';
+import {readCached, writeCached} from '~/store/query-cache';
 import {startDataLayer} from '../data/start-data-layer';
 import {press} from './steps';
 
@@ -55,7 +57,7 @@ test('a list shows its loading, failed, empty and offline states', async () => {
   await screen.rerenderAsync(
     list({data: [table], offline: true, savedAt: serverNow() - 150 * 60_000}),
   );
-  expect(screen.getByText('Saved 2 hours ago.')).toBeOnTheScreen();
+  expect(screen.getByText('Last updated 2 hours ago.')).toBeOnTheScreen();
   expect(await screen.findByRole('button')).toHaveTextContent(
     /O Farol.*Fri, 15 Jan at 19:00.*Manaus.*Free.*Full/,
   );
@@ -77,19 +79,38 @@ test('nothing is confirmed before its consequences have loaded', async () => {
   expect(confirm()).toBeEnabled();
 });
 
-test('a screen that crashes can be tried again', async () => {
-  const log = jest.spyOn(console, 'error').mockImplementation(() => {});
-  let reply = null;
-  const Fragile = () => <Text>{reply.title}</Text>;
+test('of two open sheets, a screen reader finds only the upper one', async () => {
   await renderAsync(
-    <ScreenBoundary>
-      <Fragile />
-    </ScreenBoundary>,
+    <SheetHost>
+      <ConfirmSheet open title="Lower" />
+      <ConfirmSheet open title="Upper" />
+    </SheetHost>,
   );
-  log.mockRestore();
-  expect(screen.getByText('Critical fumble!')).toBeOnTheScreen();
-
-  reply = table;
-  await press('Try again');
-  expect(screen.getByText('O Farol')).toBeOnTheScreen();
+  expect(screen.getByRole('heading')).toHaveTextContent('Upper');
 });
+
+test.each([
+  ['online, without', true],
+  ['offline, with', false],
+])(
+  'a screen that crashes can be tried again: %s the saved replies',
+  async (_, online) => {
+    $online.set(online);
+    writeCached('plain', '/deck', {data: table, savedAt: 0});
+    const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+    let reply = null;
+    const Fragile = () => <Text>{reply.title}</Text>;
+    await renderAsync(
+      <ScreenBoundary>
+        <Fragile />
+      </ScreenBoundary>,
+    );
+    log.mockRestore();
+    expect(screen.getByText('Critical fumble!')).toBeOnTheScreen();
+
+    reply = table;
+    await press('Try again');
+    expect(screen.getByText('O Farol')).toBeOnTheScreen();
+    expect(!readCached('plain', '/deck')).toBe(online);
+  },
+);

@@ -12,7 +12,9 @@ const FloatingAction = (props: Props) => {
   return (
     <KeyboardStickyView
       offset={{opened: bottom}}
-      style={[styles.dock, {bottom: bottom + 16}]}>
+      style={[styles.dock, {paddingBottom: bottom + 16}]}>
+      {/* Keeps half lines of the page from showing under the button. */}
+      <View className="absolute inset-x-0 bottom-0 top-7 bg-page" />
       <View className="w-full max-w-2xl self-center px-4">
         <Button fixed size="large" {...props} />
       </View>
@@ -21,7 +23,7 @@ const FloatingAction = (props: Props) => {
 };
 
 const styles = StyleSheet.create({
-  dock: {position: 'absolute', left: 0, right: 0},
+  dock: {position: 'absolute', left: 0, right: 0, bottom: 0},
 });
 
 export default FloatingAction;

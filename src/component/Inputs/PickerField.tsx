@@ -2,7 +2,7 @@ import CaretDown from '@phosphor-icons/core/assets/regular/caret-down.svg';
 import type {ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 import Touchable from '~/component/Button/Touchable';
-import Icon from '~/component/Icons/Icon';
+import TextIcon from '~/component/Icons/TextIcon';
 import Field, {type FieldProps} from '~/component/Inputs/Field';
 import Text from '~/component/Text';
 import type {Drawing} from '~/types/icon';
@@ -32,11 +32,11 @@ const PickerField = ({
         onPress();
       }}
       className={`flex-row items-center gap-2 rounded-control border bg-card p-3 ${field.error ? 'border-bad' : 'border-edge'}`}>
-      <Icon as={icon} tone="muted" />
+      <TextIcon as={icon} tone="muted" />
       <Text tone={text ? 'ink' : 'muted'} className="flex-1">
         {text || placeholder}
       </Text>
-      <Icon as={CaretDown} size={16} tone="muted" />
+      <TextIcon as={CaretDown} size={16} tone="muted" />
     </Touchable>
     {children}
   </Field>

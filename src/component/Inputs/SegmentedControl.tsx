@@ -41,7 +41,7 @@ const SegmentedControl = <Value extends string>({
             onPress={() => onChange(segment.value)}
             className="min-h-11 min-w-11 shrink grow py-[3px]">
             <View
-              className={`grow items-center justify-center rounded-md border px-1.5 ${selected ? 'border-line bg-card' : 'border-well bg-well'}`}>
+              className={`grow items-center justify-center rounded-md border px-1.5 ${selected ? 'border-line bg-raised' : 'border-well bg-well'}`}>
               {segment.icon && largeText && !selected ? (
                 <Icon as={segment.icon} size={26} tone="muted" />
               ) : (

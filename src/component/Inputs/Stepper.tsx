@@ -1,7 +1,7 @@
 import Minus from '@phosphor-icons/core/assets/regular/minus.svg';
 import Plus from '@phosphor-icons/core/assets/regular/plus.svg';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
 import IconButton from '~/component/Button/IconButton';
 import Field, {type FieldProps} from '~/component/Inputs/Field';
 import Text from '~/component/Text';
@@ -25,6 +25,12 @@ const Stepper = ({
   ...field
 }: Props) => {
   const {t} = useTranslation();
+  const stepBy = (change: number) => {
+    const next = Math.min(max, Math.max(min, value + change));
+    onChange(next);
+    AccessibilityInfo.announceForAccessibility(format(next));
+  };
+
   return (
     <Field {...field}>
       <View className="flex-row items-center gap-2 rounded-xl bg-card p-1.5">
@@ -33,12 +39,9 @@ const Stepper = ({
           variant="tonal"
           label={t('decrease', {label: field.label})}
           disabled={value <= min}
-          onPress={() => onChange(Math.max(min, value - step))}
+          onPress={() => stepBy(-step)}
         />
-        <Text
-          variant="heading"
-          aria-live="polite"
-          className="flex-1 text-center">
+        <Text variant="heading" className="flex-1 text-center">
           {format(value)}
         </Text>
         <IconButton
@@ -46,7 +49,7 @@ const Stepper = ({
           variant="tonal"
           label={t('increase', {label: field.label})}
           disabled={value >= max}
-          onPress={() => onChange(Math.min(max, value + step))}
+          onPress={() => stepBy(step)}
         />
       </View>
     </Field>

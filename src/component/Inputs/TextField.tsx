@@ -6,6 +6,7 @@ import {useState} from 'react';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import Icon from '~/component/Icons/Icon';
 import Field, {type FieldProps} from '~/component/Inputs/Field';
+import {useLargeText} from '~/component/large-text';
 import Text from '~/component/Text';
 import type {Drawing} from '~/types/icon';
 import {usePalette} from '~/utils/palette';
@@ -33,6 +34,7 @@ const TextField = ({
   ...rest
 }: Props) => {
   const palette = usePalette();
+  const largeText = useLargeText();
   const [focused, setFocused] = useState(false);
   // A sheet moves clear of the keyboard only for its own kind of input.
   const Input = useBottomSheetInternal(true) ? BottomSheetTextInput : TextInput;
@@ -46,7 +48,7 @@ const TextField = ({
       counter={limit ? `${[...value].length}/${limit}` : undefined}>
       <View
         className={`flex-row items-center gap-2 rounded-control bg-card ${focused ? 'border-2 px-[11px] py-0' : 'border px-3 py-px'} ${error ? 'border-bad' : border}`}>
-        {icon && <Icon as={icon} tone="muted" />}
+        {icon && !largeText && <Icon as={icon} tone="muted" />}
         {prefix ? <Text tone="muted">{prefix}</Text> : null}
         <Input
           aria-label={label}

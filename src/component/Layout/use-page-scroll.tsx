@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {RefreshControl, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {FIXED_TEXT_SCALE} from '~/component/large-text';
 import {usePalette} from '~/utils/palette';
 
 const ACTION_HEIGHT = 56;
@@ -16,7 +17,8 @@ export const usePageScroll = (
   const {fontScale} = useWindowDimensions();
   const [refreshing, setRefreshing] = useState(false);
   const actionRoom = hasAction
-    ? ACTION_HEIGHT * Math.max(1, fontScale) + GUTTER
+    ? ACTION_HEIGHT * Math.min(Math.max(1, fontScale), FIXED_TEXT_SCALE) +
+      GUTTER
     : 0;
 
   return {

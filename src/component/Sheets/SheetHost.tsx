@@ -8,7 +8,8 @@ type Props = {children: ReactNode};
 
 const SheetHost = ({children}: Props) => {
   const sheets = Object.entries(useStore($sheets));
-  const covered = sheets.some(([, sheet]) => sheet.open);
+  const topId = sheets.filter(([, sheet]) => sheet.open).pop()?.[0];
+  const covered = topId !== undefined;
   return (
     <>
       <View
@@ -19,7 +20,12 @@ const SheetHost = ({children}: Props) => {
         {children}
       </View>
       {sheets.map(([id, {opening, ...sheet}]) => (
-        <SheetPanel key={id + opening} id={id} {...sheet} />
+        <SheetPanel
+          key={id + opening}
+          id={id}
+          onTop={id === topId}
+          {...sheet}
+        />
       ))}
     </>
   );

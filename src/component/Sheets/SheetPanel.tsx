@@ -15,14 +15,17 @@ import {removeSheet, type SheetProps} from '~/store/sheets';
 const FULL_HEIGHT = ['100%'];
 const CLOSE_MS = 200;
 
+type Props = SheetProps & {id: string; onTop: boolean};
+
 const SheetPanel = ({
   id,
+  onTop,
   open,
   onClose,
   title,
   tall,
   children,
-}: SheetProps & {id: string}) => {
+}: Props) => {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
@@ -39,7 +42,7 @@ const SheetPanel = ({
 
   return (
     <View
-      aria-hidden={!open}
+      aria-hidden={!onTop}
       pointerEvents={open ? 'auto' : 'box-only'}
       className="absolute inset-0">
       <BottomSheet

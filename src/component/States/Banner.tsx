@@ -35,6 +35,7 @@ const Banner = ({text, title, tone = 'accent', icon, action, fixed}: Props) => {
 
   return (
     <View
+      collapsable={false}
       aria-live="polite"
       className={`flex-row gap-2.5 rounded-xl px-3 ${fixed ? 'items-center py-1.5' : 'items-start py-3'} ${TINTS[tone]}`}>
       <TextIcon as={icon ?? TONE_ICONS[tone]} tone={tone} />

@@ -4,6 +4,8 @@ import {Component, type ReactNode} from 'react';
 import {View} from 'react-native';
 import Button from '~/component/Button/Button';
 import EmptyState from '~/component/States/EmptyState';
+import {$online} from '~/store/connection';
+import {forgetReplies} from '~/store/query-cache';
 
 type Props = {children: ReactNode};
 
@@ -13,12 +15,20 @@ class ScreenBoundary extends Component<Props, {crashed: boolean}> {
 
   static getDerivedStateFromError = () => ({crashed: true});
 
+  retry = () => {
+    // The cause may be a reply that an older version saved. Offline, none could be replaced.
+    if ($online.get()) {
+      forgetReplies(() => true);
+    }
+    this.setState({crashed: false});
+  };
+
   render() {
     if (!this.state.crashed) {
       return this.props.children;
     }
     return (
-      <View className="w-full max-w-2xl flex-1 justify-center self-center p-4">
+      <View className="w-full max-w-2xl grow justify-center self-center p-4">
         <EmptyState
           icon={DiceOne}
           title={t('problems.crashed')}
@@ -26,7 +36,7 @@ class ScreenBoundary extends Component<Props, {crashed: boolean}> {
           <Button
             variant="tonal"
             label={t('buttons.retry')}
-            onPress={() => this.setState({crashed: false})}
+            onPress={this.retry}
           />
         </EmptyState>
       </View>

@@ -1,4 +1,6 @@
 import WifiSlash from '@phosphor-icons/core/assets/regular/wifi-slash.svg';
+import {min} from 'date-fns/min';
+import {subMinutes} from 'date-fns/subMinutes';
 import {useTranslation} from 'react-i18next';
 import Banner from '~/component/States/Banner';
 import {useNow} from '~/store/clock';
@@ -20,8 +22,11 @@ const StaleBanner = ({
 }: Props) => {
   const {t} = useTranslation();
   const now = useNow();
+  // "Updated just now" would belie the title.
   const age = savedAt
-    ? t('savedAgo', {when: formatRelative(savedAt, now)})
+    ? t('lastUpdated', {
+        when: formatRelative(min([savedAt, subMinutes(now, 1)]), now),
+      })
     : t('problems.outOfDate');
   return (
     <Banner

@@ -8,6 +8,7 @@ import IconButton from '~/component/Button/IconButton';
 import Chip from '~/component/Chip';
 import Icon from '~/component/Icons/Icon';
 import SystemEmblem from '~/component/Icons/SystemEmblem';
+import {useLargeText} from '~/component/large-text';
 import Card from '~/component/Layout/Card';
 import Fact from '~/component/Rows/Fact';
 import Text from '~/component/Text';
@@ -17,6 +18,7 @@ type Props = {alert: Alert; busy: boolean; onRemove: () => void};
 
 const AlertCard = ({alert, busy, onRemove}: Props) => {
   const {t} = useTranslation('alerts');
+  const largeText = useLargeText();
   const {system, city, maxKm, minPriceCents, maxPriceCents} = alert;
   const name = system?.name ?? t('mySystems');
   const format = t(alert.format ? `formats.${alert.format}` : 'anyFormat');
@@ -27,17 +29,18 @@ const AlertCard = ({alert, busy, onRemove}: Props) => {
     alert.beginnersWelcome && t('beginnersWelcome'),
     alert.publicVenue && t('venues.public'),
   ].filter(label => typeof label === 'string');
+  const emblem = system ? (
+    <SystemEmblem systemId={system.id} size={44} />
+  ) : (
+    <View className="h-11 w-11 items-center justify-center rounded-xl bg-accent-tint">
+      <Icon as={BellRinging} size={24} tone="accent" />
+    </View>
+  );
 
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        {system ? (
-          <SystemEmblem systemId={system.id} size={44} />
-        ) : (
-          <View className="h-11 w-11 items-center justify-center rounded-xl bg-accent-tint">
-            <Icon as={BellRinging} size={24} tone="accent" />
-          </View>
-        )}
+        {!largeText && emblem}
         <View className="flex-1">
           <Text variant="strong">{name}</Text>
           <Text variant="small" tone="muted">

@@ -47,6 +47,7 @@ const DeckActions = ({
         <Icon as={X} size={24} tone={canDecide ? 'ink' : 'muted'} />
       </Touchable>
       <Button
+        fixed
         size="large"
         icon={HandWaving}
         label={t('request')}

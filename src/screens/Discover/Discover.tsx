@@ -7,7 +7,7 @@ import CardStack from '~/screens/Discover/Card/CardStack';
 import DeckActions from '~/screens/Discover/DeckActions';
 import DeckGround from '~/screens/Discover/DeckGround';
 import FilterSheet from '~/screens/Discover/Filters/FilterSheet';
-import StaleStrip from '~/screens/Discover/StaleStrip';
+import StaleTablesBanner from '~/screens/Discover/StaleTablesBanner';
 import {useDecisions} from '~/screens/Discover/use-decisions';
 import {$filters, countFilters} from '~/store/finding/filters';
 import {locate} from '~/store/finding/position';
@@ -27,7 +27,7 @@ const Discover = () => {
   return (
     <View className="flex-1 overflow-hidden">
       <View className="w-full max-w-lg flex-1 self-center px-3">
-        <StaleStrip query={deck.query} />
+        <StaleTablesBanner query={deck.query} />
         <View className="z-10 flex-1">
           {deck.cards.length === 0 && (
             <DeckGround

@@ -7,6 +7,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Avatar from '~/component/Avatar';
+import {useLargeText} from '~/component/large-text';
 import Card from '~/component/Layout/Card';
 import LinkRow from '~/component/Rows/LinkRow';
 import RowGroup from '~/component/Rows/RowGroup';
@@ -27,6 +28,7 @@ type Props = {open: boolean; onClose: () => void};
 const MenuSheet = ({open, onClose}: Props) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const largeText = useLargeText();
   const me = useStore($me);
 
   return (
@@ -34,7 +36,7 @@ const MenuSheet = ({open, onClose}: Props) => {
       <Card>
         {me && (
           <View className="flex-row items-center gap-3">
-            <Avatar person={me} size={52} />
+            {!largeText && <Avatar person={me} size={52} />}
             <View className="flex-1">
               <Text variant="heading">{me.displayName}</Text>
               <Text variant="small" tone="muted" numberOfLines={1}>

@@ -1,5 +1,5 @@
 import CalendarDots from '@phosphor-icons/core/assets/regular/calendar-dots.svg';
-import Cards from '@phosphor-icons/core/assets/regular/cards.svg';
+import Compass from '@phosphor-icons/core/assets/regular/compass.svg';
 import MapTrifold from '@phosphor-icons/core/assets/regular/map-trifold.svg';
 import type {Role} from '~/store/account';
 import type {Drawing} from '~/types/icon';
@@ -16,7 +16,7 @@ export const SEGMENT_SCREENS = {
 
 /** A player's three labels do not fit the header in large text. */
 export const SEGMENT_ICONS: Partial<Record<Segment, Drawing>> = {
-  Discover: Cards,
+  Discover: Compass,
   TableMap: MapTrifold,
   MyTables: CalendarDots,
 };

@@ -12,6 +12,7 @@ import MapList from '~/screens/Map/MapList';
 import MapSheet from '~/screens/Map/MapSheet';
 import MapSummary from '~/screens/Map/MapSummary';
 import RadiusSlider from '~/screens/Map/RadiusSlider';
+import {useCamera} from '~/screens/Map/use-camera';
 import {useMapSearch} from '~/screens/Map/use-map-search';
 import {STOPS, useSheetLayout} from '~/screens/Map/use-sheet-layout';
 import {runtime} from '~/store/runtime';
@@ -50,6 +51,7 @@ const MapAround = ({city}: Props) => {
     table => listsAll || !area || isInside(area, table),
   );
   const proposed = area && searchFor(area, search);
+  const camera = useCamera(settled, layout.mapHeight, Boolean(proposed));
 
   const open = (tableId: string) =>
     navigation.navigate('TableDetail', {tableId});
@@ -82,7 +84,7 @@ const MapAround = ({city}: Props) => {
           <>
             <MapView
               accessibilityLabel={t('name')}
-              camera={settled}
+              camera={camera}
               circle={search}
               pins={pins}
               bottomInset={layout.covered}

@@ -4,8 +4,8 @@ import type {City} from '@vairolar/core/api/finding/catalog';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import StaleStrip from '~/screens/Discover/StaleStrip';
-import StatusStrip from '~/screens/Discover/StatusStrip';
+import Banner from '~/component/States/Banner';
+import StaleTablesBanner from '~/screens/Discover/StaleTablesBanner';
 import {runtime} from '~/store/runtime';
 import type {LocationAnswer} from '~/types/device';
 import type {Query} from '~/types/query';
@@ -34,31 +34,36 @@ const MapBanners = ({
 
   return (
     <View className="w-full max-w-2xl self-center px-3">
-      <StaleStrip query={query} />
+      <StaleTablesBanner query={query} />
       {denied && (
-        <StatusStrip
-          tone="accent"
-          icon={GpsSlash}
-          title={t('denied')}
-          text={t('showingCity', {city: city.name})}
-          action={
-            deniedAgain
-              ? {
-                  label: t('openSettings'),
-                  onPress: runtime().device.openSettings,
-                }
-              : {label: t('allow'), onPress: allow}
-          }
-        />
+        <View className="pb-2">
+          <Banner
+            fixed
+            icon={GpsSlash}
+            title={t('denied')}
+            text={t('showingCity', {city: city.name})}
+            action={
+              deniedAgain
+                ? {
+                    label: t('openSettings'),
+                    onPress: runtime().device.openSettings,
+                  }
+                : {label: t('allow'), onPress: allow}
+            }
+          />
+        </View>
       )}
       {viewFailed && (
-        <StatusStrip
-          tone="warn"
-          icon={MapTrifold}
-          title={t('viewFailed')}
-          text={t('viewFailedHint')}
-          action={{label: t('buttons.retry'), onPress: onRetryView}}
-        />
+        <View className="pb-2">
+          <Banner
+            fixed
+            tone="warn"
+            icon={MapTrifold}
+            title={t('viewFailed')}
+            text={t('viewFailedHint')}
+            action={{label: t('buttons.retry'), onPress: onRetryView}}
+          />
+        </View>
       )}
     </View>
   );

@@ -13,6 +13,7 @@ const MapButtons = ({bottom, onSearchHere, onFindMe}: Props) => {
     <>
       {onSearchHere && (
         <Button
+          fixed
           icon={MagnifyingGlass}
           label={t('searchHere')}
           onPress={onSearchHere}

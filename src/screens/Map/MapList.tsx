@@ -1,13 +1,14 @@
 import {useBottomSheetScrollableCreator} from '@gorhom/bottom-sheet';
+import WifiSlash from '@phosphor-icons/core/assets/regular/wifi-slash.svg';
 import {FlashList} from '@shopify/flash-list';
 import type {MapTable} from '@vairolar/core/api/finding/deck';
 import type {Point} from '@vairolar/core/rules/geo';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {MapSearch, useMapTables} from '~/api/finding/map-api';
 import RowsSkeleton from '~/component/Skeletons/RowsSkeleton';
 import Banner from '~/component/States/Banner';
-import {useTranslation} from 'react-i18next';
 import EmptyMap from '~/screens/Map/EmptyMap';
 import MapRow from '~/screens/Map/MapRow';
 
@@ -31,6 +32,7 @@ const MapList = ({query, tables, home, maxHeight, onOpen, onSteer}: Props) => {
   const unanswered = error ? (
     <Banner
       tone="warn"
+      icon={offline ? WifiSlash : undefined}
       title={t(offline ? 'problems.offline' : 'problems.notLoaded')}
       text={offline ? t('problems.offlineHint') : error.message}
       action={{label: t('buttons.retry'), onPress: refresh}}

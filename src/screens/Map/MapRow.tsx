@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Touchable from '~/component/Button/Touchable';
 import SystemEmblem from '~/component/Icons/SystemEmblem';
+import {useLargeText} from '~/component/large-text';
 import Text from '~/component/Text';
 import {formatInstant} from '~/utils/dates';
 import {
@@ -23,21 +24,18 @@ type Props = {
 /** Short enough to show whole under the map of a small phone. */
 const MapRow = ({table, home, onPress}: Props) => {
   const {t} = useTranslation();
+  const largeText = useLargeText();
   const when = table.nextSessionAt
     ? formatInstant(table.nextSessionAt, table.utcOffsetMin)
     : t('noNextSession');
   return (
     <Touchable
       onPress={onPress}
-      className="flex-row items-center gap-3 rounded-xl bg-card p-3">
-      <SystemEmblem systemId={table.systemId} />
+      className="flex-row gap-3 rounded-xl bg-card p-3">
+      {!largeText && <SystemEmblem systemId={table.systemId} />}
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <Text
-            variant="caption"
-            tone="muted"
-            numberOfLines={1}
-            className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="caption" tone="muted" className="shrink">
             {table.system.name}
           </Text>
           <Text variant="label" tone="accent">
@@ -47,7 +45,7 @@ const MapRow = ({table, home, onPress}: Props) => {
         <Text variant="strong">{table.title}</Text>
         <Text
           variant="small"
-          tone="muted">{`${when} · ${tableSeats(table)}`}</Text>
+          tone="muted">{`${when}\u00A0· ${tableSeats(table)}`}</Text>
         <Text variant="small" tone="muted">
           {`${formatDistance(distanceKm(home, table))} · ${tableWhere(table)}`}
         </Text>

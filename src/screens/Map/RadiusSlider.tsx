@@ -2,6 +2,7 @@ import Slider from '@react-native-community/slider';
 import {MAX_MAP_RADIUS_KM} from '@vairolar/core/api/finding/deck';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {FIXED_TEXT_SCALE} from '~/component/large-text';
 import Text from '~/component/Text';
 import {formatDistance} from '~/utils/labels';
 import {usePalette} from '~/utils/palette';
@@ -13,7 +14,10 @@ const RadiusSlider = ({value, onChange}: Props) => {
   const palette = usePalette();
   return (
     <View className="flex-row items-center gap-3">
-      <Text variant="label" tone="muted">
+      <Text
+        variant="label"
+        tone="muted"
+        maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
         {t('radius')}
       </Text>
       <Slider
@@ -33,7 +37,10 @@ const RadiusSlider = ({value, onChange}: Props) => {
         thumbTintColor={palette.accent}
         style={styles.slider}
       />
-      <Text variant="label" className="min-w-12 text-right">
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+        className="min-w-12 text-right">
         {formatDistance(value)}
       </Text>
     </View>

@@ -30,6 +30,7 @@ export const useSheetLayout = () => {
     stop,
     setStop,
     covered: stop === STOPS.low ? low : middle,
+    mapHeight: room - middle,
     listHeight: room - HANDLE_HEIGHT - header,
     measureRoom: measure(setRoom),
     measureHeader: measure(setHeader),

@@ -46,18 +46,20 @@ const SystemSearch = ({onPick, canAdd = true}: Props) => {
         onChange={setTyped}
       />
       <QueryView query={systems} skeleton={<LinesSkeleton />}>
-        {({items}) => (
-          <RowGroup>
-            {items.map(system => (
-              <LinkRow
-                key={system.id}
-                leading={<SystemEmblem systemId={system.id} size={32} />}
-                label={system.name}
-                onPress={() => onPick(system)}
-              />
-            ))}
-          </RowGroup>
-        )}
+        {({items}) =>
+          items.length > 0 && (
+            <RowGroup>
+              {items.map(system => (
+                <LinkRow
+                  key={system.id}
+                  leading={<SystemEmblem systemId={system.id} size={32} />}
+                  label={system.name}
+                  onPress={() => onPick(system)}
+                />
+              ))}
+            </RowGroup>
+          )
+        }
       </QueryView>
       {canAdd && isNew && (
         <Button

@@ -42,6 +42,12 @@ global.performance.now = () => Date.now();
 
 require('react-native-reanimated').setUpTests();
 
+// The preset's phone has its text at twice the size.
+beforeEach(() => {
+  const {Dimensions} = require('react-native');
+  Dimensions.set({window: {...Dimensions.get('window'), fontScale: 1}});
+});
+
 // Under test, NativeWind leaves React Native's own components unregistered.
 require('react-native-css-interop/dist/runtime/components');
 

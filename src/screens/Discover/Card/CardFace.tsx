@@ -11,13 +11,13 @@ const ROOMY_HEIGHT = 800;
 type Props = {table: TableCard};
 
 const CardFace = ({table}: Props) => {
-  const {height, fontScale} = useWindowDimensions();
-  const roomy = height >= ROOMY_HEIGHT;
-  const lines = Math.round((roomy ? 2 : 1) * Math.max(1, fontScale));
+  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
+  const lines = roomy ? 2 : 1;
   return (
     <>
       <CardHeader table={table} roomy={roomy} />
-      <View className={`px-4 ${roomy ? 'gap-4 py-5' : 'gap-2.5 py-3'}`}>
+      <View
+        className={`px-4 ${roomy ? 'gap-4 pb-3 pt-5' : 'gap-2.5 pb-1 pt-3'}`}>
         <CardFacts table={table} lines={lines} />
         <View className="h-px bg-line" />
         <CardMatch table={table} />

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Avatar from '~/component/Avatar';
 import Chip from '~/component/Chip';
+import {useLargeText} from '~/component/large-text';
 import SystemBanner from '~/component/Tables/SystemBanner';
 import Text from '~/component/Text';
 import {LEVEL_ICONS} from '~/data/play-icons';
@@ -15,6 +16,8 @@ type Props = {table: TableCard; roomy: boolean};
 
 const CardHeader = ({table, roomy}: Props) => {
   const {t} = useTranslation('discover');
+  const largeText = useLargeText();
+  const lines = largeText ? undefined : 1;
   const {title, minPlayers, priceCents} = table;
   return (
     <View className="grow">
@@ -22,7 +25,7 @@ const CardHeader = ({table, roomy}: Props) => {
         <Text
           variant="caption"
           tone="white"
-          numberOfLines={1}
+          numberOfLines={lines}
           className="uppercase tracking-wider">
           {table.system.name}
         </Text>
@@ -32,12 +35,12 @@ const CardHeader = ({table, roomy}: Props) => {
           {title}
         </Text>
         <View className="flex-row flex-wrap items-center gap-2">
-          <Avatar person={table.gm} size={28} />
+          {!largeText && <Avatar person={table.gm} size={28} />}
           <Text
             variant="small"
             tone="white"
-            numberOfLines={1}
-            className="min-w-24 flex-1">
+            numberOfLines={lines}
+            className={largeText ? 'w-full' : 'min-w-24 flex-1'}>
             {t('card.gm', {name: personName(table.gm)})}
           </Text>
           {table.beginnersWelcome && (
@@ -51,18 +54,20 @@ const CardHeader = ({table, roomy}: Props) => {
           )}
         </View>
       </SystemBanner>
-      <View className="absolute inset-x-3 top-3 flex-row items-start justify-between gap-2">
-        <CornerTag
-          text={tableSeats(table)}
-          note={
-            minPlayers ? t('card.minPlayers', {count: minPlayers}) : undefined
-          }
-        />
-        <CornerTag
-          text={formatPrice(priceCents)}
-          note={priceCents ? t('card.perSession') : undefined}
-        />
-      </View>
+      {!largeText && (
+        <View className="absolute inset-x-3 top-3 flex-row items-start justify-between gap-2">
+          <CornerTag
+            text={tableSeats(table)}
+            note={
+              minPlayers ? t('card.minPlayers', {count: minPlayers}) : undefined
+            }
+          />
+          <CornerTag
+            text={formatPrice(priceCents)}
+            note={priceCents ? t('card.perSession') : undefined}
+          />
+        </View>
+      )}
     </View>
   );
 };

@@ -4,6 +4,7 @@ import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Chip from '~/component/Chip';
+import {useLargeText} from '~/component/large-text';
 import {STYLE_ICONS} from '~/data/play-icons';
 import ScoreRing from '~/screens/Discover/Card/ScoreRing';
 import {slotName} from '~/utils/week';
@@ -17,6 +18,7 @@ const CardMatch = ({
   table: {score, slots, sharedSlots, styles, sharedStyles},
 }: Props) => {
   const {t} = useTranslation('discover');
+  const largeText = useLargeText();
   const named = sharedSlots.slice(0, NAMED_SLOTS);
   const names = named.map(slot => slotName(slot, 'short')).join(', ');
   const sharedTimes =
@@ -49,11 +51,13 @@ const CardMatch = ({
 
   return (
     <View
+      accessible
       role="img"
       aria-label={spoken}
-      className="flex-row items-center gap-3">
+      className={`gap-3 ${largeText ? 'flex-col items-start' : 'flex-row items-center'}`}>
       <ScoreRing score={score} />
-      <View className="flex-1 flex-row flex-wrap gap-1">
+      <View
+        className={`flex-row flex-wrap gap-1 ${largeText ? 'w-full' : 'flex-1'}`}>
         {reasons.map(({label, icon, shared}) => (
           <Chip
             key={label}

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import Text from '~/component/Text';
 import {usePalette} from '~/utils/palette';
@@ -20,9 +20,10 @@ type Props = {score: number};
 const ScoreRing = ({score}: Props) => {
   const {t} = useTranslation('discover');
   const palette = usePalette();
+  const side = SIZE * useWindowDimensions().fontScale;
   return (
     <View>
-      <Svg width={SIZE} height={SIZE}>
+      <Svg width={side} height={side} viewBox={`0 0 ${SIZE} ${SIZE}`}>
         <Circle {...RING} stroke={palette.well} />
         <Circle
           {...RING}
@@ -33,13 +34,11 @@ const ScoreRing = ({score}: Props) => {
         />
       </Svg>
       <View className="absolute inset-0 items-center justify-center">
-        <Text variant="heading" allowFontScaling={false}>
-          {score}
-        </Text>
+        <Text variant="heading">{score}</Text>
         <Text
           variant="caption"
           tone="muted"
-          allowFontScaling={false}
+
           className="-mt-1.5 pb-0.5">
           {t('match.name')}
         </Text>

@@ -39,7 +39,8 @@ const SwipeCard = ({table, place, decisions, onOpen}: Props) => {
         aria-hidden={place !== 'top'}
         pointerEvents={place === 'top' ? 'auto' : 'none'}
         style={[StyleSheet.absoluteFill, style]}>
-        <View className="flex-1 overflow-hidden rounded-2xl border border-line bg-card">
+        {/* Its foot stays blank, as it shows under the top card. */}
+        <View className="flex-1 overflow-hidden rounded-2xl border border-line bg-card pb-2">
           {/* It scrolls only when large text or a short screen leaves no room. */}
           <ScrollView
             alwaysBounceVertical={false}

@@ -7,6 +7,7 @@ import IconButton from '~/component/Button/IconButton';
 import Field from '~/component/Inputs/Field';
 import SegmentedControl from '~/component/Inputs/SegmentedControl';
 import TextField from '~/component/Inputs/TextField';
+import Columns from '~/component/Layout/Columns';
 import RowGroup from '~/component/Rows/RowGroup';
 import SwitchRow from '~/component/Rows/SwitchRow';
 import {ANY, useFilterForm} from '~/screens/Discover/Filters/use-filter-form';
@@ -35,7 +36,7 @@ const FilterForm = ({onDone}: Props) => {
             {...form.field('system')}
             canAdd={false}
             label={t('filters.system')}
-            placeholder={t('filters.mySystems')}
+            placeholder={t('widen.system')}
           />
         </View>
         {form.values.system && (
@@ -69,19 +70,18 @@ const FilterForm = ({onDone}: Props) => {
           ]}
         />
       </Field>
-      <View className="flex-row gap-3">
+      <Columns>
         {(['minPrice', 'maxPrice'] as const).map(end => (
-          <View key={end} className="flex-1">
-            <TextField
-              {...form.field(end)}
-              label={t(`filters.${end}`)}
-              placeholder={t(`filters.${end}Blank`)}
-              prefix="R$"
-              inputMode="decimal"
-            />
-          </View>
+          <TextField
+            key={end}
+            {...form.field(end)}
+            label={t(`filters.${end}`)}
+            placeholder={t(`filters.${end}Blank`)}
+            prefix={form.values[end] && 'R$'}
+            inputMode="decimal"
+          />
         ))}
-      </View>
+      </Columns>
       <RowGroup>
         <SwitchRow
           {...form.field('beginnersWelcome')}
@@ -92,7 +92,7 @@ const FilterForm = ({onDone}: Props) => {
           label={t('filters.publicVenue')}
         />
       </RowGroup>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap-reverse justify-center gap-2">
         <Button
           size="large"
           variant="quiet"
@@ -103,7 +103,7 @@ const FilterForm = ({onDone}: Props) => {
           size="large"
           label={t('filters.apply')}
           onPress={form.submit}
-          className="flex-1"
+          className="grow"
         />
       </View>
     </>
