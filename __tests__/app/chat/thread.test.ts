@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {chatRows} from '~/screens/Chat/chat-rows';
-import {linksIn} from '~/screens/Chat/links';
+import {linksIn} from '~/utils/links';
 import {
   EMPTY_THREAD,
   lastPageOf,

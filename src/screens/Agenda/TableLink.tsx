@@ -3,8 +3,7 @@ import type {PastSession} from '@vairolar/core/api/tables/agenda';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import Touchable from '~/component/Button/Touchable';
-import SystemEmblem from '~/component/Icons/SystemEmblem';
-import Text from '~/component/Text';
+import TableName from '~/component/Tables/TableName';
 
 type Props = {
   table: PastSession['table'];
@@ -21,16 +20,8 @@ const TableLink = ({table, detail, disabled, children}: Props) => {
       <Touchable
         disabled={disabled}
         onPress={() => navigate('TableDetail', {tableId: table.id})}
-        className="flex-1 flex-row items-center gap-3 py-3 pl-4">
-        <SystemEmblem systemId={table.systemId} size={44} />
-        <View className="flex-1">
-          <Text variant="strong" numberOfLines={2}>
-            {table.title}
-          </Text>
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        </View>
+        className="flex-1 py-3 pl-4">
+        <TableName table={table} detail={detail} />
       </Touchable>
       {children}
     </View>

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import Touchable from '~/component/Button/Touchable';
 import Text from '~/component/Text';
 import type {ChatRow} from '~/screens/Chat/chat-rows';
-import {splitAtLinks} from '~/screens/Chat/links';
+import {splitAtLinks} from '~/utils/links';
 import {formatInstant} from '~/utils/dates';
 import {haptic} from '~/utils/haptics';
 import {personName} from '~/utils/labels';

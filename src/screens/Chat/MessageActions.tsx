@@ -7,12 +7,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {useAction} from '~/api/use-action';
+import ActionRow from '~/component/Rows/ActionRow';
 import LinkRow from '~/component/Rows/LinkRow';
 import RowGroup from '~/component/Rows/RowGroup';
 import Sheet from '~/component/Sheets/Sheet';
 import Text from '~/component/Text';
 import type {ChatRow} from '~/screens/Chat/chat-rows';
-import {linksIn} from '~/screens/Chat/links';
+import {linksIn} from '~/utils/links';
 import SafetyRows from '~/screens/Trust/Safety/SafetyRows';
 import {removeFromOutbox, type Unsent} from '~/store/messages/outbox';
 import {copyText} from '~/utils/copy-text';
@@ -47,19 +48,19 @@ const MessageActions = ({row, onClose, onResend}: Props) => {
       {message && (
         <RowGroup>
           {message.status === 'failed' && (
-            <LinkRow
+            <ActionRow
               icon={ArrowClockwise}
               label={t('resend')}
               onPress={closing(() => onResend(message))}
             />
           )}
-          <LinkRow
+          <ActionRow
             icon={Copy}
             label={t('copyText')}
             onPress={closing(() => copyText(message.body))}
           />
           {linksIn(message.body).map(url => (
-            <LinkRow
+            <ActionRow
               key={url}
               icon={ArrowSquareOut}
               label={t('openLink')}
@@ -77,7 +78,7 @@ const MessageActions = ({row, onClose, onResend}: Props) => {
             />
           ) : null}
           {message.status === 'failed' && (
-            <LinkRow
+            <ActionRow
               danger
               icon={Trash}
               label={t('discard')}

@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {signOut} from '~/api/accounts/accounts-api';
 import {useAction} from '~/api/use-action';
-import LinkRow from '~/component/Rows/LinkRow';
+import ActionRow from '~/component/Rows/ActionRow';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
 
 type Props = {where: 'here' | 'everywhere'};
@@ -16,7 +16,7 @@ const SignOutRow = ({where}: Props) => {
   const leave = useAction(() => signOut({everywhere}));
   return (
     <>
-      <LinkRow
+      <ActionRow
         icon={everywhere ? Devices : SignOut}
         label={t(`signOut.${where}.label`)}
         onPress={() => setAsking(true)}

@@ -5,7 +5,7 @@ import {acceptRequest, declineRequest} from '~/api/tables/gm-api';
 import {useAction} from '~/api/use-action';
 import Button from '~/component/Button/Button';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
-import {useConfirmation} from '~/screens/Gm/Parts/use-confirmation';
+import {useConfirmation} from '~/api/use-confirmation';
 import {haptic} from '~/utils/haptics';
 import {personName} from '~/utils/labels';
 import {toast} from '~/utils/toast';

@@ -6,7 +6,7 @@ import {cancelSession, useCancellationRefund} from '~/api/tables/gm-api';
 import LinkRow from '~/component/Rows/LinkRow';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
 import RefundNote from '~/screens/Gm/Parts/RefundNote';
-import {useConfirmation} from '~/screens/Gm/Parts/use-confirmation';
+import {useConfirmation} from '~/api/use-confirmation';
 
 type Props = {
   table: TableCard;

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {confirmSession} from '~/api/tables/seats-api';
 import FloatingAction from '~/component/Button/FloatingAction';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
-import {useConfirmation} from '~/screens/Gm/Parts/use-confirmation';
+import {useConfirmation} from '~/api/use-confirmation';
 import {formatMoney} from '~/utils/labels';
 
 type Props = {session: GmSession};

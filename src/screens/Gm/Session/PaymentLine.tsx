@@ -5,7 +5,7 @@ import {refundAsFavour} from '~/api/tables/gm-api';
 import Touchable from '~/component/Button/Touchable';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
 import Text from '~/component/Text';
-import {useConfirmation} from '~/screens/Gm/Parts/use-confirmation';
+import {useConfirmation} from '~/api/use-confirmation';
 import {formatMoney} from '~/utils/labels';
 
 type Props = {

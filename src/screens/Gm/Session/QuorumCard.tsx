@@ -7,7 +7,7 @@ import Button from '~/component/Button/Button';
 import Card from '~/component/Layout/Card';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
 import Text from '~/component/Text';
-import {useConfirmation} from '~/screens/Gm/Parts/use-confirmation';
+import {useConfirmation} from '~/api/use-confirmation';
 import {formatInstant} from '~/utils/dates';
 
 type Props = {table: TableCard; session: GmSession};

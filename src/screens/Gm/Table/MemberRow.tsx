@@ -11,7 +11,7 @@ import Chip from '~/component/Chip';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
 import Text from '~/component/Text';
 import RefundNote from '~/screens/Gm/Parts/RefundNote';
-import {useConfirmation} from '~/screens/Gm/Parts/use-confirmation';
+import {useConfirmation} from '~/api/use-confirmation';
 import PersonLink from '~/screens/Trust/Person/PersonLink';
 import {formatInstant} from '~/utils/dates';
 import {personName} from '~/utils/labels';

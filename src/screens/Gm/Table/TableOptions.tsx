@@ -14,7 +14,7 @@ import LinkRow from '~/component/Rows/LinkRow';
 import RowGroup from '~/component/Rows/RowGroup';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
 import RefundNote from '~/screens/Gm/Parts/RefundNote';
-import {useConfirmation} from '~/screens/Gm/Parts/use-confirmation';
+import {useConfirmation} from '~/api/use-confirmation';
 
 type Props = {table: TableCard};
 

@@ -2,8 +2,7 @@ import SignOut from '@phosphor-icons/core/assets/regular/sign-out.svg';
 import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Touchable from '~/component/Button/Touchable';
-import Row from '~/component/Rows/Row';
+import ActionRow from '~/component/Rows/ActionRow';
 import BackOutSheet from '~/screens/Table/Seat/BackOutSheet';
 
 type Props = {table: TableCard; membershipId: string};
@@ -13,9 +12,12 @@ const LeaveRow = ({table, membershipId}: Props) => {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <Touchable onPress={() => setAsking(true)}>
-        <Row danger icon={SignOut} label={t('leave.confirm')} />
-      </Touchable>
+      <ActionRow
+        danger
+        icon={SignOut}
+        label={t('leave.confirm')}
+        onPress={() => setAsking(true)}
+      />
       <BackOutSheet
         way="leave"
         id={membershipId}

@@ -1,28 +1,28 @@
 import type {TableDetail} from '@vairolar/core/api/tables/tables';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {joinWaitlist, leaveWaitlist} from '~/api/tables/seats-api';
 import {useAction} from '~/api/use-action';
+import {useConfirmation} from '~/api/use-confirmation';
 import Button from '~/component/Button/Button';
 import Card from '~/component/Layout/Card';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
 import Text from '~/component/Text';
+import {toast} from '~/utils/toast';
 
 type Props = {table: TableDetail};
 
 const WaitlistCard = ({table: {id, waitlistPosition: position}}: Props) => {
   const {t} = useTranslation('table');
-  const [leaving, setLeaving] = useState(false);
-  const join = useAction(() => joinWaitlist(id));
-  const leave = useAction(async () => {
-    await leaveWaitlist(id);
-    setLeaving(false);
+  const join = useAction(async () => {
+    await joinWaitlist(id);
+    toast(t('waitlist.joined'));
   });
+  const leaving = useConfirmation(() => leaveWaitlist(id), t('waitlist.left'));
 
   return (
     <Card>
-      <View aria-live="polite" className="gap-0.5">
+      <View className="gap-0.5">
         <Text variant="strong">
           {position ? t('waitlist.place', {position}) : t('waitlist.title')}
         </Text>
@@ -34,7 +34,7 @@ const WaitlistCard = ({table: {id, waitlistPosition: position}}: Props) => {
         <Button
           variant="tonal"
           label={t('waitlist.leave')}
-          onPress={() => setLeaving(true)}
+          onPress={leaving.ask}
         />
       ) : (
         <Button
@@ -44,14 +44,11 @@ const WaitlistCard = ({table: {id, waitlistPosition: position}}: Props) => {
         />
       )}
       <ConfirmSheet
+        {...leaving.sheet}
         danger
-        open={leaving}
-        onClose={() => setLeaving(false)}
         title={t('waitlist.leaveTitle')}
         message={t('waitlist.leaveText')}
         confirmLabel={t('waitlist.leave')}
-        busy={leave.busy}
-        onConfirm={leave.run}
       />
     </Card>
   );

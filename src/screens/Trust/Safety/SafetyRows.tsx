@@ -5,6 +5,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {Person} from '@vairolar/core/api/accounts/accounts';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import ActionRow from '~/component/Rows/ActionRow';
 import LinkRow from '~/component/Rows/LinkRow';
 import RowGroup from '~/component/Rows/RowGroup';
 import BlockSheet from '~/screens/Trust/Safety/BlockSheet';
@@ -38,7 +39,7 @@ const SafetyRows = ({person, subject, subjectId, onBlocked}: SafetyProps) => {
           onPress={() => navigate('FileReport', {subject, subjectId})}
         />
         {person.displayName !== null && !person.blocked && (
-          <LinkRow
+          <ActionRow
             danger
             icon={Prohibit}
             label={t('block.action', {name: personName(person)})}
