@@ -3,6 +3,8 @@ import {endpoint} from '../../endpoint';
 import {byId, instant, uuid} from '../../fields/common';
 import {paragraphs} from '../../fields/text';
 
+export const MAX_REQUEST_LENGTH = 300;
+
 export const membership = v.object({
   id: v.string(),
   tableId: v.string(),
@@ -32,7 +34,10 @@ export const requestSeat = endpoint({
   method: 'POST',
   path: '/memberships',
   summary: 'Ask for a seat; asking again returns the same request',
-  body: v.object({tableId: uuid, message: v.nullish(paragraphs(0, 300))}),
+  body: v.object({
+    tableId: uuid,
+    message: v.nullish(paragraphs(0, MAX_REQUEST_LENGTH)),
+  }),
   reply: membership,
 });
 

@@ -13,8 +13,6 @@ import {haptic} from '~/utils/haptics';
 import {formatMoney} from '~/utils/labels';
 import {toast} from '~/utils/toast';
 
-const MESSAGE_LIMIT = 300;
-
 type Props = {table: TableDetail; refresh: () => Promise<void>};
 
 /** At a full table it stays in sight, disabled. */
@@ -65,7 +63,7 @@ const RequestAction = ({table, refresh}: Props) => {
         <TextField
           {...form.field('message')}
           multiline
-          limit={MESSAGE_LIMIT}
+          limit={seats.MAX_REQUEST_LENGTH}
           label={t('request.message')}
           placeholder={t('request.messageHint')}
         />
