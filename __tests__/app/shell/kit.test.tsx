@@ -1,16 +1,18 @@
 import '../../../global.css';
 
-import {renderAsync, screen} from '@testing-library/react-native';
+import {act, renderAsync, screen} from '@testing-library/react-native';
 import ListPage from '~/component/Layout/ListPage';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
 import SheetHost from '~/component/Sheets/SheetHost';
 import EmptyState from '~/component/States/EmptyState';
 import ScreenBoundary from '~/component/States/ScreenBoundary';
+import ToastHost from '~/component/States/ToastHost';
 import TableRow from '~/component/TableRow';
 import Text from '~/component/Text';
 import {serverNow} from '~/store/clock';
 import {$online} from '~/store/connection';
 import {readCached, writeCached} from '~/store/query-cache';
+import {toast} from '~/utils/toast';
 import {startDataLayer} from '../data/start-data-layer';
 import {press} from './steps';
 
@@ -77,6 +79,15 @@ test('nothing is confirmed before its consequences have loaded', async () => {
   expect(confirm()).toBeDisabled();
   await screen.rerenderAsync(sheet({data: {}}));
   expect(confirm()).toBeEnabled();
+});
+
+test('word that the phone is offline goes when it is back', async () => {
+  $online.set(false);
+  await renderAsync(<ToastHost />);
+  await act(async () => toast("You're offline"));
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  await act(async () => $online.set(true));
+  expect(screen.queryByText("You're offline")).toBeNull();
 });
 
 test('of two open sheets, a screen reader finds only the upper one', async () => {

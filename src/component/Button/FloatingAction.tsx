@@ -1,14 +1,22 @@
-import type {ComponentProps} from 'react';
+import {useContext, type ComponentProps} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Button from '~/component/Button/Button';
+import {PageErrors} from '~/component/Layout/use-error-scroll';
 
 type Props = Omit<ComponentProps<typeof Button>, 'size' | 'className'>;
 
 /** A screen's main action. It stays above the home bar and rides the keyboard. */
-const FloatingAction = (props: Props) => {
+const FloatingAction = ({onPress, ...button}: Props) => {
   const {bottom} = useSafeAreaInsets();
+  const errors = useContext(PageErrors);
+  const press = () => {
+    // An error left from the last try may be out of sight.
+    errors?.showFirst();
+    onPress();
+  };
+
   return (
     <KeyboardStickyView
       offset={{opened: bottom}}
@@ -16,7 +24,7 @@ const FloatingAction = (props: Props) => {
       {/* Keeps half lines of the page from showing under the button. */}
       <View className="absolute inset-x-0 bottom-0 top-7 bg-page" />
       <View className="w-full max-w-2xl self-center px-4">
-        <Button fixed size="large" {...props} />
+        <Button fixed size="large" onPress={press} {...button} />
       </View>
     </KeyboardStickyView>
   );

@@ -69,10 +69,7 @@ const SheetPanel = ({
             className="w-full max-w-2xl gap-3 self-center px-4"
             style={{paddingBottom: bottom + 16}}>
             <View className="-mr-2 flex-row items-start gap-2">
-              <Text
-                role="heading"
-                variant="heading"
-                className="flex-1 self-center">
+              <Text role="heading" variant="heading" className="flex-1 pt-2.5">
                 {title}
               </Text>
               <IconButton

@@ -41,7 +41,10 @@ const Banner = ({text, title, tone = 'accent', icon, action, fixed}: Props) => {
       <TextIcon as={icon ?? TONE_ICONS[tone]} tone={tone} />
       <View className="flex-1">
         {title ? (
-          <Text variant="label" tone={tone} {...scaling}>
+          <Text
+            variant="label"
+            tone={tone === 'muted' ? 'ink' : tone}
+            {...scaling}>
             {title}
           </Text>
         ) : null}
