@@ -32,6 +32,13 @@ export const watchConnection = () => {
     }
   });
 
+  // A reply that lands after the network has gone proves nothing, so ask again.
+  const stopDoubting = $online.listen(online => {
+    if (online && !hadNetwork) {
+      probeServer();
+    }
+  });
+
   const appState = AppState.addEventListener('change', state => {
     if (state === 'active') {
       refreshQueries();
@@ -46,6 +53,7 @@ export const watchConnection = () => {
 
   return () => {
     stopNetInfo();
+    stopDoubting();
     appState.remove();
     clearInterval(probe);
     $online.set(true);

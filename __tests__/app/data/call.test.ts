@@ -1,7 +1,10 @@
+import NetInfo from '@react-native-community/netinfo';
+import {waitFor} from '@testing-library/react-native';
 import {getMe} from '@vairolar/core/api/accounts/accounts';
 import {addSystem} from '@vairolar/core/api/finding/catalog';
 import {signOut} from '~/api/accounts/accounts-api';
 import {call} from '~/api/call';
+import {watchConnection} from '~/api/watch-connection';
 import {$role, $token} from '~/store/account';
 import {followServerClock, serverNow} from '~/store/clock';
 import {$online} from '~/store/connection';
@@ -9,7 +12,7 @@ import {readDraft, saveDraft} from '~/store/drafts';
 import {$languageChoice} from '~/store/language';
 import {readCached, writeCached} from '~/store/query-cache';
 import {refusal, stoppedServerUrl} from '../shell/steps';
-import {startDataLayer} from './start-data-layer';
+import {heldReply, startDataLayer} from './start-data-layer';
 
 test('when the network fails, the user is told so and stays signed in', async () => {
   const {pointAt} = await startDataLayer();
@@ -21,6 +24,20 @@ test('when the network fails, the user is told so and stays signed in', async ()
   });
   expect($online.get()).toBe(false);
   expect($token.get()).toBe('first-token');
+});
+
+test('a reply that lands after the network has gone does not leave the app online', async () => {
+  const {route, answer} = heldReply();
+  const {pointAt} = await startDataLayer({'GET /me': route});
+  const stopWatching = watchConnection();
+  const late = call(getMe, {});
+
+  pointAt(await stoppedServerUrl());
+  NetInfo.addEventListener.mock.lastCall[0]({isConnected: false});
+  answer({});
+  await late;
+
+  await waitFor(() => expect($online.get()).toBe(false)).finally(stopWatching);
 });
 
 test.each([
