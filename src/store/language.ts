@@ -30,6 +30,10 @@ export const startTexts = () => {
     initAsync: false,
     interpolation: {escapeValue: false},
   });
+  // Inside a sentence, Portuguese writes a weekday in lower case.
+  i18next.services.formatter?.add('lowercase', (text: string) =>
+    text.toLowerCase(),
+  );
 };
 
 export const chooseLanguage = (choice: Language | null) => {
