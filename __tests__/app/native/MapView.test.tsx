@@ -125,6 +125,6 @@ test('does not fail once tiles have come', () => {
   const onFailure = jest.fn();
   render(view({onFailure}));
   fireEvent(map(), 'mapLoaded');
-  jest.runAllTimers();
+  act(() => jest.runAllTimers());
   expect(onFailure).not.toHaveBeenCalled();
 });
