@@ -11,6 +11,7 @@ import {
   setTextScale,
   setTheme,
   SMALL_PHONE,
+  themeOf,
 } from '../browser/phone';
 import {untilLoaded, untilStill} from '../browser/settle';
 import {accessFaults} from './access-faults';
