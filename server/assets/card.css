@@ -1,13 +1,13 @@
 .brand {
-  height: 2.75rem;
-  font-size: 1rem;
+  height: 44px;
+  font-size: 16px;
 }
 .logo {
-  width: 1.5rem;
-  height: 1.5rem;
+  width: 24px;
+  height: 24px;
 }
 h1 {
-  font-size: 1.25rem;
+  font-size: calc(6px + 0.875rem);
 }
 .banner {
   font-size: 0.875rem;
@@ -15,7 +15,11 @@ h1 {
 .pair {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(7rem, 1fr));
-  gap: 0.75rem;
+  gap: 12px;
+}
+/* However large the text, the whole number shows. */
+#number {
+  font-size: min(1rem, 6.2vw);
 }
 ::placeholder {
   color: var(--muted);
@@ -25,27 +29,27 @@ button:enabled .spinner {
   display: none;
 }
 form button {
-  gap: 0.5rem;
-  min-height: 3.5rem;
-  margin-top: 0.25rem;
-  border-radius: 1rem;
+  gap: 8px;
+  min-height: 56px;
+  margin-top: 4px;
+  border-radius: 16px;
 }
 .footnote {
   text-align: center;
 }
 
 .outcome {
-  padding: 2.5rem 1.25rem;
+  padding: 40px 20px;
   text-align: center;
 }
 .mark {
   display: flex;
   align-self: center;
-  padding: 1.25rem;
+  padding: 20px;
   border-radius: 50%;
   background: var(--tint, var(--accent-tint));
   color: var(--tone, var(--accent));
-  font-size: 2rem;
+  font-size: 32px;
 }
 .mark svg {
   width: 1em;

@@ -8,13 +8,13 @@ hgroup,
 .stack {
   display: flex;
   flex-direction: column;
-  gap: 0.25rem;
+  gap: 4px;
   min-width: 0;
 }
 .stack,
 .desk,
 .columns {
-  gap: 0.75rem;
+  gap: 12px;
 }
 .desk,
 .columns {
@@ -27,30 +27,33 @@ hgroup,
 }
 .leave {
   position: absolute;
-  top: 0.625rem;
-  right: 1rem;
+  top: 10px;
+  right: 16px;
   flex-direction: row;
   align-items: center;
 }
 .leave span {
   display: none;
 }
+.leave button {
+  font-size: min(1rem, 20px);
+}
 
 nav {
   display: flex;
-  flex-wrap: wrap;
-  padding: 0.25rem;
-  border-radius: 0.75rem;
+  overflow-x: auto;
+  padding: 4px;
+  border-radius: 12px;
   background: var(--well);
 }
 nav a {
   display: flex;
-  flex-grow: 1;
+  flex: none;
   align-items: center;
-  justify-content: center;
-  gap: 0.375rem;
+  justify-content: space-between;
+  gap: 6px;
   min-height: 44px;
-  padding: 0 0.5rem;
+  padding: 0 12px;
   border-radius: 8px;
   color: var(--muted);
   font-size: 0.875rem;
@@ -61,13 +64,15 @@ nav a:hover {
   color: var(--ink);
 }
 nav a[aria-current='true'] {
-  background: var(--card);
+  background: var(--raised);
   color: var(--ink);
+  scroll-initial-target: nearest;
+  scroll-margin: 100vh 48px;
 }
 .count {
   min-width: 1.25rem;
-  padding: 0 0.375rem;
-  border-radius: 1rem;
+  padding: 0 6px;
+  border-radius: 16px;
   background: var(--accent);
   color: var(--on-accent);
   font-size: 0.75rem;
@@ -76,7 +81,7 @@ nav a[aria-current='true'] {
 }
 
 a.card {
-  gap: 0.5rem;
+  gap: 8px;
   color: inherit;
   text-decoration: none;
 }
@@ -95,18 +100,18 @@ a.card:active {
   --tint: var(--well);
 }
 .entry + .entry {
-  padding-top: 0.75rem;
+  padding-top: 12px;
   border-top: 1px solid var(--line);
 }
 blockquote {
-  padding: 0.625rem 0.75rem;
+  padding: 10px 12px;
   border-radius: 10px;
   background: var(--tint, var(--page));
 }
 .figures {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(8.5rem, 1fr));
-  gap: 0.75rem;
+  gap: 12px;
 }
 .figures dd {
   font:
@@ -120,13 +125,13 @@ blockquote {
 
 summary {
   min-height: 44px;
-  padding: 0.625rem 0;
+  padding: 10px 0;
   color: var(--accent);
   font-weight: 600;
   cursor: pointer;
 }
 details:not([open]) {
-  margin-block: -0.375rem;
+  margin-block: -6px;
 }
 textarea {
   resize: vertical;
@@ -135,22 +140,22 @@ textarea {
   flex: 1 1 auto;
 }
 .search {
-  flex-direction: row;
+  flex-flow: row wrap;
   align-items: end;
 }
 .search .field {
-  flex: 1;
+  flex: 1 1 10rem;
 }
 .measure {
   display: flex;
-  gap: 0.75rem;
+  gap: 12px;
   min-height: 44px;
   cursor: pointer;
 }
 .measure input {
   flex: none;
-  width: 1.5rem;
-  height: 1.5rem;
+  width: 24px;
+  height: 24px;
   accent-color: var(--accent);
 }
 .measure small {
@@ -161,19 +166,15 @@ textarea {
 @media (min-width: 48rem) {
   .desk {
     grid-template-columns: 13rem 1fr;
-    gap: 1.5rem;
+    gap: 24px;
   }
   .leave span {
     display: inline;
   }
   nav {
     position: sticky;
-    top: 1rem;
+    top: 16px;
     flex-direction: column;
-  }
-  nav a {
-    justify-content: space-between;
-    padding: 0 0.75rem;
   }
 }
 @media (min-width: 64rem) {

@@ -17,6 +17,7 @@
   src: url('Sora-Bold.ttf');
 }
 
+/* Type is in rem and spacing in px, so that large text gets the whole width. */
 * {
   box-sizing: border-box;
   margin: 0;
@@ -27,7 +28,7 @@ html {
 body {
   max-width: var(--page-width, 42rem);
   margin: auto;
-  padding: 0 1rem 2rem;
+  padding: 0 16px 32px;
   background: var(--page);
   color: var(--ink);
   font:
@@ -42,11 +43,12 @@ h2,
   font-weight: 700;
   line-height: 1.25;
 }
+/* Titles grow less than body text, so that a long word still fits a line. */
 h1 {
-  font-size: 1.5rem;
+  font-size: calc(12px + 0.75rem);
 }
 h2 {
-  font-size: 1.125rem;
+  font-size: calc(4px + 0.875rem);
 }
 h3,
 b,
@@ -67,14 +69,14 @@ a {
 .brand {
   display: flex;
   align-items: center;
-  gap: 0.5rem;
-  height: 4rem;
+  gap: 8px;
+  height: 64px;
   color: var(--accent);
-  font-size: 1.125rem;
+  font-size: 18px;
 }
 .logo {
-  width: 2rem;
-  height: 2rem;
+  width: 32px;
+  height: 32px;
   background: currentColor;
   mask: url('logo.svg') center / contain no-repeat;
 }
@@ -84,24 +86,33 @@ form,
 .empty {
   display: flex;
   flex-direction: column;
-  gap: 0.75rem;
+  gap: 12px;
 }
 .row {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 0.5rem;
+  gap: 8px;
 }
 .card {
-  padding: 1rem;
-  border-radius: 0.75rem;
+  padding: 16px;
+  border-radius: 12px;
   background: var(--card);
 }
 .empty {
-  padding: 2.5rem 1rem;
-  border: 2px dashed var(--line);
-  border-radius: 0.75rem;
+  padding: 40px 16px;
+  border: 1px dashed var(--edge);
+  border-radius: 12px;
   text-align: center;
+}
+.empty .logo {
+  align-self: center;
+  width: 64px;
+  height: 64px;
+  color: var(--accent);
+}
+.empty .button {
+  align-self: center;
 }
 .muted {
   color: var(--muted);
@@ -118,14 +129,14 @@ form,
 }
 .chip {
   display: inline-block;
-  padding: 0.125rem 0.625rem;
-  border-radius: 1rem;
+  padding: 2px 10px;
+  border-radius: 8px;
   font-size: 0.8125rem;
   font-weight: 600;
 }
 .banner {
-  padding: 0.75rem 1rem;
-  border-radius: 0.75rem;
+  padding: 12px 16px;
+  border-radius: 12px;
 }
 .good {
   --tone: var(--good);
@@ -143,7 +154,7 @@ form,
 .field {
   display: flex;
   flex-direction: column;
-  gap: 0.25rem;
+  gap: 4px;
   font-size: 0.875rem;
 }
 .field .problem {
@@ -154,7 +165,7 @@ form,
 .field select {
   width: 100%;
   min-height: 44px;
-  padding: 0.5rem 0.75rem;
+  padding: 8px 12px;
   border: 1px solid var(--edge);
   border-radius: 10px;
   background: var(--card);
@@ -163,8 +174,12 @@ form,
     1rem/1.5 Inter,
     sans-serif;
 }
+.field :focus-visible {
+  outline-offset: -1px;
+}
 .field [aria-invalid='true'] {
   border-color: var(--bad);
+  outline-color: var(--bad);
 }
 
 button,
@@ -173,13 +188,14 @@ button,
   align-items: center;
   justify-content: center;
   min-height: 44px;
-  padding: 0.5rem 1rem;
+  padding: 8px 16px;
   border: 0;
   border-radius: 10px;
   background: var(--accent);
   color: var(--on-accent);
   font: inherit;
   font-weight: 600;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
 }

@@ -1,12 +1,12 @@
 ul {
-  padding-left: 1.25rem;
+  padding-left: 20px;
 }
 li + li {
-  margin-top: 0.5rem;
+  margin-top: 8px;
 }
 nav.row {
-  gap: 0 1.25rem;
+  gap: 0 20px;
 }
 nav a {
-  padding: 0.625rem 0;
+  padding: 10px 0;
 }

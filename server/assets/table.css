@@ -1,6 +1,6 @@
 .poster {
   overflow: hidden;
-  border-radius: 0.75rem;
+  border-radius: 12px;
   background: var(--system);
   color: white;
 }
@@ -8,13 +8,13 @@
   position: relative;
   display: grid;
   place-items: center;
-  height: clamp(8rem, 30vw, 12rem);
+  height: clamp(128px, 30vw, 192px);
   background: radial-gradient(
     circle,
-    #ffffff38 0 4.5rem,
-    #ffffff28 0 7rem,
-    #ffffff1a 0 10rem,
-    #ffffff0d 0 14rem,
+    #ffffff38 0 72px,
+    #ffffff28 0 112px,
+    #ffffff1a 0 160px,
+    #ffffff0d 0 224px,
     transparent 0
   );
 }
@@ -64,20 +64,20 @@
   );
 }
 .names {
-  padding: 0.25rem 1rem 1rem;
+  padding: 4px 16px 16px;
   background: #00000080;
   font-size: 0.875rem;
 }
 .names h1 {
-  margin-block: 0.125rem 0.25rem;
+  margin-block: 2px 4px;
 }
 
 dl > div {
   display: flex;
   flex-wrap: wrap;
   align-items: baseline;
-  column-gap: 0.5rem;
-  padding-block: 0.625rem;
+  column-gap: 8px;
+  padding-block: 10px;
   border-bottom: 1px solid var(--line);
 }
 dl > :first-child {
@@ -93,25 +93,19 @@ dd {
 ul {
   padding: 0;
   list-style: none;
-  line-height: 1.75;
+}
+li + li {
+  margin-top: 0.25rem;
 }
 
 .hint {
-  padding-inline: 1rem;
+  padding-inline: 16px;
   text-align: center;
 }
 .floating {
   position: sticky;
-  bottom: 1rem;
-  min-height: 3.5rem;
-  border-radius: 1rem;
-}
-
-.empty {
-  align-items: center;
-}
-.empty .logo {
-  width: 4rem;
-  height: 4rem;
-  color: var(--accent);
+  bottom: 16px;
+  min-height: 56px;
+  border-radius: 16px;
+  font-size: min(1rem, 22px);
 }

@@ -10,7 +10,7 @@ import {operatorPages} from './operator/operator-pages';
 import {pageAssets} from './shared/page-assets';
 import {showPage} from './shared/show-page';
 
-const PROBLEM_TITLE: Bilingual = {pt: 'Não rolou', en: 'That did not work'};
+const PROBLEM_TITLE: Bilingual = {pt: 'Não rolou', en: 'That didn’t work'};
 
 export const pages = async (app: FastifyInstance) => {
   // A refused form is shown again, so its values must be text, as JSON's need not be.
@@ -18,9 +18,9 @@ export const pages = async (app: FastifyInstance) => {
   await app.register(formbody);
   app.setErrorHandler((error, {language, log}, reply) => {
     const {status, body} = describeError(error, language, log);
-    return showPage(reply.code(status), 'shared/problem', {
-      ...body,
+    return showPage(reply.code(status), 'shared/message', {
       title: PROBLEM_TITLE[language],
+      text: body.message,
     });
   });
   app.register(pageAssets);

@@ -30,7 +30,7 @@ export const FORM_TEXTS: Bilingual<typeof pt> = {
     pay: 'Pay',
     notKept: 'We don’t keep your card details.',
     noAnswer:
-      'No answer came. Check your connection and send it again: you are never charged twice.',
+      'We got no answer. Check your connection and try again: you won’t be charged twice.',
   },
 };
 
@@ -95,8 +95,8 @@ export const OUTCOMES: Record<Exclude<CardStage, 'form'>, Outcome> = {
       'Ele chegou fora do prazo ou repetido, então devolvemos tudo.',
     ],
     en: [
-      'Your payment goes back to you',
-      'It came late or twice, so we return all of it.',
+      'Your payment is being refunded',
+      'It came late or twice, so you get all of it back.',
     ],
   },
 };

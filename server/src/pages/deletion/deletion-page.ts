@@ -1,7 +1,6 @@
 import type {FastifyInstance, FastifyReply} from 'fastify';
 import * as v from 'valibot';
 import {requestCode, verifyCode} from '@vairolar/core/api/accounts/accounts';
-import {walletChange} from '@vairolar/core/api/money/wallet';
 import {formatCents} from '@vairolar/core/rules/money';
 import {deleteAccount} from '../../flows/accounts/delete-account';
 import {
@@ -14,8 +13,9 @@ import {deletionBlocked} from '../../notices/deletion-blocked';
 import {formatInstant} from '../../notices/format-instant';
 import {cleanInput} from '../../routes/http/serve';
 import {readDeletionPreview} from '../../views/accounts/deletion-preview';
-import {refusedForm} from '../operator/render';
+import {refusedForm} from '../shared/refused-form';
 import {showPage} from '../shared/show-page';
+import {typedDestination} from '../shared/typed-destination';
 import {DELETION_TEXTS} from './deletion-texts';
 
 const PUBLIC = {config: {access: 'public'}} as const;
@@ -79,7 +79,7 @@ export const deletionPage = async (app: FastifyInstance) => {
       const pass = await issueDeletionPass(ctx, email, code);
       return pass
         ? showReview(reply, pass)
-        : show(reply, 'outcome', {outcome: 'noAccount'});
+        : showPage(reply, 'shared/message', DELETION_TEXTS[language].noAccount);
     } catch (error) {
       return show(reply, 'identify', {
         ...refusedForm(reply, error),
@@ -92,26 +92,18 @@ export const deletionPage = async (app: FastifyInstance) => {
     '/delete-account/confirm',
     PUBLIC,
     async ({body, language}, reply) => {
-      const {pass, kind, destination} = cleanInput(
-        confirmation,
-        body,
-        language,
-      );
+      const {pass, ...form} = cleanInput(confirmation, body, language);
       const user = await holderOfPass(ctx, pass);
       try {
-        if (kind && !user.deletedAt) {
-          const change =
-            kind === 'usdt'
-              ? {usdtAddress: destination}
-              : {pixKeyKind: kind, pixKey: destination};
-          await saveWallet(
-            ctx,
-            user,
-            cleanInput(walletChange, change, language),
-          );
+        if (form.kind && !user.deletedAt) {
+          await saveWallet(ctx, user, typedDestination(form, language));
         }
         await deleteAccount(ctx, user.id);
-        return show(reply, 'outcome', {outcome: 'deleted'});
+        return showPage(
+          reply,
+          'shared/message',
+          DELETION_TEXTS[language].deleted,
+        );
       } catch (error) {
         return showReview(reply, pass, refusedForm(reply, error));
       }

@@ -45,11 +45,14 @@ const pt = {
     'Excluir a conta não encerra a suspensão: os saques continuam pausados, e este e-mail não cria outra conta por dois anos.',
   final: 'Não dá para desfazer.',
   confirm: 'Excluir para sempre',
-  deleted: [
-    'Conta excluída',
-    'Valeu por jogar com a gente. Se houver um saque ou reembolso a caminho, seu e-mail é apagado assim que ele terminar.',
-  ],
-  noAccount: ['Nada para excluir', 'Não existe conta com esse e-mail.'],
+  deleted: {
+    title: 'Conta excluída',
+    text: 'Valeu por jogar com a gente. Se houver um saque ou reembolso a caminho, seu e-mail é apagado assim que ele terminar.',
+  },
+  noAccount: {
+    title: 'Nada para excluir',
+    text: 'Não existe conta com esse e-mail.',
+  },
 };
 
 export const DELETION_TEXTS: Bilingual<typeof pt> = {
@@ -57,7 +60,7 @@ export const DELETION_TEXTS: Bilingual<typeof pt> = {
   en: {
     title: 'Delete account',
     intro:
-      "Type your Vai Rolar account's e-mail. We send a code, and show what will happen before you confirm.",
+      'Enter your Vai Rolar account’s e-mail. We’ll send you a code, and show what will happen before you confirm.',
     sent: email => `We sent a six-digit code to ${email}.`,
     email: 'E-mail',
     code: 'Code',
@@ -65,7 +68,7 @@ export const DELETION_TEXTS: Bilingual<typeof pt> = {
     goOn: 'Continue',
     again: 'Ask for another code',
     privacy: 'What is erased and what stays',
-    blocked: 'It cannot be deleted yet',
+    blocked: 'Your account can’t be deleted yet',
     held_payment: 'Held payment',
     open_dispute: 'Open dispute',
     sure: email => `Delete the account of ${email}?`,
@@ -96,10 +99,13 @@ export const DELETION_TEXTS: Bilingual<typeof pt> = {
       'Deleting the account does not end its suspension: payouts stay paused, and this e-mail cannot sign up again for two years.',
     final: 'This cannot be undone.',
     confirm: 'Delete for good',
-    deleted: [
-      'Account deleted',
-      'Thanks for playing with us. If a payout or refund is on its way, your e-mail is erased as soon as it is done.',
-    ],
-    noAccount: ['Nothing to delete', 'There is no account with that e-mail.'],
+    deleted: {
+      title: 'Account deleted',
+      text: 'Thanks for playing with us. If a payout or refund is on its way, your e-mail is erased as soon as it is done.',
+    },
+    noAccount: {
+      title: 'Nothing to delete',
+      text: 'There is no account with that e-mail.',
+    },
   },
 };

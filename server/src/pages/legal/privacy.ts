@@ -42,18 +42,18 @@ export const privacyOf = (company: string, contact: string): LegalText => ({
   },
   en: {
     title: 'Privacy',
-    intro: `${company} answers for your data on Vai Rolar, a service only for people aged 18 or over. We use it to form tables, move payments and keep people safe. We do not sell it, and the app has no ads.`,
+    intro: `${company} is responsible for your data on Vai Rolar, a service only for people aged 18 or over. We use it to form tables, move payments and keep people safe. We do not sell it, and the app has no ads.`,
     sections: {
       'What we keep': [
         'Account: e-mail, name, photo (without metadata), city, experience, systems, styles, free times, preferences and last visit.',
-        "Activity: swipes, requests, seats, waiting lists, attendance, your session record, messages and how far you have read them, questions, reviews, alerts, notices, blocks, reports and our team's decisions.",
+        'Activity: swipes, requests, seats, waiting lists, attendance, your session record, messages and how far you have read them, questions, reviews, alerts, notices, blocks, reports and our team’s decisions.',
         'If someone reports your profile, your table or an answer of yours, we keep a copy of it as it was. The copy of a photo is erased once the report is decided.',
         'Your tables: texts, sessions, and the link, or the address and exact position.',
         'Money: payments, card attempts, refunds, disputes, payouts and your PIX key or USDT wallet. Card details only pass through us on their way to the payment provider.',
-        "Your phone's position is used to find tables nearby and is kept only if you save an alert with a distance, to about 1 km. Your IP address is used to limit attempts.",
+        'Your phone’s position is used to find tables nearby and is kept only if you save an alert with a distance, to about 1 km. Your IP address is used to limit attempts.',
       ],
       'Who sees what': [
-        "Other people see your name, photo, experience, systems, styles, attendance record and reviews, but never your e-mail. A GM sees whether their table's times fit yours.",
+        'Other people see your name, photo, experience, systems, styles, attendance record and reviews, but never your e-mail. A GM sees whether their table’s times fit yours.',
         'Your systems, city and free times count toward totals with no names, which GMs see only from five people up.',
         'Each table has a public page. Its address, link and chat are for its group alone; the map shows a point about 200 m from the place.',
         'Anyone with your calendar link sees your sessions, without their addresses.',
@@ -63,7 +63,7 @@ export const privacyOf = (company: string, contact: string): LegalText => ({
       'For how long': [
         'E-mailed codes: one day.',
         'Swipes: 30 days.',
-        "A phone's sign-in: until you sign out, or 90 days unused.",
+        'A phone’s sign-in: until you sign out, or 90 days unused.',
         'Notices: 180 days.',
         'The rest: for as long as the account exists.',
       ],
@@ -71,11 +71,11 @@ export const privacyOf = (company: string, contact: string): LegalText => ({
         'We erase at once your profile, photo, addresses, links, alerts, notices and blocks, and the texts of your tables, requests, questions, reviews and disputes, with any copies kept for reports.',
         'Your e-mail and payout destination are erased as soon as no payout or refund remains to be made. The text of a report of yours, after it is decided.',
         'If the account is suspended, we keep a code derived from the e-mail (a keyed hash) for up to two years, only to stop it from signing up again.',
-        "What stays, as “Deleted user”, is your chat messages, the stars you gave, and the records of sessions, payments, reports and our team's decisions.",
+        'What stays, as “Deleted user”, is your chat messages, the stars you gave, and the records of sessions, payments, reports and our team’s decisions.',
       ],
       'Your rights': [
         'In the app, correct your data under Profile, and export or delete it under Settings.',
-        `For any other right under Brazil's data protection law (LGPD), write to ${contact}.`,
+        `For any other right under Brazil’s data protection law (LGPD), write to ${contact}.`,
       ],
     },
   },

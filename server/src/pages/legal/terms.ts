@@ -23,12 +23,15 @@ export const termsOf = (company: string, contact: string): LegalText => ({
       ],
       'Para quem mestra': [
         'A taxa é de 10% de cada pagamento. Mestres fundadores não pagam taxa.',
-        'Os saques são por PIX ou em USDT, a partir de R$ 20. O USDT usa a cotação da hora do envio, e um envio não pode ser desfeito.',
+        'Os saques são por PIX ou em USDT, a partir de R$\u00a020. O USDT usa a cotação da hora do envio, e um envio não pode ser desfeito.',
         'Mudar o destino dos saques os adia por 24 horas.',
       ],
       'Seus direitos': [
         'Você pode excluir a conta quando quiser, desde que não haja pagamento retido nem contestação aberta.',
         `Vale a lei brasileira, e nada aqui reduz seus direitos de consumidor. Fale com a gente em ${contact}.`,
+      ],
+      Créditos: [
+        'As coordenadas das cidades vêm do GeoNames (geonames.org), sob a licença CC BY 4.0, e do countries-states-cities-database, sob a ODbL.',
       ],
     },
   },
@@ -37,9 +40,9 @@ export const termsOf = (company: string, contact: string): LegalText => ({
     intro: `Vai Rolar, a service of ${company}, brings tabletop RPG players and game masters together in Brazil. It is only for people aged 18 or over. By signing in, you accept these terms.`,
     sections: {
       'At the table': [
-        'A GM answers for their table, for what they advertise and for their own taxes.',
-        "We do not verify anyone's identity. For a first meeting, prefer a public venue and tell someone you trust.",
-        "Do not pass on a table's address, link or conversations.",
+        'A GM is responsible for their table, for what they advertise and for their own taxes.',
+        'We do not verify anyone’s identity. For a first meeting, prefer a public venue and tell someone you trust.',
+        'Do not pass on a table’s address, link or conversations.',
         'Harassment, hate, sexual content, threats, scams and spam are forbidden. We may remove content, close tables and suspend accounts. Suspension pauses payouts.',
       ],
       Payments: [
@@ -60,6 +63,9 @@ export const termsOf = (company: string, contact: string): LegalText => ({
       'Your rights': [
         'You can delete your account at any time, as long as no payment is held and no dispute is open.',
         `Brazilian law applies, and nothing here reduces your rights as a consumer. Write to us at ${contact}.`,
+      ],
+      Credits: [
+        'Town coordinates come from GeoNames (geonames.org), under CC BY 4.0, and from countries-states-cities-database, under the ODbL.',
       ],
     },
   },

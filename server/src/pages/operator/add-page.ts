@@ -6,7 +6,8 @@ import type {Language} from '@vairolar/core/language';
 import {cleanInput} from '../../routes/http/serve';
 import type {Warrant} from '../../steps/operator/log-action';
 import {readQueueCounts} from '../../views/operator/queues';
-import {refusedForm, render} from './render';
+import {refusedForm} from '../shared/refused-form';
+import {render} from './render';
 
 const pageQuery = v.object({
   after: afterNumber,

@@ -1,6 +1,5 @@
 import type {FastifyInstance} from 'fastify';
 import * as v from 'valibot';
-import {walletChange} from '@vairolar/core/api/money/wallet';
 import {checkInput} from '@vairolar/core/check-input';
 import {line} from '@vairolar/core/fields/text';
 import {resendPayout} from '../../flows/operator/resend-payout';
@@ -9,20 +8,11 @@ import {cleanInput} from '../../routes/http/serve';
 import {readActions} from '../../views/operator/actions';
 import {QUEUE_NAMES, readQueue} from '../../views/operator/queues';
 import {findUsers} from '../../views/operator/users';
+import {typedDestination} from '../shared/typed-destination';
 import {addPage, type Actions} from './add-page';
 
 const searchText = line(0, 300);
 const bankTransfer = v.object({reference: line(4, 100)});
-
-/** With both fields left empty, the destination stays as it is. */
-const correctionIn = ({kind, destination}: Record<string, unknown>) => {
-  if (kind === 'usdt') {
-    return {payoutMethod: 'usdt', usdtAddress: destination};
-  }
-  return kind || destination
-    ? {payoutMethod: 'pix', pixKeyKind: kind || null, pixKey: destination}
-    : {};
-};
 
 export const listPages = async (app: FastifyInstance) => {
   const {ctx} = app;
@@ -40,12 +30,7 @@ export const listPages = async (app: FastifyInstance) => {
     },
     returned: {
       resend_payout: (warrant, form, language) =>
-        resendPayout(
-          ctx,
-          warrant,
-          form.id,
-          cleanInput(walletChange, correctionIn(form), language),
-        ),
+        resendPayout(ctx, warrant, form.id, typedDestination(form, language)),
     },
   };
 

@@ -1,17 +1,16 @@
 import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
-import {enUS} from 'date-fns/locale/en-US';
+import {enGB} from 'date-fns/locale/en-GB';
 import {ptBR} from 'date-fns/locale/pt-BR';
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import type {Language} from '@vairolar/core/language';
 import {formatCents} from '@vairolar/core/rules/money';
 import {DELETED_USER} from '../../notices/wording';
-import {describeError} from '../../routes/http/errors';
 import {showPage} from '../shared/show-page';
 import {textsIn} from './texts/texts';
 
 export const TOKEN_COOKIE = 'operator';
 
-const LOCALES = {pt: ptBR, en: enUS};
+const LOCALES = {pt: ptBR, en: enGB};
 
 export const tokenOf = (request: FastifyRequest) =>
   request.cookies[TOKEN_COOKIE] || 'signed out';
@@ -43,12 +42,4 @@ export const render = (reply: FastifyReply, template: string, data: object) => {
     csrf: reply.generateCsrf({userInfo: tokenOf(request)}),
     ...data,
   });
-};
-
-/** Sets the status for a form that failed, and answers what its page needs to keep what was typed. */
-export const refusedForm = (reply: FastifyReply, error: unknown) => {
-  const {language, log, body: typed} = reply.request;
-  const {status, body} = describeError(error, language, log);
-  reply.code(status);
-  return {refusal: body, typed: typed ?? {}};
 };

@@ -8,7 +8,8 @@ import {
   signOperatorOut,
 } from '../../flows/operator/operator-access';
 import {cleanInput} from '../../routes/http/serve';
-import {refusedForm, render, TOKEN_COOKIE, tokenOf} from './render';
+import {refusedForm} from '../shared/refused-form';
+import {render, TOKEN_COOKIE, tokenOf} from './render';
 
 declare module 'fastify' {
   interface FastifyRequest {

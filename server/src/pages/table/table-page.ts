@@ -38,9 +38,9 @@ const showTable = async (ctx: Context, reply: FastifyReply, linked: string) => {
   const t = TABLE_TEXTS[language];
   const table = await tableAt(ctx, linked);
   if (!table || table.status === 'closed') {
-    return showPage(reply.code(table ? 410 : 404), 'table/gone', {
+    return showPage(reply.code(table ? 410 : 404), 'shared/message', {
       ...(table ? t.closed : t.missing),
-      t,
+      openApp: t.findAnother,
     });
   }
   const words = wordTable(table, language);

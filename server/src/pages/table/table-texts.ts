@@ -12,7 +12,7 @@ const pt = {
   price: 'Preço',
   seats: 'Vagas',
   about: 'Sobre a mesa',
-  contentNotes: 'Temas',
+  contentNotes: 'Avisos de conteúdo',
   later: 'Sessões seguintes',
   noSession: 'Sem sessão marcada',
   zones: [
@@ -26,7 +26,7 @@ const pt = {
   addressHint: 'O endereço aparece para quem tem vaga.',
   free: 'Grátis',
   perSession: (amount: string) => `${amount} por sessão`,
-  heldHint: 'Fica guardado até a sessão ser confirmada.',
+  heldHint: 'Fica retido até a sessão ser confirmada.',
   openSeats: (open: number, all: number) =>
     open ? `${open} ${open > 1 ? 'vagas' : 'vaga'} de ${all}` : 'Lotada',
   waitHint: 'Dá para entrar na lista de espera.',
@@ -48,7 +48,7 @@ const pt = {
   },
   missing: {
     title: 'Mesa não encontrada',
-    text: 'Falhamos no teste de Percepção. Confira se o link veio inteiro: a mesa também pode ter saído do ar.',
+    text: 'Falhamos no teste de Percepção. O link pode estar incompleto, ou a mesa saiu do ar.',
   },
 };
 
@@ -63,7 +63,7 @@ const en: typeof pt = {
   price: 'Price',
   seats: 'Seats',
   about: 'About the table',
-  contentNotes: 'Content',
+  contentNotes: 'Content notes',
   later: 'Later sessions',
   noSession: 'No session scheduled',
   zones: [
@@ -98,7 +98,7 @@ const en: typeof pt = {
   },
   missing: {
     title: 'Table not found',
-    text: 'We failed our Perception check. See that the link came whole; the table may also have been taken down.',
+    text: 'We failed our Perception check. The link may be incomplete, or the table may have been taken down.',
   },
 };
 
