@@ -46,6 +46,7 @@ const GmTables = () => {
                   skeleton={<LinesSkeleton count={2} />}>
                   {list => <Tasks tasks={list.items} />}
                 </SidePart>
+                <Section title={t('dashboard.balance')} />
                 <SidePart
                   query={wallet}
                   failure={t('dashboard.noBalance')}

@@ -6,6 +6,7 @@ import {
 import Page from '~/component/Layout/Page';
 import QueryView from '~/component/States/QueryView';
 import Requests from '~/screens/Gm/Requests/Requests';
+import Invitation from '~/screens/Gm/Table/Invitation';
 import Members from '~/screens/Gm/Table/Members';
 import SettledSessions from '~/screens/Gm/Table/SettledSessions';
 import TableHeading from '~/screens/Gm/Table/TableHeading';
@@ -31,8 +32,13 @@ const ManageTable = ({route}: ScreenProps<'ManageTable'>) => {
             <TableHeading table={table} />
             <UnansweredBanner tableId={tableId} count={table.unanswered} />
             <Requests table={table} query={requests} />
+            {table.status !== 'closed' && table.members.length === 0 && (
+              <Invitation table={table} />
+            )}
             <UnsettledSessions table={table} />
-            {table.status !== 'closed' && <Members table={table} />}
+            {table.status !== 'closed' && table.members.length > 0 && (
+              <Members table={table} />
+            )}
             <SettledSessions query={settled} />
             <TableOptions table={table} />
           </>

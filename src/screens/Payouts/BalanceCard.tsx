@@ -6,6 +6,7 @@ import type {Wallet} from '@vairolar/core/api/money/wallet';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Card from '~/component/Layout/Card';
+import Columns from '~/component/Layout/Columns';
 import Fact from '~/component/Rows/Fact';
 import Figure from '~/screens/Payouts/Figure';
 import {useLocalTime} from '~/screens/Payouts/use-local-time';
@@ -29,9 +30,11 @@ const BalanceCard = ({wallet}: Props) => {
         label={t('balance.available')}
         cents={wallet.availableCents}
       />
-      <View className="flex-row flex-wrap gap-3 border-t border-line pt-3">
-        <Figure label={t('balance.held')} cents={wallet.heldCents} />
-        <Figure label={t('balance.paidOut')} cents={wallet.paidOutCents} />
+      <View className="border-t border-line pt-3">
+        <Columns>
+          <Figure label={t('balance.held')} cents={wallet.heldCents} />
+          <Figure label={t('balance.paidOut')} cents={wallet.paidOutCents} />
+        </Columns>
       </View>
       {unconfirmedCents > 0 && (
         <Fact

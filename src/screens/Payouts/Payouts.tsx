@@ -24,6 +24,7 @@ const Payouts = () => {
         ...history,
         data: wallet && history.data,
         error: balance.error ?? history.error,
+        offline: balance.offline || history.offline,
         refresh: async () => {
           await Promise.all([balance.refresh(), history.refresh()]);
         },

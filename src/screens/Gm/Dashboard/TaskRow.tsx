@@ -9,6 +9,7 @@ import type {GmTask} from '@vairolar/core/api/tables/gm';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Icon from '~/component/Icons/Icon';
+import {useLargeText} from '~/component/large-text';
 import LinkRow from '~/component/Rows/LinkRow';
 import {formatInstant} from '~/utils/dates';
 import {formatMoney} from '~/utils/labels';
@@ -28,6 +29,7 @@ type Props = {task: GmTask};
 const TaskRow = ({task}: Props) => {
   const {t} = useTranslation('gm');
   const navigation = useNavigation();
+  const largeText = useLargeText();
   const {icon, tone} = LOOKS[task.kind];
   const {tableId, title} = task;
   const session = 'session' in task ? task.session : null;
@@ -76,9 +78,11 @@ const TaskRow = ({task}: Props) => {
           : title
       }
       leading={
-        <View className={`rounded-full p-2.5 ${TINTS[tone]}`}>
-          <Icon as={icon} tone={tone} />
-        </View>
+        !largeText && (
+          <View className={`rounded-full p-2.5 ${TINTS[tone]}`}>
+            <Icon as={icon} tone={tone} />
+          </View>
+        )
       }
       onPress={open}
     />

@@ -28,7 +28,9 @@ const RequestFacts = ({request}: Props) => {
   const busySlots = slots.filter(slot => !sharedSlots.includes(slot));
   const systems = player.gameSystems.map(system => system.name);
   const moreSystems =
-    systems.length > SYSTEMS_SHOWN ? ` +${systems.length - SYSTEMS_SHOWN}` : '';
+    systems.length > SYSTEMS_SHOWN
+      ? `\u00a0+${systems.length - SYSTEMS_SHOWN}`
+      : '';
 
   return (
     <>

@@ -18,7 +18,7 @@ const AttendanceMarks = ({sessionId, attendee: {player, status}}: Props) => {
     <View
       role="group"
       aria-label={t('attendance.markName', {name: personName(player)})}
-      className="flex-row flex-wrap gap-2 pl-14">
+      className="flex-row flex-wrap gap-2">
       {MARKS.map(mark => (
         <Chip
           key={mark}

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Button from '~/component/Button/Button';
 import Chip from '~/component/Chip';
+import {useLargeText} from '~/component/large-text';
 import Text from '~/component/Text';
 import AttendanceMarks from '~/screens/Gm/Session/AttendanceMarks';
 import PaymentLine from '~/screens/Gm/Session/PaymentLine';
@@ -28,7 +29,9 @@ type Props = {session: GmSession; attendee: Attendee};
 const AttendeeRow = ({session, attendee}: Props) => {
   const {t} = useTranslation('gm');
   const navigation = useNavigation();
+  const largeText = useLargeText();
   const {player, status, payment, dueAt, unpaidAtStart, actions} = attendee;
+  const canMark = actions.includes('mark_attendance');
   const notes = [
     unpaidAtStart
       ? t('attendance.notExpected')
@@ -58,25 +61,29 @@ const AttendeeRow = ({session, attendee}: Props) => {
           </Text>
         )}
       </PersonLink>
-      {payment && (
-        <PaymentLine
-          name={personName(player)}
-          payment={payment}
-          canRefund={actions.includes('refund')}
-        />
-      )}
-      {actions.includes('mark_attendance') && (
-        <AttendanceMarks sessionId={session.id} attendee={attendee} />
-      )}
-      {payment?.disputed && (
-        <Button
-          variant="danger"
-          icon={Scales}
-          label={t('attendance.seeDispute')}
-          onPress={() =>
-            navigation.navigate('DisputeCase', {paymentId: payment.id})
-          }
-        />
+      {(payment || canMark) && (
+        <View className={`gap-2 ${largeText ? 'pl-0' : 'pl-14'}`}>
+          {payment && (
+            <PaymentLine
+              name={personName(player)}
+              payment={payment}
+              canRefund={actions.includes('refund')}
+            />
+          )}
+          {canMark && (
+            <AttendanceMarks sessionId={session.id} attendee={attendee} />
+          )}
+          {payment?.disputed && (
+            <Button
+              variant="danger"
+              icon={Scales}
+              label={t('attendance.seeDispute')}
+              onPress={() =>
+                navigation.navigate('DisputeCase', {paymentId: payment.id})
+              }
+            />
+          )}
+        </View>
       )}
     </View>
   );

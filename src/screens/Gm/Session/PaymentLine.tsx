@@ -22,7 +22,7 @@ const PaymentLine = ({name, payment, canRefund}: Props) => {
     t('refund.done'),
   );
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 pl-14">
+    <View className="flex-row flex-wrap items-center justify-between gap-2">
       <Text variant="small" tone="muted">
         {t(`money.${payment.status}`, {amount})}
       </Text>

@@ -10,7 +10,7 @@ import Chip from '~/component/Chip';
 import Card from '~/component/Layout/Card';
 import Text from '~/component/Text';
 import {sessionChip, sessionMoney} from '~/screens/Gm/Parts/session-labels';
-import TableName from '~/screens/Gm/Parts/TableName';
+import TableName from '~/component/Tables/TableName';
 import {formatInstant} from '~/utils/dates';
 import {tableWhere} from '~/utils/labels';
 

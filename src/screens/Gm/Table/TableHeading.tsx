@@ -8,7 +8,7 @@ import Card from '~/component/Layout/Card';
 import Banner from '~/component/States/Banner';
 import ChatButton from '~/screens/Gm/Parts/ChatButton';
 import TableChips from '~/screens/Gm/Parts/TableChips';
-import TableName from '~/screens/Gm/Parts/TableName';
+import TableName from '~/component/Tables/TableName';
 import {tableWhere} from '~/utils/labels';
 
 type Props = {table: TableCard};
@@ -39,7 +39,17 @@ const TableHeading = ({table}: Props) => {
           )}
         </View>
       </Card>
-      {isClosed && <Banner tone="muted" text={t('table.closedText')} />}
+      {isClosed && (
+        <Banner
+          tone="muted"
+          text={t('table.closedText')}
+          action={{
+            label: t('table.duplicate'),
+            onPress: () =>
+              navigation.navigate('TableForm', {copyOfId: tableId}),
+          }}
+        />
+      )}
     </>
   );
 };

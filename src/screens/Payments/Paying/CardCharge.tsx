@@ -27,9 +27,15 @@ const CardCharge = ({bill, charge, url, onSwitch}: Props) => {
     <View
       className="flex-1 bg-page"
       style={{paddingBottom: Math.max(bottom, keyboard)}}>
-      <View className="w-full max-w-2xl flex-row flex-wrap items-center justify-between self-center pl-4">
+      <View className="w-full max-w-2xl flex-row flex-wrap items-center justify-between gap-x-3 self-center px-4">
         <Countdown bill={bill} charge={charge} />
-        <Button variant="quiet" label={t('switchMethod')} onPress={onSwitch} />
+        <Button
+          fixed
+          className="-mx-4"
+          variant="quiet"
+          label={t('switchMethod')}
+          onPress={onSwitch}
+        />
       </View>
       {failed ? (
         <Page>

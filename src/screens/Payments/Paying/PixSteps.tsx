@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {FIXED_TEXT_SCALE} from '~/component/large-text';
 import Card from '~/component/Layout/Card';
 import Text from '~/component/Text';
 
@@ -13,13 +14,16 @@ const PixSteps = () => {
         {t('pix.waiting')}
       </Text>
       {STEPS.map((step, index) => (
-        <View key={step} accessible className="flex-row items-start gap-3">
-          <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-accent-tint px-1">
-            <Text variant="caption" tone="accent">
+        <View key={step} accessible className="flex-row items-center gap-3">
+          <View className="h-6 w-6 items-center justify-center rounded-full bg-accent-tint">
+            <Text
+              variant="caption"
+              tone="accent"
+              maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
               {index + 1}
             </Text>
           </View>
-          <Text variant="small" className="flex-1 pt-0.5">
+          <Text variant="small" className="flex-1">
             {t(`pix.steps.${step}`)}
           </Text>
         </View>

@@ -1,13 +1,13 @@
 import type {Payment, PaymentOrder} from '@vairolar/core/api/money/payments';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {
   startPayment,
   useCheckout,
   useWatchedPayment,
 } from '~/api/money/payments-api';
 import {useAction} from '~/api/use-action';
+import {useSendOnce} from '~/api/use-send-once';
 import {useNow} from '~/store/clock';
-import {runtime} from '~/store/runtime';
 import type {Routes} from '~/types/routes';
 
 /** Follows one charge from its start, or from where the server says it was left. */
@@ -21,20 +21,9 @@ export const usePaying = ({tableId, sessionId}: Routes['Checkout']) => {
   const payment = useWatchedPayment(charge);
   const now = useNow(5000);
 
-  // An order that got no answer is repeated under its id.
-  const unanswered = useRef<PaymentOrder>(null);
+  const pay = useSendOnce(startPayment);
   const start = useAction(async (order: PaymentOrder) => {
-    const last = unanswered.current;
-    const isRepeat =
-      last?.method === order.method &&
-      last.sessionId === order.sessionId &&
-      last.amountCents === order.amountCents;
-    unanswered.current = {
-      ...order,
-      id: isRepeat ? last.id : runtime().device.randomId(),
-    };
-    setCharge(await startPayment(unanswered.current));
-    unanswered.current = null;
+    setCharge(await pay(order));
     setSwitching(false);
   });
 

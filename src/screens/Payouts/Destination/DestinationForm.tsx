@@ -86,7 +86,7 @@ const DestinationForm = ({wallet, onSaved}: Props) => {
             submitBehavior="blurAndSubmit"
             style={styles.address}
           />
-          {network && (
+          {network && !form.errors.usdtAddress && (
             <Banner
               tone="warn"
               title={t('destination.network', {

@@ -10,11 +10,11 @@ type Props = {
 };
 
 const AmountLine = ({label, cents, outgoing, total}: Props) => (
-  <View accessible className="flex-row flex-wrap justify-between gap-x-3">
+  <View accessible className="flex-row flex-wrap gap-x-3">
     <Text variant={total ? 'strong' : 'small'} tone={total ? 'ink' : 'muted'}>
       {label}
     </Text>
-    <Text variant={total ? 'strong' : 'label'}>
+    <Text variant={total ? 'strong' : 'label'} className="ml-auto">
       {outgoing && cents > 0 ? '−' : ''}
       {formatMoney(cents)}
     </Text>

@@ -6,11 +6,14 @@ import {View} from 'react-native';
 import type {Demand} from '~/api/finding/demand-api';
 import Touchable from '~/component/Button/Touchable';
 import Icon from '~/component/Icons/Icon';
+import {FIXED_TEXT_SCALE} from '~/component/large-text';
 import Text from '~/component/Text';
 import {slotName} from '~/utils/week';
 
 // Any deeper, and ink would lose its contrast in the dark theme.
 const DEEPEST_TINT = 0.42;
+// With more slots tied for the best, none stands out.
+const MOST_FLAMES = 3;
 
 type Props = {
   slot: number;
@@ -21,17 +24,19 @@ type Props = {
 
 const DemandCell = ({slot, demand, chosen, onPress}: Props) => {
   const {t, i18n} = useTranslation('demand');
-  const count = demand?.slots[slot];
+  const counts = demand?.slots ?? [];
+  const count = counts[slot];
   const players = demand?.players;
-  const heat = count ? count / Math.max(...demand.slots.map(Number)) : 0;
-  const isBest = heat === 1;
+  const heat = count ? count / Math.max(...counts.map(Number)) : 0;
+  const isBest =
+    heat === 1 && counts.filter(other => other === count).length <= MOST_FLAMES;
   const plainTone = count ? 'ink' : 'muted';
-  const tone = isBest ? 'on-accent' : plainTone;
+  const tone = chosen ? 'on-accent' : plainTone;
 
   const describe = () => {
     const name = slotName(slot);
     if (count === undefined) {
-      return {figure: '·', label: name};
+      return {figure: chosen ? '' : '·', label: name};
     }
     if (count === null) {
       const label = t('few', {slot: name, count: FEWEST_SHOWN});
@@ -55,27 +60,24 @@ const DemandCell = ({slot, demand, chosen, onPress}: Props) => {
       aria-label={label}
       aria-checked={chosen}
       onPress={onPress}
-      className={`grow flex-row items-center justify-center gap-1 rounded-lg px-1 ${isBest ? 'bg-accent' : 'bg-page'}`}>
+      className={`grow flex-row flex-wrap content-center items-center justify-center gap-x-1 rounded-lg px-1 ${chosen ? 'bg-accent' : 'bg-page'}`}>
       <View
         className="absolute inset-0 rounded-lg bg-accent"
         style={{opacity: heat * DEEPEST_TINT}}
       />
-      {chosen && (
-        <View className="absolute inset-0 rounded-lg border-2 border-ink" />
-      )}
       {(chosen || isBest) && (
         <View>
           <Icon as={chosen ? Check : Fire} size={14} tone={tone} />
         </View>
       )}
-      <Text
-        variant={count ? 'label' : 'caption'}
-        tone={tone}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        className="shrink">
-        {figure}
-      </Text>
+      {figure ? (
+        <Text
+          variant={count ? 'label' : 'caption'}
+          tone={tone}
+          maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
+          {figure}
+        </Text>
+      ) : null}
     </Touchable>
   );
 };

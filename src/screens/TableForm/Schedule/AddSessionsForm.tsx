@@ -5,7 +5,7 @@ import {addSessions} from '~/api/tables/gm-api';
 import {useForm} from '~/api/use-form';
 import Card from '~/component/Layout/Card';
 import Page from '~/component/Layout/Page';
-import TableName from '~/screens/Gm/Parts/TableName';
+import TableName from '~/component/Tables/TableName';
 import {audienceOf} from '~/screens/TableForm/Demand/audience';
 import {useFinish} from '~/screens/Gm/Parts/use-finish';
 import {

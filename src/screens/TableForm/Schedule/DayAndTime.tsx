@@ -1,6 +1,5 @@
 import {UTC_OFFSETS} from '@vairolar/core/rules/slots';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import type {Audience} from '~/api/finding/demand-api';
 import DateTimeField from '~/component/Inputs/DateTimeField';
 import type {Start} from '~/screens/TableForm/Demand/cells';
@@ -33,19 +32,13 @@ const DayAndTime = ({dayLabel, day, time, audience, onPick}: Props) => {
           onChange={onPick}
         />
       )}
-      <View className="flex-row flex-wrap gap-2">
-        <View className="grow-[3] basis-48">
-          <DateTimeField
-            {...day}
-            mode="date"
-            label={dayLabel}
-            minimumDate={earliest}
-          />
-        </View>
-        <View className="grow basis-32">
-          <DateTimeField {...time} mode="time" label={t('when.time')} />
-        </View>
-      </View>
+      <DateTimeField
+        {...day}
+        mode="date"
+        label={dayLabel}
+        minimumDate={earliest}
+      />
+      <DateTimeField {...time} mode="time" label={t('when.time')} />
     </>
   );
 };

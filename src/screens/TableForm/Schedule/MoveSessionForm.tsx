@@ -7,7 +7,7 @@ import ChoiceList from '~/component/Inputs/ChoiceList';
 import Card from '~/component/Layout/Card';
 import Page from '~/component/Layout/Page';
 import Banner from '~/component/States/Banner';
-import TableName from '~/screens/Gm/Parts/TableName';
+import TableName from '~/component/Tables/TableName';
 import {audienceOf} from '~/screens/TableForm/Demand/audience';
 import {useFinish} from '~/screens/Gm/Parts/use-finish';
 import DatesPreview from '~/screens/TableForm/Schedule/DatesPreview';

@@ -40,7 +40,11 @@ const ScheduleFields = ({
         label={t('when.repeat')}
         choices={REPEATS.map(value => ({
           value,
-          label: t(`repeats.${value}`),
+          // One more session of a campaign is not a one-shot.
+          label:
+            value === 'none' && where.tableId
+              ? t('add.once')
+              : t(`repeats.${value}`),
           detail: value === 'monthly' ? t('when.monthlyHint') : undefined,
         }))}
       />
