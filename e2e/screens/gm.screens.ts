@@ -1,5 +1,6 @@
 import {openScreen} from '../support/browser/phone';
 import {shot, shotStates} from '../support/catalogue/shot';
+import {confirmSheet, tap} from '../support/hands';
 import {dateIn, pay, seat} from '../support/server/tables';
 import {test} from '../support/test';
 
@@ -76,15 +77,20 @@ test('a busy week', async ({openApp, newUser, newTable, server}) => {
   });
 
   const page = await openApp({user: gm, role: 'gm'});
-  const tap = name => page.getByRole('button', {name}).click();
+  const shootSheet = async (name, opener) => {
+    await tap(page, opener);
+    await shot(page, name);
+    await confirmSheet(page, 'Agora não');
+  };
   const openSession = ({id}) =>
     openScreen(page, 'ManageSession', {tableId, sessionId: id});
-  await tap('Mesas encerradas');
+  await tap(page, /^Mesas encerradas/);
   await shot(page, 'dashboard');
   await openScreen(page, 'ManageTable', {tableId});
   await shot(page, 'table');
-  await tap(`Remover ${LONGEST_NAME}`);
-  await shot(page, 'remove-player');
+  await shootSheet('decline-request', 'Recusar Luana Prado');
+  await shootSheet('remove-player', `Remover ${LONGEST_NAME}`);
+  await shootSheet('close-table', 'Encerrar mesa');
   await openScreen(page, 'ManageTable', {tableId: old.id});
   await shot(page, 'table-closed');
 
@@ -92,8 +98,9 @@ test('a busy week', async ({openApp, newUser, newTable, server}) => {
   await shot(page, 'session-cancelled');
   await openSession(first);
   await shot(page, 'session-to-come');
-  await tap(/Cancelar esta e as/);
-  await shot(page, 'cancel-sessions');
+  await shootSheet('run-anyway', 'Mestrar mesmo assim');
+  await shootSheet('refund', `Reembolsar ${LONGEST_NAME}`);
+  await shootSheet('cancel-sessions', /Cancelar esta e as/);
 
   await gm.api.post(`/sessions/${first.id}/run-anyway`);
   await server.advanceTo(first.startsAt, {hours: -2});
@@ -101,10 +108,10 @@ test('a busy week', async ({openApp, newUser, newTable, server}) => {
   await server.advanceTo(first.startsAt, {hours: 4});
   await openSession(first);
   await shot(page, 'session-ended');
-  await tap('Dar presença');
-  await tap('Confirmar que rolou');
+  await tap(page, /^Dar presença/);
+  await tap(page, 'Confirmar que rolou');
   await shot(page, 'confirm-session');
-  await tap('Sim, rolou');
+  await tap(page, 'Sim, rolou');
   await shot(page, 'session-confirmed');
 
   await caio.api.post('/disputes', {

@@ -1,7 +1,9 @@
+import {fill, sees, tap} from '../support/hands';
 import type {Page} from '@playwright/test';
+import {REFUSED_PIX_KEY} from '../../dev/server/provider/fake-provider';
 import {shot} from '../support/catalogue/shot';
 import {LAPTOP, signOperatorIn, test} from '../support/operator';
-import {pay, seat} from '../support/server/tables';
+import {earn, pay, seat} from '../support/server/tables';
 
 const shotAtDesk = async (desk: Page, name: string) => {
   if (process.env.SCREENS) {
@@ -61,6 +63,11 @@ test("the operator's pages", async ({desk, server, newUser, newTable}) => {
   await server.advanceClock({days: 8});
 
   await shotAtDesk(desk, 'sign-in');
+  await fill(desk, 'E-mail', 'maria.aparecida.nascimento@example.com');
+  await tap(desk, 'Enviar código');
+  await sees(desk, 'um código chega');
+  await shotAtDesk(desk, 'sign-in-code');
+  await desk.goto('/operator');
   await signOperatorIn(desk, server);
   await desk.goto(`/operator/users/${gm.id}`);
   await desk.locator('summary', {hasText: 'fundador'}).click();
@@ -77,11 +84,47 @@ test("the operator's pages", async ({desk, server, newUser, newTable}) => {
     unconfirmed: '/unconfirmed',
     'empty-queue': '/differences',
     users: '/users?q=ma',
-    refunds: '/refunds',
-    returned: '/returned',
     log: '/log',
   })) {
     await desk.goto(`/operator${path}`);
     await shotAtDesk(desk, name);
+  }
+});
+
+test('money that is stuck', async ({desk, server, newUser, newTable}) => {
+  const gm = await newUser({name: 'Maximiliano Albuquerque Júnior'});
+  const player = await newUser({name: 'Maria Aparecida do Nascimento'});
+  const table = await newTable(gm, {priceCents: 200_000});
+  const setOrders = (refunds, payouts) =>
+    server.api.post('/dev/provider', {outcome: 'approve', refunds, payouts});
+  await earn(server, gm, player, table);
+  await pay(player, table.sessions[1]);
+
+  await setOrders('rejected', 'pending');
+  await gm.api.post(`/tables/${table.id}/close`);
+  await gm.api.put('/wallet', {pixKeyKind: 'email', pixKey: REFUSED_PIX_KEY});
+  await gm.api.delete('/me');
+  const waiting = await newUser();
+  await earn(
+    server,
+    waiting,
+    player,
+    await newTable(waiting, {priceCents: 5000}),
+  );
+  await waiting.api.put('/wallet', {pixKeyKind: 'cpf', pixKey: '12345678909'});
+  await waiting.api.post('/payouts', {amountCents: 4500});
+  await server.advanceClock({hours: 25});
+  await setOrders('done', 'done');
+
+  await desk.addInitScript(() =>
+    addEventListener('DOMContentLoaded', () =>
+      document.querySelectorAll('details').forEach(form => (form.open = true)),
+    ),
+  );
+  await signOperatorIn(desk, server);
+  for (const queue of ['refunds', 'payouts', 'returned']) {
+    await desk.goto(`/operator/${queue}`);
+    await sees(desk, 'na fila há');
+    await shotAtDesk(desk, queue);
   }
 });

@@ -28,6 +28,7 @@ test('pages that anyone can open', async ({desk, newUser, newTable}) => {
   await shootPage('problem', '/card/abc');
   await shootPage('terms', '/terms');
   await shootPage('privacy', '/privacy');
+  await shootPage('contact', '/contact');
   await shootPage('deletion', '/delete-account');
 });
 

@@ -1,3 +1,4 @@
+import {choose, sees, tap} from '../support/hands';
 import {expect} from '@playwright/test';
 import {TEST_CARDS} from '../../dev/server/provider/fake-provider';
 import {openScreen} from '../support/browser/phone';
@@ -10,12 +11,17 @@ const LONGEST = {
   priceCents: 200_000,
 };
 
+const typeCard = async (form, number: string) => {
+  for (const [index, typed] of [number, '08/60', '123', 'Ana'].entries()) {
+    await form.getByRole('textbox').nth(index).fill(typed);
+  }
+};
+
 test('checkout', async ({signIn, newUser, newTable, server}) => {
   const gm = await newUser();
   const table = await newTable(gm, LONGEST);
   const player = await signIn();
   const {page} = player;
-  const press = (name: string) => page.getByRole('button', {name}).click();
   await seat(gm, player, table);
   await server.setProvider('silent');
 
@@ -24,25 +30,30 @@ test('checkout', async ({signIn, newUser, newTable, server}) => {
   await page.getByRole('radio', {name: 'Cartão'}).waitFor();
   await shot(page, 'method');
 
-  await page.getByRole('radio', {name: 'Cartão'}).click();
-  await press('com cartão');
+  await choose(page, 'Cartão');
+  await tap(page, /com cartão/);
   await expect(page.frameLocator('iframe').getByLabel('CVV')).toBeVisible();
   await shot(page, 'card');
 
-  await press('Pagar de outro jeito');
-  await page.getByRole('radio', {name: 'PIX'}).click();
-  await press('com PIX');
-  await expect(page.getByText('Aguardando seu PIX')).toBeVisible();
+  const card = page.frameLocator('iframe');
+  await typeCard(card, TEST_CARDS.declined);
+  await card.getByRole('button').click();
+  await sees(page, 'Cartão recusado');
+  await shot(page, 'declined');
+
+  await choose(page, 'PIX');
+  await tap(page, /com PIX/);
+  await sees(page, 'Aguardando seu PIX');
   await shot(page, 'pix');
   const {items} = await player.api.get('/payments');
 
   await server.advanceClock({hours: 1});
-  await expect(page.getByText('O código PIX expirou')).toBeVisible();
+  await sees(page, 'O código PIX expirou');
   await shot(page, 'expired');
 
   await server.advanceClock({days: 1});
   await server.api.post('/dev/provider/pay', {paymentId: items[0].id});
-  await expect(page.getByText('Acompanhar reembolso')).toBeVisible();
+  await sees(page, 'Acompanhar reembolso');
   await page.reload();
   await openScreen(page, 'Checkout', {tableId: table.id});
   await shot(page, 'lapsed-and-refunded');
@@ -58,8 +69,8 @@ test('checkout', async ({signIn, newUser, newTable, server}) => {
         wait(run, ms > 2000 && ms < 2500 ? 600_000 : ms, ...args),
     });
   });
-  await press('com PIX');
-  await expect(page.getByText('Vaga garantida')).toBeVisible();
+  await tap(page, /com PIX/);
+  await sees(page, 'Vaga garantida');
   await shot(page, 'approved');
 });
 
@@ -79,20 +90,26 @@ test('card page', async ({openApp, newUser, newTable, server}) => {
     await page.goto(payment.cardUrl);
     return payment;
   };
-  const sendCard = async (number: string) => {
-    for (const [index, typed] of [number, '08/60', '123', 'Ana'].entries()) {
-      await page.getByRole('textbox').nth(index).fill(typed);
-    }
-    await send();
+  const sendCard = number => typeCard(page, number).then(send);
+  // The page speaks the payer's language, whatever the browser asks for.
+  const shotOnceItSays = async (text, name, again = async () => {}) => {
+    await sees(page, text);
+    await shot(page, `card-page-${name}`, {
+      showIn: async language => {
+        await player.api.put('/me/preferences', {language});
+        await page.reload();
+        await again();
+      },
+    });
   };
-  const shotOnceItSays = async (text: string, name: string) => {
-    await expect(page.getByText(text)).toBeVisible();
-    await shot(page, `card-page-${name}`);
+  const sendNothing = async () => {
+    await send();
+    await page.locator('#number[aria-invalid=true]').waitFor();
   };
 
   await openCharge();
-  await send();
-  await shotOnceItSays('Digite o número do cartão.', 'problems');
+  await sendNothing();
+  await shotOnceItSays('Digite o número do cartão.', 'problems', sendNothing);
   await sendCard(TEST_CARDS.declined);
   await shotOnceItSays('Cartão recusado', 'declined');
 
@@ -138,5 +155,6 @@ test('payment history', async ({signIn, newUser, newTable, server}) => {
   await charge(skipped);
 
   await shotStates(page, 'history', '/payments');
+  await sees(page, 'Continuar pagamento');
   await shot(page, 'history');
 });

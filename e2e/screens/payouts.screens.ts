@@ -1,6 +1,7 @@
 import {openScreen} from '../support/browser/phone';
 import {shot, shotStates} from '../support/catalogue/shot';
 import {tap} from '../support/hands';
+import {choose, fill, tap} from '../support/hands';
 import {earn, pay} from '../support/server/tables';
 import {test} from '../support/test';
 
@@ -43,10 +44,10 @@ test('a GM with earnings', async ({newUser, newTable, openApp, server}) => {
   await shot(page, 'withdraw');
 
   await openScreen(page, 'PayoutDestination');
-  await page.getByRole('textbox', {name: 'Endereço da carteira'}).fill('0x123');
+  await fill(page, 'Endereço da carteira', '0x123');
   await tap(page, 'Salvar');
   await shot(page, 'destination-usdt');
-  await page.getByRole('radio', {name: /PIX/}).click();
+  await choose(page, /PIX/);
   await page.getByRole('textbox').fill('12345678909');
   await tap(page, 'Salvar');
   await shot(page, 'destination-code');

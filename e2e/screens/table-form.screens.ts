@@ -1,6 +1,7 @@
 import {failCalls} from '../support/browser/network';
 import {openScreen} from '../support/browser/phone';
 import {shot, shotStates} from '../support/catalogue/shot';
+import {choose, fill, pick, sees, tap} from '../support/hands';
 import {dateIn, seat} from '../support/server/tables';
 import {test} from '../support/test';
 
@@ -14,26 +15,22 @@ test('a new table', async ({signIn, newTable, server}) => {
     profile: {systems: ['tormenta20']},
   });
   const {page} = gm;
-  const tap = name => page.getByRole('button', {name}).click();
-  const fill = (name, text) => page.getByRole('textbox', {name}).fill(text);
   await newTable(gm);
   await shot(page, 'blank');
 
-  await page.getByRole('radio', {name: 'Presencial'}).click();
-  await fill('Preço por jogador', '12,3456');
-  await tap('Usar minha localização');
-  await tap('Abrir mesa');
+  await choose(page, 'Presencial');
+  await fill(page, 'Preço por jogador', '12,3456');
+  await tap(page, 'Usar minha localização');
+  await tap(page, 'Abrir mesa');
   await shot(page, 'errors');
 
-  await fill('Nome da mesa', LONGEST_TITLE);
-  await fill('Endereço', 'Rua das Tavernas, 20');
-  await fill('Preço por jogador', '2.000');
-  await tap('Usar o centro de São Paulo');
-  await tap('Primeiro dia');
-  await page.locator('dialog input').fill(await dateIn(server, 24));
-  await tap('OK');
+  await fill(page, 'Nome da mesa', LONGEST_TITLE);
+  await fill(page, 'Endereço', 'Rua das Tavernas, 20');
+  await fill(page, 'Preço por jogador', '2.000');
+  await tap(page, 'Usar o centro de São Paulo');
+  await pick(page, /^Primeiro dia/, await dateIn(server, 24));
   await openScreen(page, 'TableForm');
-  await tap('Mais opções');
+  await tap(page, /^Mais opções/);
   await shot(page, 'draft');
 });
 
@@ -50,20 +47,26 @@ test('changes to a table', async ({signIn, newUser, newTable}) => {
   await seat(gm, await newUser(), table);
 
   await openScreen(page, 'TableForm', {tableId});
-  await page.getByRole('textbox', {name: 'Endereço'}).fill('Rua Nova, 1');
-  await page.getByRole('textbox', {name: 'Preço por jogador'}).fill('40');
+  await fill(page, 'Endereço', 'Rua Nova, 1');
+  await fill(page, 'Preço por jogador', '40');
   await shot(page, 'edit');
 
   await openScreen(page, 'MoveSession', {
     tableId,
     sessionId: table.sessions[1].id,
   });
-  await page.getByRole('radio', {name: 'Esta e as 2 seguintes'}).click();
+  await choose(page, 'Esta e as 2 seguintes');
   await shot(page, 'move-session');
 
   await openScreen(page, 'AddSessions', {tableId});
   await shot(page, 'add-sessions');
   await shotStates(page, 'add-sessions', `/tables/${tableId}`);
+
+  const sessionId = table.sessions[0].id;
+  await gm.api.post(`/sessions/${sessionId}/cancel`);
+  await openScreen(page, 'MoveSession', {tableId, sessionId});
+  await sees(page, 'não pode mais ser remarcada');
+  await shot(page, 'move-too-late');
 
   await gm.api.post(`/tables/${tableId}/close`);
   await openScreen(page, 'TableForm', {tableId});
