@@ -168,7 +168,7 @@ test("the log is paged, newest first, and stores no user's name or address", asy
   const first = await olga.open('/log');
   const second = await olga.open(`/log${/\?after=\d+/.exec(first.html)[0]}`);
 
-  expect(first.text).toContain(`Zuleica step 30 ${OLGA} · Jan 8, 2027, 09:00`);
+  expect(first.text).toContain(`Zuleica step 30 ${OLGA} · 8 Jan 2027, 09:00`);
   expect(first.text.match(/step \d+/g)).toHaveLength(30);
   expect(second.text.match(/step \d+/g)).toEqual(['step 0']);
   const stored = await world.db

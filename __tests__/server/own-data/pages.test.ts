@@ -38,6 +38,11 @@ test.each([
   expect(body).toContain(language === 'pt' ? '18 anos' : 'aged 18');
 });
 
+test('anyone can write to the company from the contact page', async () => {
+  const {body} = await world.guest.request('GET', '/contact');
+  expect(body).toContain('href="mailto:oi@example.com"');
+});
+
 test('only someone who reads the mailbox learns whether it has an account', async () => {
   const user = await world.signUp();
   const answerTo = async email =>

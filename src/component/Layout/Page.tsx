@@ -21,7 +21,6 @@ const Page = ({children, action, onRefresh, form}: Props) => {
   const {scroller, column, errors} = useErrorScroll();
   return (
     <PageErrors value={errors}>
-      {' '}
       <View className="flex-1 bg-page">
         <KeyboardAwareScrollView
           ref={scroller}

@@ -32,11 +32,11 @@ const ManageTable = ({route}: ScreenProps<'ManageTable'>) => {
             <TableHeading table={table} />
             <UnansweredBanner tableId={tableId} count={table.unanswered} />
             <Requests table={table} query={requests} />
-            {table.status !== 'closed' && table.members.length === 0 && (
+            {table.status !== 'closed' && table.openSeats === table.seats && (
               <Invitation table={table} />
             )}
             <UnsettledSessions table={table} />
-            {table.status !== 'closed' && table.members.length > 0 && (
+            {table.status !== 'closed' && table.openSeats < table.seats && (
               <Members table={table} />
             )}
             <SettledSessions query={settled} />

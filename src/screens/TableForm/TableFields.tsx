@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import FloatingAction from '~/component/Button/FloatingAction';
 import Page from '~/component/Layout/Page';
 import Section from '~/component/Layout/Section';
 import Banner from '~/component/States/Banner';
@@ -8,7 +9,6 @@ import GameFields from '~/screens/TableForm/Fields/GameFields';
 import SeatFields from '~/screens/TableForm/Fields/SeatFields';
 import WhereFields from '~/screens/TableForm/Fields/WhereFields';
 import ScheduleFields from '~/screens/TableForm/Schedule/ScheduleFields';
-import SubmitAction from '~/screens/TableForm/SubmitAction';
 import {
   useTableForm,
   type TableSource,
@@ -23,9 +23,10 @@ const TableFields = ({edited, copied}: TableSource) => {
     <Page
       form
       action={
-        <SubmitAction
-          form={form}
+        <FloatingAction
           label={t(edited ? 'buttons.save' : 'create')}
+          busy={form.busy}
+          onPress={form.submit}
         />
       }>
       {restored && (

@@ -3,7 +3,7 @@ import CalendarX from '@phosphor-icons/core/assets/regular/calendar-x.svg';
 import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
 import {cancelSession, useCancellationRefund} from '~/api/tables/gm-api';
-import LinkRow from '~/component/Rows/LinkRow';
+import ActionRow from '~/component/Rows/ActionRow';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
 import RefundNote from '~/screens/Gm/Parts/RefundNote';
 import {useConfirmation} from '~/api/use-confirmation';
@@ -28,7 +28,7 @@ const CancelRow = ({table, sessionId, following}: Props) => {
 
   return (
     <>
-      <LinkRow
+      <ActionRow
         danger
         icon={following > 0 ? CalendarSlash : CalendarX}
         label={label}

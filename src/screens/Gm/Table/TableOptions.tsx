@@ -10,6 +10,7 @@ import {closeTable, useClosingRefund} from '~/api/tables/gm-api';
 import {shareTable} from '~/api/tables/tables-api';
 import {useAction} from '~/api/use-action';
 import Section from '~/component/Layout/Section';
+import ActionRow from '~/component/Rows/ActionRow';
 import LinkRow from '~/component/Rows/LinkRow';
 import RowGroup from '~/component/Rows/RowGroup';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
@@ -31,7 +32,7 @@ const TableOptions = ({table}: Props) => {
     <Section title={t('table.options')}>
       <RowGroup>
         {isOpen && (
-          <LinkRow
+          <ActionRow
             icon={ShareNetwork}
             label={t('table.share')}
             onPress={share.run}
@@ -55,7 +56,7 @@ const TableOptions = ({table}: Props) => {
           onPress={() => navigation.navigate('TableForm', {copyOfId: tableId})}
         />
         {isOpen && (
-          <LinkRow
+          <ActionRow
             danger
             icon={Archive}
             label={t('table.close')}

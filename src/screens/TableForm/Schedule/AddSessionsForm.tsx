@@ -3,6 +3,7 @@ import type {TableDetail} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
 import {addSessions} from '~/api/tables/gm-api';
 import {useForm} from '~/api/use-form';
+import FloatingAction from '~/component/Button/FloatingAction';
 import Card from '~/component/Layout/Card';
 import Page from '~/component/Layout/Page';
 import TableName from '~/component/Tables/TableName';
@@ -13,7 +14,6 @@ import {
   scheduleAfter,
 } from '~/screens/TableForm/Schedule/plan-dates';
 import ScheduleFields from '~/screens/TableForm/Schedule/ScheduleFields';
-import SubmitAction from '~/screens/TableForm/SubmitAction';
 import {serverNow} from '~/store/clock';
 import {formatInstant} from '~/utils/dates';
 
@@ -40,9 +40,10 @@ const AddSessionsForm = ({table}: Props) => {
     <Page
       form
       action={
-        <SubmitAction
-          form={form}
+        <FloatingAction
           label={t('add.submit', {count: repeat === 'none' ? 1 : count})}
+          busy={form.busy}
+          onPress={form.submit}
         />
       }>
       <Card>

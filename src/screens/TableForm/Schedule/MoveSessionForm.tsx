@@ -3,6 +3,7 @@ import type {TableDetail} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
 import {moveSession} from '~/api/tables/gm-api';
 import {useForm} from '~/api/use-form';
+import FloatingAction from '~/component/Button/FloatingAction';
 import ChoiceList from '~/component/Inputs/ChoiceList';
 import Card from '~/component/Layout/Card';
 import Page from '~/component/Layout/Page';
@@ -17,7 +18,6 @@ import {
   shiftedDates,
   wallClockOf,
 } from '~/screens/TableForm/Schedule/plan-dates';
-import SubmitAction from '~/screens/TableForm/SubmitAction';
 import {formatInstant} from '~/utils/dates';
 
 type Props = {table: TableDetail; session: sessions.Session};
@@ -54,10 +54,11 @@ const MoveSessionForm = ({table, session}: Props) => {
     <Page
       form
       action={
-        <SubmitAction
-          form={form}
+        <FloatingAction
           label={t('move.submit', {count: dates.length})}
           disabled={keepsStart && keepsLength}
+          busy={form.busy}
+          onPress={form.submit}
         />
       }>
       <Card>
