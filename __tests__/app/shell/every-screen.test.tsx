@@ -20,6 +20,12 @@ const GM_SCREENS = [
   'Statement',
 ];
 
+/** A browser draws these, and a phone does not. */
+const textsOutsideText = () =>
+  screen.UNSAFE_root.findAllByType('View').flatMap(({children}) =>
+    children.filter(child => typeof child === 'string'),
+  );
+
 let server;
 let world;
 let callsUnderWay = 0;
@@ -72,6 +78,7 @@ test.each(Object.keys({...SEGMENT_SCREENS, ...INNER_SCREENS}))(
     expect(screen.queryByText(t('problems.crashed'))).toBeNull();
     expect(screen.queryByText(t('problems.notLoaded'))).toBeNull();
     expect(screen.queryByText(t('problems.offline'))).toBeNull();
+    expect(textsOutsideText()).toEqual([]);
     expect(errors.mock.calls).toEqual([]);
   },
 );
