@@ -42,6 +42,7 @@ hgroup,
 nav {
   display: flex;
   overflow-x: auto;
+  scroll-padding-inline: 48px;
   padding: 4px;
   border-radius: 12px;
   background: var(--well);
@@ -67,12 +68,11 @@ nav a[aria-current='true'] {
   background: var(--raised);
   color: var(--ink);
   scroll-initial-target: nearest;
-  scroll-margin: 100vh 48px;
 }
 .count {
   min-width: 1.25rem;
   padding: 0 6px;
-  border-radius: 16px;
+  border-radius: 1rem;
   background: var(--accent);
   color: var(--on-accent);
   font-size: 0.75rem;
@@ -91,6 +91,9 @@ a.card:hover h2 {
 }
 a.card:active {
   opacity: 0.7;
+}
+.card > div > .row + p {
+  margin-top: 4px;
 }
 .spread {
   justify-content: space-between;

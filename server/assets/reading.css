@@ -1,5 +1,5 @@
 ul {
-  padding-left: 20px;
+  padding-left: 1.125rem;
 }
 li + li {
   margin-top: 8px;
