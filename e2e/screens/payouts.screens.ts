@@ -1,6 +1,5 @@
 import {openScreen} from '../support/browser/phone';
 import {shot, shotStates} from '../support/catalogue/shot';
-import {tap} from '../support/hands';
 import {choose, fill, tap} from '../support/hands';
 import {earn, pay} from '../support/server/tables';
 import {test} from '../support/test';
