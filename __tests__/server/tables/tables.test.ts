@@ -187,3 +187,24 @@ test('a GM is told once when the dates run out, and adding dates twice adds them
   ).toHaveLength(3);
   expect(await player.notices('sessions_added')).toHaveLength(1);
 });
+
+test('closing ends each seat, request and wait, and tells each player once', async () => {
+  const gm = await world.signUp();
+  const table = await world.openTable(gm, {seats: 1});
+  const players = await Promise.all([1, 2, 3].map(() => world.signUp()));
+  const [seated, asking, waiting] = players;
+  await asking.post('/memberships', {tableId: table.id});
+  await world.seat(gm, table, seated);
+  await waiting.put(`/tables/${table.id}/waitlist`);
+
+  await gm.post(`/tables/${table.id}/close`);
+
+  for (const player of players) {
+    expect(await player.notices('table_closed')).toHaveLength(1);
+    expect(await player.get(`/tables/${table.id}`)).toMatchObject({
+      membership:
+        player === waiting ? null : {status: 'left', reason: 'closed'},
+      waitlistPosition: null,
+    });
+  }
+});

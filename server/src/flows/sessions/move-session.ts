@@ -1,6 +1,8 @@
 import {addMilliseconds} from 'date-fns/addMilliseconds';
+import {sql} from 'kysely';
 import type {Move} from '@vairolar/core/api/tables/sessions';
 import type {Context} from '../../context';
+import {anyOf} from '../../db/any-of';
 import type {Work} from '../../db/transaction';
 import {aboutSession, tell} from '../../notices/tell';
 import {sessionsInScope} from '../../rules/money/refunds';
@@ -17,10 +19,7 @@ import {dateIn, instantAt} from '../../rules/zones';
 import {allowFreeSkip} from '../../steps/payments/allow-free-skip';
 import {actOnSession} from '../../steps/sessions/act-on-session';
 import {requireSchedulable} from '../../steps/sessions/schedule-sessions';
-import {
-  logSessionChange,
-  updateSession,
-} from '../../steps/sessions/update-session';
+import {logSessionChanges} from '../../steps/sessions/update-session';
 
 type Shift = {session: Session; startsAt: Date; durationMin: number};
 
@@ -54,26 +53,28 @@ const planShifts = (
     );
 };
 
-const applyShift = async (work: Work, shift: Shift) => {
-  const {session, startsAt, durationMin} = shift;
-  await updateSession(work, session, {
-    startsAt,
-    durationMin,
-    revision: session.revision + 1,
-    ...(hasNewStart(shift) && {
-      scheduledAt: work.now,
-      doneDuties: [],
-      runAnyway: false,
-    }),
-  });
-  if (hasNewStart(shift)) {
-    await work.db
-      .updateTable('attendance')
-      .set({skippedAt: null})
-      .where('sessionId', '=', session.id)
-      .execute();
-  }
-  await logSessionChange(work, session, {kind: 'moved', newStartsAt: startsAt});
+const applyShifts = async ({db, now}: Work, shifts: Shift[]) => {
+  await sql`
+    update sessions s
+    set starts_at = shift.starts_at, duration_min = shift.duration_min, revision = revision + 1
+    from unnest(
+      ${shifts.map(shift => shift.session.id)}::uuid[],
+      ${shifts.map(shift => shift.startsAt)}::timestamptz[],
+      ${shifts.map(shift => shift.durationMin)}::int[]
+    ) as shift (id, starts_at, duration_min)
+    where s.id = shift.id`.execute(db);
+
+  const movedIds = shifts.filter(hasNewStart).map(({session}) => session.id);
+  await db
+    .updateTable('sessions')
+    .set({scheduledAt: now, doneDuties: [], runAnyway: false})
+    .where('id', '=', anyOf(movedIds))
+    .execute();
+  await db
+    .updateTable('attendance')
+    .set({skippedAt: null})
+    .where('sessionId', '=', anyOf(movedIds))
+    .execute();
 };
 
 const tellPlayers = async (work: Work, state: TableState, shifts: Shift[]) => {
@@ -119,10 +120,13 @@ export const moveSession = (
       );
       refuseIf(new Set(starts).size < starts.length && TIME_TAKEN);
 
-      for (const shift of shifts) {
-        await applyShift(work, shift);
-        await allowFreeSkip(work, state, shift.session);
-      }
+      const changed = shifts.map(shift => ({
+        ...shift.session,
+        newStartsAt: shift.startsAt,
+      }));
+      await applyShifts(work, shifts);
+      await logSessionChanges(work, 'moved', changed);
+      await allowFreeSkip(work, state, changed);
       await tellPlayers(work, state, shifts);
     },
   );

@@ -15,7 +15,7 @@ import {
 } from '../../rules/tables/table-state';
 import type {Viewer} from '../../rules/accounts/viewer';
 import {allowFreeSkip} from '../../steps/payments/allow-free-skip';
-import {logSessionChange} from '../../steps/sessions/update-session';
+import {logSessionChanges} from '../../steps/sessions/update-session';
 import {changeOwnTable} from '../../steps/tables/change-table';
 import {secretColumns, tableColumns} from '../../steps/tables/table-columns';
 
@@ -51,10 +51,8 @@ const changePlace = async (work: Work, state: TableState, form: TableForm) => {
     }
     return;
   }
-  for (const session of sessionsToCome(state)) {
-    await allowFreeSkip(work, state, session);
-    await logSessionChange(work, session, {kind: 'place_changed'});
-  }
+  await allowFreeSkip(work, state, sessionsToCome(state));
+  await logSessionChanges(work, 'place_changed', sessionsToCome(state));
   await tell(work, playerIds(state), 'place_changed', {tableId});
 };
 

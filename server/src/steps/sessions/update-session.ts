@@ -1,5 +1,5 @@
-import type {Insertable, Updateable} from 'kysely';
-import type {Attendance, SessionChanges, Sessions} from '../../db/schema';
+import type {Updateable} from 'kysely';
+import type {Attendance, SessionChangeKind, Sessions} from '../../db/schema';
 import type {Work} from '../../db/transaction';
 import type {Session} from '../../rules/tables/table-state';
 
@@ -24,17 +24,20 @@ export const setAttendance = (
     )
     .execute();
 
-export const logSessionChange = (
+/** Takes the sessions as they were before the change. */
+export const logSessionChanges = async (
   {db, now}: Work,
-  session: Session,
-  change: Pick<Insertable<SessionChanges>, 'kind' | 'newStartsAt'>,
-) =>
-  db
-    .insertInto('sessionChanges')
-    .values({
-      ...change,
-      sessionId: session.id,
-      oldStartsAt: session.startsAt,
-      createdAt: now,
-    })
-    .execute();
+  kind: SessionChangeKind,
+  sessions: (Session & {newStartsAt?: Date})[],
+) => {
+  const changes = sessions.map(({id, startsAt, newStartsAt}) => ({
+    kind,
+    sessionId: id,
+    oldStartsAt: startsAt,
+    newStartsAt,
+    createdAt: now,
+  }));
+  if (changes.length > 0) {
+    await db.insertInto('sessionChanges').values(changes).execute();
+  }
+};

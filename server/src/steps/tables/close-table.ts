@@ -23,15 +23,16 @@ export const closeTable = async (work: Work, state: TableState) => {
     ...state,
     sessions: state.sessions.filter(session => !toCome.includes(session)),
   };
-  const memberships = await db
-    .selectFrom('memberships')
-    .selectAll()
-    .where('tableId', '=', tableId)
-    .where('status', 'in', ['requested', 'accepted'])
-    .execute();
-  for (const membership of memberships) {
-    await endMembership(work, rest, membership, 'closed');
+  for (const member of state.members) {
+    await endMembership(work, rest, member, 'closed');
   }
+  const asking = await db
+    .updateTable('memberships')
+    .set({status: 'left', reason: 'closed', endedAt: now})
+    .where('tableId', '=', tableId)
+    .where('status', '=', 'requested')
+    .returning('userId')
+    .execute();
   const waiting = await db
     .deleteFrom('waitlist')
     .where('tableId', '=', tableId)
@@ -39,7 +40,7 @@ export const closeTable = async (work: Work, state: TableState) => {
     .execute();
   await tell(
     work,
-    waiting.map(row => row.userId),
+    [...asking, ...waiting].map(row => row.userId),
     'table_closed',
     {tableId},
   );
