@@ -111,9 +111,10 @@ const describe = (call: Endpoint, definitions: Definitions) => {
 const readDescriptions = async () => {
   const calls: {name: string; subject: string; call: Endpoint}[] = [];
   const definitions: Definitions = {};
-  for (const file of (await readdir(SOURCE)).sort()) {
+  const files = await readdir(SOURCE, {recursive: true});
+  for (const file of files.filter(name => name.endsWith('.ts')).sort()) {
     const subject = path.basename(file, '.ts');
-    const exported = await import(`@vairolar/core/api/${subject}`);
+    const exported = await import(`@vairolar/core/api/${file.slice(0, -3)}`);
     for (const name of Object.keys(exported).sort()) {
       const value = exported[name];
       if (value.method && value.path) {
