@@ -1,22 +1,14 @@
 import type {Context} from '../../context';
 import {anyOf} from '../../db/any-of';
-import {tableIdOf} from '../../db/find';
-import {loadTableState} from '../../db/tables/table-state';
-import {
-  attendanceOf,
-  heldPayments,
-  sessionIn,
-} from '../../rules/tables/table-state';
+import {totalOf} from '../../rules/money/amounts';
+import {attendanceOf, heldPayments} from '../../rules/tables/table-state';
+import {loadSession} from '../tables/sessions';
 import {readActions} from './actions';
-
-const sumOf = (amounts: number[]) => amounts.reduce((sum, one) => sum + one, 0);
 
 /** All that is known of one session, for whoever must decide where its money goes. */
 export const readSessionCase = async (ctx: Context, sessionId: string) => {
-  const {db, clock} = ctx;
-  const tableId = await tableIdOf(db, 'sessions', sessionId);
-  const state = await loadTableState(db, clock.now(), tableId, [sessionId]);
-  const session = sessionIn(state, sessionId);
+  const {db} = ctx;
+  const {state, session} = await loadSession(ctx, sessionId);
   const {payments, attendance} = session;
   const playerIds = [
     ...new Set([...payments, ...attendance].map(row => row.userId)),
@@ -51,9 +43,9 @@ export const readSessionCase = async (ctx: Context, sessionId: string) => {
     table: state.table,
     gm: userWith(state.table.gmId),
     session,
-    heldCents: sumOf(held.map(one => one.amountCents)),
-    feeCents: sumOf(held.map(one => one.feeCents)),
-    disputedCents: sumOf(disputed.map(one => one.amountCents)),
+    heldCents: totalOf(held),
+    feeCents: held.reduce((cents, one) => cents + one.feeCents, 0),
+    disputedCents: totalOf(disputed),
     disputedIds: disputed.map(({id}) => id),
     players: playerIds.map(id => ({
       ...userWith(id),
