@@ -50,10 +50,11 @@ export const prepareDatabase = async (url: string) => {
   await migrate(url);
 };
 
-export const dropDatabase = (url: string) =>
-  administer(
-    `drop database if exists ${pg.escapeIdentifier(databaseNameIn(url))} with (force)`,
-  );
+export const dropDatabase = (url: string) => {
+  const drop = `drop database if exists ${pg.escapeIdentifier(databaseNameIn(url))}`;
+  // Only a superuser may force autovacuum out, but it gives way to a plain drop.
+  return administer(`${drop} with (force)`).catch(() => administer(drop));
+};
 
 /** A migrated database of its own for a test. Copying `templateUrl` is quicker than migrating. */
 export const createScratchDatabase = async (templateUrl?: string) => {
