@@ -1,31 +1,8 @@
 import {execFileSync} from 'node:child_process';
-import {createHash} from 'node:crypto';
 import fs from 'node:fs';
+import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {preview} from 'vite';
-
-const BUILDS = path.resolve('.cache/preview');
-const SOURCE_FOLDERS = ['src', 'core/src', 'dev/web', 'server/src/catalog'];
-const SOURCE_FILES = [
-  'package-lock.json',
-  'tailwind.config.js',
-  'global.css',
-  'core/palette.json',
-];
-const KEEP_UNUSED_MS = 60 * 60_000;
-
-const hashSources = () => {
-  const files = SOURCE_FOLDERS.flatMap(folder =>
-    fs.readdirSync(folder, {recursive: true, withFileTypes: true}),
-  )
-    .filter(entry => entry.isFile())
-    .map(entry => path.join(entry.parentPath, entry.name));
-  const hash = createHash('sha1');
-  for (const file of [...SOURCE_FILES, ...files.sort()]) {
-    hash.update(file).update(fs.readFileSync(file));
-  }
-  return hash.digest('hex');
-};
+import {preview, type Plugin} from 'vite';
 
 /** A development build, because only that one prints React's warnings. */
 const build = (outDir: string) =>
@@ -41,26 +18,30 @@ const build = (outDir: string) =>
     {stdio: 'inherit', env: {...process.env, NODE_ENV: 'development'}},
   );
 
-const dropUnusedBuilds = () =>
-  fs
-    .readdirSync(BUILDS)
-    .map(name => path.join(BUILDS, name))
-    .filter(folder => fs.statSync(folder).mtimeMs < Date.now() - KEEP_UNUSED_MS)
-    .forEach(folder => fs.rmSync(folder, {recursive: true, force: true}));
+/** Zipping the bundle again for every page would take longer than sending it. */
+const uncompressed: Plugin = {
+  name: 'uncompressed',
+  configurePreviewServer: ({middlewares}) => {
+    middlewares.use((request, _, next) => {
+      delete request.headers['accept-encoding'];
+      next();
+    });
+  },
+};
 
 export default async () => {
-  const outDir = path.join(BUILDS, hashSources());
-  if (!fs.existsSync(path.join(outDir, 'index.html'))) {
-    build(outDir);
-  }
-  fs.utimesSync(outDir, new Date(), new Date());
-  dropUnusedBuilds();
+  const outDir = fs.mkdtempSync(path.join(tmpdir(), 'vairolar-preview-'));
+  build(outDir);
 
   const server = await preview({
     configFile: false,
+    plugins: [uncompressed],
     build: {outDir},
     preview: {port: 0},
   });
   process.env.PREVIEW_URL = server.resolvedUrls?.local[0];
-  return () => server.close();
+  return async () => {
+    await server.close();
+    fs.rmSync(outDir, {recursive: true});
+  };
 };
