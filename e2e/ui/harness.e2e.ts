@@ -22,7 +22,7 @@ test('the screen checks and the error watch catch a broken page', async ({
     <html lang="en"><title>Broken</title>
     <button style="width: 30px; height: 44px"></button>
     <div style="overflow: hidden"><p style="width: 500px; color: #ddd">Wide and faint</p></div>
-    <script>console.error('logged'); throw new Error('thrown')</script>`);
+    <script>console.warn('warned'); console.error('logged'); throw new Error('thrown')</script>`);
 
   expect(await layoutFaults(page)).toEqual([
     'small target: "BUTTON" is 30 × 44',
@@ -41,6 +41,7 @@ test('the screen checks and the error watch catch a broken page', async ({
   expect(await accessFaults(page, {contrastOnly: true})).toHaveLength(1);
 
   expect(consoleErrors.splice(0)).toEqual([
+    expect.stringContaining('warned'),
     expect.stringContaining('logged'),
     expect.stringContaining('thrown'),
   ]);

@@ -71,11 +71,13 @@ test('swipes made offline outlast a restart and go out once, in order, past a re
   await expect(
     page.getByText('Não deu para pedir vaga em Última Vaga'),
   ).toBeVisible();
-  expect(answered).toEqual([
-    [filling.id, 'right'],
-    [passed.id, 'left'],
-    [wanted.id, 'right'],
-  ]);
+  await expect
+    .poll(() => answered)
+    .toEqual([
+      [filling.id, 'right'],
+      [passed.id, 'left'],
+      [wanted.id, 'right'],
+    ]);
   const {membership} = await api.get(`/tables/${wanted.id}`);
   expect(membership.status).toBe('requested');
 });
@@ -92,7 +94,7 @@ test('a right swipe whose reply is lost is replayed as one request and one alert
     '**/swipes',
     async route => {
       await route.fetch();
-      await route.abort('failed');
+      await route.abort('internetdisconnected');
     },
     {times: 1},
   );

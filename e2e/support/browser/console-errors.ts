@@ -1,13 +1,17 @@
 import type {BrowserContext} from '@playwright/test';
 import {FORCED_STATUS} from './network';
 
-/** The browser's own lines about a refusal or a cut network. */
+/** The browser's own lines about a refusal or a cut network, and the notice that motion is off. */
 const EXPECTED = [
   new RegExp(
     `^Failed to load resource: .* status of (4\\d\\d|${FORCED_STATUS})`,
   ),
-  /^(Failed to load resource|WebSocket connection to).* net::ERR_(INTERNET_DISCONNECTED|FAILED)/,
+  /^(Failed to load resource|WebSocket connection to).* net::ERR_INTERNET_DISCONNECTED/,
+  /^\[Reanimated\] Reduced motion setting is enabled/,
 ];
+
+/** A call or a form may be refused. A style, a font or an image may not. */
+const MAY_BE_REFUSED = ['xhr', 'fetch', 'document'];
 
 export const collectErrors = (context: BrowserContext, errors: string[]) => {
   context.on('weberror', thrown =>
@@ -15,10 +19,18 @@ export const collectErrors = (context: BrowserContext, errors: string[]) => {
   );
   context.on('console', message => {
     if (
-      message.type() === 'error' &&
+      ['error', 'warning'].includes(message.type()) &&
       !EXPECTED.some(line => line.test(message.text()))
     ) {
       errors.push(`${message.text()} (${message.location().url})`);
+    }
+  });
+  context.on('response', response => {
+    if (
+      response.status() >= 400 &&
+      !MAY_BE_REFUSED.includes(response.request().resourceType())
+    ) {
+      errors.push(`${response.status()} for ${response.url()}`);
     }
   });
 };
