@@ -5,12 +5,7 @@ const given = process.argv.slice(2);
 
 const {status} = spawnSync(
   'playwright',
-  [
-    'test',
-    ...given.filter(word => word !== '--quick'),
-    '--config=e2e',
-    '--project=screens',
-  ],
+  ['test', ...given.filter(word => word !== '--quick'), '--config=e2e'],
   {
     stdio: 'inherit',
     env: {...process.env, SCREENS: given.includes('--quick') ? 'quick' : 'all'},

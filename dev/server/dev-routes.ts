@@ -69,10 +69,12 @@ export const devRoutes =
       }),
     );
 
+    app.delete('/dev/mail', OPEN, () => ({removed: letters.splice(0).length}));
+
     app.get('/dev/clock', OPEN, () => ({now: clock.now()}));
 
     const minutes = inQuery(
-      v.pipe(v.number(), v.minValue(0), v.maxValue(5_000_000)),
+      v.pipe(v.number(), v.minValue(-5_000_000), v.maxValue(5_000_000)),
     );
     control(
       '/dev/clock',
@@ -96,6 +98,13 @@ export const devRoutes =
       ({outcome, ...orders}) =>
         Object.assign(provider.behaviour, {charges: outcome}, orders),
     );
+
+    control('/dev/provider/hurry', {paymentId: uuid}, async ({paymentId}) => {
+      const {providerRef} = await paymentById(ctx.db, paymentId);
+      await provider.bank.hurryFate(providerRef);
+      await sendWebhook(providerRef);
+      return {};
+    });
 
     // Money for any charge, however old: the way to try a late or doubled PIX.
     control('/dev/provider/pay', {paymentId: uuid}, async ({paymentId}) => {

@@ -4,7 +4,7 @@ import pg from 'pg';
 const SCHEMA = `
   select pg_advisory_xact_lock(hashtext('dev schema'));
   create schema if not exists dev;
-  create table if not exists dev.clock_moves (minutes float8 not null);
+  create table if not exists dev.clock (minutes_ahead float8 not null);
   create table if not exists dev.unfinished_demo ();
   create table if not exists dev.charges (
     id text primary key,

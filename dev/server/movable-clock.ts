@@ -1,23 +1,16 @@
 import {addMinutes} from 'date-fns/addMinutes';
 import type pg from 'pg';
 
-/** Real time plus every move made so far, by this process or another on the same database. */
+/** Real time plus every move made so far, also before a restart. */
 export const createMovableClock = async (store: pg.Pool) => {
-  let minutesAhead = 0;
-  const catchUp = async () => {
-    const {rows} = await store.query(
-      'select coalesce(sum(minutes), 0) as total from dev.clock_moves',
-    );
-    minutesAhead = Math.max(minutesAhead, rows[0].total);
-  };
-  await catchUp();
-  setInterval(() => catchUp().catch(() => {}), 1000).unref();
+  const {rows} = await store.query('select max(minutes_ahead) from dev.clock');
+  let minutesAhead: number = rows[0].max ?? 0;
 
   return {
     now: () => addMinutes(new Date(), minutesAhead),
     advance: async (minutes: number) => {
-      await store.query('insert into dev.clock_moves values ($1)', [minutes]);
-      await catchUp();
+      minutesAhead += minutes;
+      await store.query('insert into dev.clock values ($1)', [minutesAhead]);
     },
   };
 };

@@ -1,5 +1,6 @@
 import type {NavigationContainerRef} from '@react-navigation/native';
 import type {Me} from '@vairolar/core/api/accounts/accounts';
+import {$socket} from '~/api/socket';
 import {SEGMENT_SCREENS} from '~/screens/Home/segments';
 import {$me, $role, $token, type Role} from '~/store/account';
 import {chooseLanguage} from '~/store/language';
@@ -24,6 +25,8 @@ export const remoteControl = (
 
   isDark: () => $dark.get(),
 
+  isLive: () => Boolean($socket.get()?.connected),
+
   screenNames: () => navigation.current?.getRootState()?.routeNames ?? [],
 
   signIn: ({token, me, role}: {token: string; me: Me; role: Role}) => {
@@ -32,13 +35,20 @@ export const remoteControl = (
     $token.set(token);
   },
 
-  open: (name: keyof Routes | Segment, params?: object) =>
+  open: (name: keyof Routes | Segment, params?: object) => {
+    // A home screen that is already behind another need not be drawn again.
+    const [home] =
+      navigation.current?.getRootState()?.routes.slice(0, -1) ?? [];
     navigation.current?.resetRoot({
       routes:
         name in SEGMENT_SCREENS
           ? [{name: 'Home', params: {segment: name}}]
-          : [...(name === 'Home' ? [] : [{name: 'Home'}]), {name, params}],
-    }),
+          : [
+              ...(name === 'Home' ? [] : [{name: 'Home', key: home?.key}]),
+              {name, params},
+            ],
+    });
+  },
 
   restartWithoutCache: () => {
     app.stop();

@@ -40,6 +40,15 @@ export const pick = async (page: Page, name: Name, value: string) => {
   await tap(page, 'OK');
 };
 
+/** Lets go only when the sheet that it opens is there. */
+export const longPress = async (target: Locator) => {
+  const page = target.page();
+  await target.hover();
+  await page.mouse.down();
+  await page.getByRole('dialog').waitFor();
+  await page.mouse.up();
+};
+
 /** Drags from inside `target` and leaves the mouse button down. */
 export const hold = async (target: Locator, right: number, down = 0) => {
   const page = target.page();

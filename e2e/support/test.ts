@@ -5,11 +5,11 @@ import {startDevServer, type DevServer} from './server/dev-server';
 import {createTable} from './server/tables';
 import {createUser, type User, type UserOptions} from './server/users';
 
-type WorkerFixtures = {demoData: boolean; devServer: DevServer};
+type WorkerFixtures = {devServer: DevServer};
 
 type Fixtures = {
   server: DevServer;
-  /** This test's own game system, which keeps other tests' tables off its decks. */
+  /** The game system of users and tables that name none. */
   system: {id: string; name: string};
   /** Whatever is left here when the test ends fails it. */
   consoleErrors: string[];
@@ -21,14 +21,14 @@ type Fixtures = {
   ) => Promise<User & {page: Page}>;
 };
 
-let systemsMade = 0;
-
 export const test = base.extend<Fixtures, WorkerFixtures>({
-  demoData: [false, {scope: 'worker', option: true}],
+  // The journeys run the animations. A picture needs only their end.
+  contextOptions: ({}, provide, {file}) =>
+    provide(file.endsWith('.screens.ts') ? {reducedMotion: 'reduce'} : {}),
 
   devServer: [
-    async ({demoData}, provide) => {
-      const server = await startDevServer({demoData});
+    async ({}, provide) => {
+      const server = await startDevServer();
       await provide(server);
       await server.stop();
     },
@@ -36,21 +36,23 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   ],
 
   server: async ({devServer}, provide, info) => {
-    devServer.log.length = 0;
-    await devServer.putTablesToSleep();
-    await devServer.setProvider('approve');
+    await devServer.reset();
     await provide(devServer);
     if (info.status !== info.expectedStatus) {
       console.log(devServer.log.slice(-30).join('\n'));
     }
+    base
+      .expect(
+        devServer.log.filter(line => /^\{"level":[56]0/.test(line)),
+        'errors in the server',
+      )
+      .toEqual([]);
   },
 
   system: async ({server}, provide) => {
-    const author = await createUser(server, {profile: false});
+    const author = await createUser(server, 0, {profile: false});
     await provide(
-      await author.api.post('/systems', {
-        name: `Lendas do Sertão ${++systemsMade}`,
-      }),
+      await author.api.post('/systems', {name: 'Lendas do Sertão'}),
     );
   },
 
@@ -60,13 +62,15 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     base.expect(errors, 'errors in the browser').toEqual([]);
   },
 
-  newUser: ({server, system}, provide) =>
-    provide(({profile, ...options} = {}) =>
-      createUser(server, {
+  newUser: ({server, system}, provide) => {
+    let made = 0;
+    return provide(({profile, ...options} = {}) =>
+      createUser(server, ++made, {
         ...options,
         profile: profile !== false && {systems: [system.id], ...profile},
       }),
-    ),
+    );
+  },
 
   newTable: ({server, system}, provide) =>
     provide((gm, changes) =>

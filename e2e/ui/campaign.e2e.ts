@@ -10,7 +10,6 @@ test('a four-week paid campaign, with chat, a skip, a move and a missed payment'
   newTable,
   server,
 }) => {
-  test.slow();
   const gm = await signIn({name: 'Mestre Ivo', role: 'gm'});
   const ana = await signIn({name: 'Ana'});
   const beto = await signIn({name: 'Beto'});

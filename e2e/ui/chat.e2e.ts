@@ -3,7 +3,7 @@ import {layCable} from '../support/browser/cable';
 import {cutCalls} from '../support/browser/network';
 import {openScreen} from '../support/browser/phone';
 import {untilLoaded} from '../support/browser/settle';
-import {button, field, fill, tap} from '../support/hands';
+import {button, field, fill, longPress, tap} from '../support/hands';
 import {say} from '../support/server/chat';
 import {seat} from '../support/server/tables';
 import {sendMessage} from '../support/steps';
@@ -48,10 +48,7 @@ test('two people chat live, through a cut network, until a seat ends', async ({
     await expect(bubble(gm.page, 'Anotado')).toBeVisible();
     await expect(field(page, 'Mensagem')).toHaveValue('');
 
-    await bubble(page, 'A senha é mellon').hover();
-    await page.mouse.down();
-    await expect(button(page, 'Copiar texto')).toBeVisible();
-    await page.mouse.up();
+    await longPress(bubble(page, 'A senha é mellon'));
     await tap(page, 'Copiar texto');
     expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
       'A senha é mellon',

@@ -57,6 +57,7 @@ test('a player drags, passes, takes it back, requests and opens a table', async 
 
   await test.step('a short drag springs back and opens nothing', async () => {
     await expect(card).toContainText('Primeira');
+    await untilStill(page);
     const atRest = await leftEdge();
     await hold(card, 70);
     await expect.poll(leftEdge).toBeGreaterThan(atRest + 20);

@@ -49,7 +49,6 @@ test('the main job: a player finds a table and pays by PIX, and the GM gets the 
   server,
   system,
 }) => {
-  test.slow();
   const gm = await openApp();
   const player = await openApp();
   const devPage = await gm.context().newPage();

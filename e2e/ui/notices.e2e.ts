@@ -1,5 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 import {openScreen} from '../support/browser/phone';
+import {untilLoaded} from '../support/browser/settle';
 import {button, tap} from '../support/hands';
 import {dateIn, seat} from '../support/server/tables';
 import {test} from '../support/test';
@@ -39,7 +40,7 @@ test('notices arrive live, open their screens and drive the Notifier', async ({
 
   await test.step('a toast, a badge and the inbox', async () => {
     await expect(button(page, 'Avisos')).toBeVisible();
-    await page.waitForLoadState('networkidle');
+    await untilLoaded(page);
     await seat(gm, player, table);
     await page.getByText('Pedido aceito!').click();
     await tap(page, 'Voltar');

@@ -10,13 +10,6 @@ test('a GM withdraws by PIX, then in USDT, and shares the statement (acceptance 
   openApp,
   server,
 }) => {
-  // Early in a month, so that everything falls in one statement.
-  const now = await server.now();
-  await server.advanceTo(
-    new Date(
-      Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 1, 2),
-    ).toISOString(),
-  );
   const gm = await newUser();
   await earn(
     server,
@@ -41,7 +34,7 @@ test('a GM withdraws by PIX, then in USDT, and shares the statement (acceptance 
     // The server gets the request but its reply is lost.
     await page.route(
       `${server.url}/payouts`,
-      route => route.fetch().then(() => route.abort()),
+      route => route.fetch().then(() => route.abort('internetdisconnected')),
       {times: 1},
     );
     await tap(page, 'Confirmar saque');

@@ -82,9 +82,11 @@ test('a session that reaches its minimum is on, and one that does not is refunde
   await third.api.post(`/sessions/${next.id}/skip`);
   await server.advanceTo(next.startsAt, {hours: -12});
   await sees(sessionRow(page, next), 'Não juntou o mínimo de jogadores');
-  expect(await player.api.get(`/payments/${payment.id}`)).toMatchObject({
-    status: 'refunded',
-  });
+  await expect
+    .poll(() => player.api.get(`/payments/${payment.id}`))
+    .toMatchObject({
+      status: 'refunded',
+    });
 });
 
 test('tables stay readable offline, and an ended seat is forgotten once online', async ({

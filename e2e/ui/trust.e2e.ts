@@ -1,7 +1,14 @@
 import {expect} from '@playwright/test';
 import {cutCalls} from '../support/browser/network';
 import {openScreen} from '../support/browser/phone';
-import {button, choose, confirmSheet, sees, tap} from '../support/hands';
+import {
+  button,
+  choose,
+  confirmSheet,
+  longPress,
+  sees,
+  tap,
+} from '../support/hands';
 import {say} from '../support/server/chat';
 import {pay, seat} from '../support/server/tables';
 import {test} from '../support/test';
@@ -92,7 +99,7 @@ test("a player blocks another from the chat, then their GM, and the GM's tables 
   await openScreen(page, 'MyTables');
 
   await openScreen(page, 'Chat', {tableId: table.id});
-  await page.getByText('Novato só atrapalha').click({delay: 900});
+  await longPress(page.getByText('Novato só atrapalha'));
   await tap(page, 'Bloquear Caio');
   await sees(page, 'Vocês seguem na mesma mesa');
   await confirmBlock();
@@ -104,9 +111,9 @@ test("a player blocks another from the chat, then their GM, and the GM's tables 
   await sees(page, /Você recebe R\$\s30,00 de volta/);
   await confirmBlock();
   await expect(page.getByRole('heading', {name: table.title})).toHaveCount(0);
-  expect((await player.api.get(`/payments/${payment.id}`)).status).toBe(
-    'refunded',
-  );
+  await expect
+    .poll(() => player.api.get(`/payments/${payment.id}`))
+    .toMatchObject({status: 'refunded'});
 
   const reconnect = await cutCalls(page, '/deck');
   await openScreen(page, 'Discover');

@@ -1,13 +1,5 @@
 import type pg from 'pg';
-
-// Whatever refers to a user goes with them. The ledger's guard is lifted for this statement alone.
-const WIPE = `
-  alter table transfers disable trigger append_only;
-  truncate users, emailed_codes, rate_limits, demand_tallies,
-    statement_days, statement_movements, statement_differences,
-    dev.charges, dev.orders, dev.movements, dev.unfinished_demo cascade;
-  alter table transfers enable trigger append_only;
-`;
+import {WIPE} from '../wipe';
 
 /**
  * Clears away a demo that was interrupted, then runs `load` if the database has no users.

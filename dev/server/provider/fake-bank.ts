@@ -64,6 +64,12 @@ export const createFakeBank = (store: pg.Pool, clock: Clock) => {
       new Date(Date.now() + delayMs),
     );
 
+  const hurryFate = (chargeId: string) =>
+    rows(
+      `update dev.charges set fate_at = '-infinity' where id = $1 and fate is not null`,
+      chargeId,
+    );
+
   const readCharge = async (chargeId: string): Promise<Charge | undefined> => {
     await rows(
       `with met as (
@@ -140,6 +146,7 @@ export const createFakeBank = (store: pg.Pool, clock: Clock) => {
     chargeBack,
     openCharge,
     sealFate,
+    hurryFate,
     readCharge,
     placeOrder,
     settleOrders,

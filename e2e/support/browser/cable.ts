@@ -2,6 +2,7 @@ import {once} from 'node:events';
 import {connect, createServer, type AddressInfo, type Socket} from 'node:net';
 import type {Page} from '@playwright/test';
 import type {DevServer} from '../server/dev-server';
+import {untilLive} from './phone';
 
 /** Restarts the app behind a relay that can be cut, open sockets and all. */
 export const layCable = async (page: Page, server: DevServer) => {
@@ -25,6 +26,7 @@ export const layCable = async (page: Page, server: DevServer) => {
   const url = `http://localhost:${(relay.address() as AddressInfo).port}`;
   await page.evaluate(apiUrl => localStorage.setItem('apiUrl', apiUrl), url);
   await page.reload();
+  await untilLive(page);
 
   return {
     loseReplies: () => (losesReplies = true),

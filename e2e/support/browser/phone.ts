@@ -40,6 +40,10 @@ export const openScreen = async (
   });
 };
 
+/** From then on, the page hears of what others do. */
+export const untilLive = (page: Page) =>
+  page.waitForFunction(() => remote.isLive());
+
 export const reopenScreen = (page: Page) =>
   openScreen(page, ...(lastOpened.get(page) ?? ['Home']));
 
@@ -152,7 +156,7 @@ const skipReactTracing = () => {
 
 export const startApp = async (
   phone: BrowserContext,
-  {screen, params}: PhoneOptions,
+  {user, screen, params}: PhoneOptions,
 ) => {
   const page = await phone.newPage();
   watchCalls(page);
@@ -161,6 +165,9 @@ export const startApp = async (
   await page.waitForFunction(() => remote.screenNames().length > 0);
   if (screen) {
     await openScreen(page, screen, params);
+  }
+  if (user) {
+    await untilLive(page);
   }
   return page;
 };

@@ -5,7 +5,7 @@ import {countCallsInFlight} from './network';
 export const untilStill = (page: Page) =>
   page.evaluate(async () => {
     const QUIET_FRAMES = 5;
-    const giveUpAt = performance.now() + 2000;
+    let framesLeft = 120;
     let quiet = 0;
     const observer = new MutationObserver(() => (quiet = 0));
     observer.observe(document.body, {
@@ -16,7 +16,7 @@ export const untilStill = (page: Page) =>
     });
     while (
       document.querySelector('[data-testid=screen-to-come]') ||
-      (quiet < QUIET_FRAMES && performance.now() < giveUpAt)
+      (quiet < QUIET_FRAMES && framesLeft-- > 0)
     ) {
       await new Promise(requestAnimationFrame);
       const isLoaded =

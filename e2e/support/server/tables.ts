@@ -60,9 +60,10 @@ export const pay = async (player: User, session: {id: string}) => {
     sessionId: session.id,
     method: 'pix',
   });
+  await player.api.post('/dev/provider/hurry', {paymentId: id});
   const read = () => player.api.get(`/payments/${id}`);
   await expect
-    .poll(async () => (await read()).status, {intervals: [200]})
+    .poll(async () => (await read()).status, {intervals: [50]})
     .not.toBe(status);
   return read();
 };

@@ -22,14 +22,12 @@ export type UserOptions = {
   profile?: object | false;
 };
 
-let usersMade = 0;
-
-/** Signs up and onboards through the real API. */
+/** Signs up and onboards through the real API. The number picks a name and an address. */
 export const createUser = async (
   server: DevServer,
+  number: number,
   {name, email, profile}: UserOptions,
 ) => {
-  const number = ++usersMade;
   email ??= `pessoa${number}@example.com`;
   await server.api.post('/auth/code', {email});
   const code = await server.nextCode(email);
