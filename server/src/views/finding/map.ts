@@ -70,11 +70,14 @@ const findWithin = prepared(
       .orderBy('t.id')
       .limit(oneTooMany)
       .$narrowType<Record<'lat' | 'lng' | 'nextSessionAt', NotNull>>();
+    // Without `any`, the join reads every system that players have added.
     return db
-      .selectFrom(nearest.as('t'))
+      .with('t', () => nearest)
+      .selectFrom('t')
       .innerJoin('gameSystems as s', 's.id', 't.systemId')
       .selectAll('t')
       .select('s.name as systemName')
+      .where(sql<boolean>`s.id = any(array(select system_id from t))`)
       .where('t.distanceKm', '<=', reach)
       .orderBy('t.distanceKm')
       .orderBy('t.id');
