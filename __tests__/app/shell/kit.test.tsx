@@ -7,7 +7,7 @@ import SheetHost from '~/component/Sheets/SheetHost';
 import EmptyState from '~/component/States/EmptyState';
 import ScreenBoundary from '~/component/States/ScreenBoundary';
 import ToastHost from '~/component/States/ToastHost';
-import TableRow from '~/component/TableRow';
+import TableRow from '~/component/Tables/TableRow';
 import Text from '~/component/Text';
 import {serverNow} from '~/store/clock';
 import {$online} from '~/store/connection';

@@ -19,7 +19,7 @@ const routes = {
 const askForCode = async () => {
   await type('E-mail', ' Marina@Example.com ');
   await press('Continuar');
-  await screen.findByText('Confira seu e-mail');
+  await screen.findByText('Digite o código');
 };
 
 test('a pasted code signs in, and the token goes to the encrypted store alone', async () => {

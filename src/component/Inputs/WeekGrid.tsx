@@ -6,6 +6,9 @@ import {FIXED_TEXT_SCALE} from '~/component/large-text';
 import Text from '~/component/Text';
 import {WEEKDAYS, weekdayName} from '~/utils/week';
 
+// Any larger, "Afternoon" would run into its neighbours.
+const DAY_PART_SCALE = 1.2;
+
 type Props = {
   /** Draws one slot. Give it `grow` to fill its cell, which is at least 44 points each way. */
   renderCell: (slot: number) => ReactNode;
@@ -20,7 +23,10 @@ const WeekGrid = ({renderCell}: Props) => {
         <View className="w-12" />
         {DAY_PARTS.map(part => (
           <View key={part} className="flex-1 items-center">
-            <Text variant="label" maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={DAY_PART_SCALE}
+              className="-mx-1">
               {t(`dayParts.${part}`)}
             </Text>
             <Text

@@ -22,7 +22,7 @@ const Banner = ({text, title, tone = 'accent', icon, action, fixed}: Props) => {
   const link = action && (
     <Touchable
       onPress={action.onPress}
-      className={`min-h-11 min-w-11 justify-center ${fixed ? '-my-1.5 max-w-[28%]' : '-mb-3 -mt-1 self-start py-3'}`}>
+      className={`min-h-11 min-w-11 justify-center ${fixed ? '-my-1.5 max-w-[33%]' : '-mb-3 -mt-1 self-start py-3'}`}>
       <Text
         variant="label"
         tone={tone}

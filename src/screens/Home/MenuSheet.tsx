@@ -39,7 +39,10 @@ const MenuSheet = ({open, onClose}: Props) => {
             {!largeText && <Avatar person={me} size={52} />}
             <View className="flex-1">
               <Text variant="heading">{me.displayName}</Text>
-              <Text variant="small" tone="muted" numberOfLines={1}>
+              <Text
+                variant="small"
+                tone="muted"
+                numberOfLines={largeText ? undefined : 1}>
                 {me.email}
               </Text>
               {me.isFounder && (

@@ -34,8 +34,13 @@ const MapRow = ({table, home, onPress}: Props) => {
       className="flex-row gap-3 rounded-xl bg-card p-3">
       {!largeText && <SystemEmblem systemId={table.systemId} />}
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="caption" tone="muted" className="shrink">
+        <View
+          className={`flex-row items-center justify-between gap-x-2 ${largeText ? 'flex-wrap' : 'flex-nowrap'}`}>
+          <Text
+            variant="caption"
+            tone="muted"
+            numberOfLines={largeText ? undefined : 1}
+            className="shrink">
             {table.system.name}
           </Text>
           <Text variant="label" tone="accent">

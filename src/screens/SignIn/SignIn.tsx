@@ -18,7 +18,8 @@ const TALL_PHONE_HEIGHT = 780;
 const SignIn = () => {
   const {t} = useTranslation('auth');
   const {top} = useSafeAreaInsets();
-  const roomy = useWindowDimensions().height >= TALL_PHONE_HEIGHT;
+  const {height, fontScale} = useWindowDimensions();
+  const roomy = height / fontScale >= TALL_PHONE_HEIGHT;
   const form = useForm(
     requestCode.body,
     {email: $signIn.get().email},

@@ -11,7 +11,8 @@ const ROOMY_HEIGHT = 800;
 type Props = {table: TableCard};
 
 const CardFace = ({table}: Props) => {
-  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
+  const {height, fontScale} = useWindowDimensions();
+  const roomy = height / fontScale >= ROOMY_HEIGHT;
   const lines = roomy ? 2 : 1;
   return (
     <>

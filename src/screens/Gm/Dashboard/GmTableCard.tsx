@@ -5,7 +5,7 @@ import type {GmTable} from '@vairolar/core/api/tables/gm';
 import {useTranslation} from 'react-i18next';
 import Chip from '~/component/Chip';
 import Fact from '~/component/Rows/Fact';
-import TableRow from '~/component/TableRow';
+import TableRow from '~/component/Tables/TableRow';
 import ChatButton from '~/screens/Gm/Parts/ChatButton';
 import {headCount, sessionChip} from '~/screens/Gm/Parts/session-labels';
 import TableChips from '~/screens/Gm/Parts/TableChips';

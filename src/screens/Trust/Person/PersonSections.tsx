@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import Section from '~/component/Layout/Section';
 import RowGroup from '~/component/Rows/RowGroup';
 import Banner from '~/component/States/Banner';
-import TableRow from '~/component/TableRow';
+import TableRow from '~/component/Tables/TableRow';
 import PersonCard from '~/screens/Trust/Person/PersonCard';
 import RecordMeter from '~/screens/Trust/Person/RecordMeter';
 import RatingHeading from '~/screens/Trust/Reviews/RatingHeading';
