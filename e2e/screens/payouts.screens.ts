@@ -43,9 +43,10 @@ test('a GM with earnings', async ({newUser, newTable, openApp, server}) => {
   await shot(page, 'withdraw');
 
   await openScreen(page, 'PayoutDestination');
+  await shot(page, 'destination-usdt');
   await fill(page, 'Endereço da carteira', '0x123');
   await tap(page, 'Salvar');
-  await shot(page, 'destination-usdt');
+  await shot(page, 'destination-refused');
   await choose(page, /PIX/);
   await page.getByRole('textbox').fill('12345678909');
   await tap(page, 'Salvar');
