@@ -1,5 +1,8 @@
+import {cutCalls} from '../support/browser/network';
 import {openScreen} from '../support/browser/phone';
+import {untilLoaded} from '../support/browser/settle';
 import {shot, shotStates} from '../support/catalogue/shot';
+import {sees, tap} from '../support/hands';
 import {dateIn, pay, seat} from '../support/server/tables';
 import {test} from '../support/test';
 
@@ -50,10 +53,16 @@ test('my tables', async ({signIn, newUser, newTable, server}) => {
   await page.reload();
   await openScreen(page, 'MyTables');
   await shot(page, 'busy');
-  await page.getByRole('button', {name: 'Mais 11 sessões'}).click();
+  await tap(page, 'Mais 11 sessões');
   await shot(page, 'unfolded');
   await openScreen(page, 'MyTables');
-  await page.getByRole('heading', {name: 'É a sua vez'}).waitFor();
-  await page.context().setOffline(true);
+  await sees(page, 'É a sua vez');
+  await untilLoaded(page);
+  await cutCalls(page, /./);
+  await tap(page, new RegExp(LONGEST_TITLE));
+  await sees(page, 'Você está offline');
+  await shot(page, 'saved-table');
+  await tap(page, 'Voltar');
+  await sees(page, 'Você está offline');
   await shot(page, 'saved');
 });

@@ -2,6 +2,7 @@ import {expect} from '@playwright/test';
 import {layCable} from '../support/browser/cable';
 import {openScreen} from '../support/browser/phone';
 import {shot, shotStates} from '../support/catalogue/shot';
+import {confirmSheet, tap} from '../support/hands';
 import {say} from '../support/server/chat';
 import {seat} from '../support/server/tables';
 import {test} from '../support/test';
@@ -31,9 +32,9 @@ test('chat', async ({openApp, newUser, newTable, server}) => {
   await openScreen(page, 'Chat', {tableId: table.id});
   await shot(page, 'thread');
 
-  await page.getByRole('button', {name: /Mapa:/}).click();
+  await tap(page, /Mapa:/);
   await shot(page, 'actions');
-  await page.getByRole('dialog').getByRole('button', {name: 'Fechar'}).click();
+  await confirmSheet(page, 'Fechar');
 
   await say(server, table, bia, 'k'.repeat(2000));
   await field.fill('Meu personagem nasceu numa vila distante. '.repeat(48));
@@ -41,10 +42,13 @@ test('chat', async ({openApp, newUser, newTable, server}) => {
 
   await field.fill('Chego dez minutos atrasada');
   cable.loseReplies();
-  await page.getByRole('button', {name: 'Enviar', exact: true}).click();
+  await tap(page, 'Enviar');
   await cable.cut();
   await expect(page.getByRole('button', {name: 'Reenviar'})).toBeVisible();
   await shot(page, 'not-sent');
+  await tap(page, /^Você: Chego/);
+  await shot(page, 'not-sent-actions');
+  await confirmSheet(page, 'Descartar');
   await cable.mend();
 
   await user.api.post(`/memberships/${membership.id}/leave`);

@@ -1,5 +1,6 @@
 import {openScreen} from '../support/browser/phone';
 import {shot, shotStates} from '../support/catalogue/shot';
+import {button, confirmSheet, tap} from '../support/hands';
 import {pay, seat} from '../support/server/tables';
 import {test} from '../support/test';
 
@@ -35,16 +36,18 @@ test('a table, to someone without a seat', async ({
   const gm = await newUser({name: 'Maria Aparecida de Albuquerque'});
   const {page, api} = await signIn({profile: {cityId: RIO_BRANCO}});
   const open = ({id}) => openScreen(page, 'TableDetail', {tableId: id});
-  const press = name => page.getByRole('button', {name}).click();
 
   const wordy = await newTable(gm, WORDY_TABLE);
   await open(wordy);
   await shot(page, 'paid');
-  await press('Pagar e entrar');
+  await tap(page, 'Pagar e entrar');
   await page.getByRole('textbox').fill('Nunca joguei, mas já li o livro todo!');
   await shot(page, 'request');
-  await press('Enviar pedido');
+  await tap(page, 'Enviar pedido');
   await shot(page, 'requested');
+  await tap(page, 'Cancelar pedido');
+  await shot(page, 'withdraw');
+  await confirmSheet(page, 'Agora não');
 
   const full = await newTable(gm, {seats: 1, minPlayers: 1});
   const request = await api.post('/memberships', {tableId: full.id});
@@ -52,8 +55,11 @@ test('a table, to someone without a seat', async ({
   await seat(gm, await newUser(), full);
   await open(full);
   await shot(page, 'full');
-  await press('Entrar na lista de espera');
+  await tap(page, 'Entrar na lista de espera');
   await shot(page, 'waiting');
+  await tap(page, 'Sair da lista');
+  await shot(page, 'stop-waiting');
+  await confirmSheet(page, 'Agora não');
 
   const over = await newTable(gm, {schedule: {repeat: 'none'}});
   await gm.api.post(`/sessions/${over.sessions[0].id}/cancel`);
@@ -74,7 +80,6 @@ test('a table, to its group', async ({openApp, newUser, newTable, server}) => {
   await seat(gm, player, table);
   const page = await openApp({user: player});
   const open = ({id}) => openScreen(page, 'TableDetail', {tableId: id});
-  const press = name => page.getByRole('button', {name}).first().click();
 
   await open(table);
   await shot(page, 'to-pay');
@@ -82,12 +87,12 @@ test('a table, to its group', async ({openApp, newUser, newTable, server}) => {
   await pay(player, table.sessions[0]);
   await open(table);
   await shot(page, 'member');
-  await press('Pular');
+  await button(page, 'Pular').first().click();
   await shot(page, 'skip');
 
   await server.advanceTo(table.sessions[0].startsAt, {hours: -5});
   await open(table);
-  await press('Sair da mesa');
+  await tap(page, 'Sair da mesa');
   await shot(page, 'leave-late');
 
   await open(await newTable(player));

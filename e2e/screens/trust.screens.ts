@@ -1,6 +1,6 @@
 import {openScreen} from '../support/browser/phone';
 import {shot, shotStates} from '../support/catalogue/shot';
-import {button, confirmSheet, tap} from '../support/hands';
+import {button, choose, confirmSheet, sees, tap} from '../support/hands';
 import {pay, seat} from '../support/server/tables';
 import {test} from '../support/test';
 
@@ -88,12 +88,17 @@ test('questions', async ({newUser, newTable, openApp}) => {
     .click();
   await shot(page, 'safety-menu');
   await tap(page, /^Denunciar o que/);
+  await choose(page, 'Spam');
+  await tap(page, 'Enviar denúncia');
+  await sees(page, 'Denúncia enviada');
+  await shot(page, 'block-offer');
   await openScreen(page, 'Questions', hers);
   await shot(page, 'questions-player');
   await openScreen(page, 'Questions', {tableId: quiet.id});
   await shot(page, 'questions-empty');
   await tap(page, 'Perguntar ao mestre');
   await shot(page, 'ask');
+  await shotStates(page, 'questions', /\/questions$/);
 });
 
 test('blocks', async ({newUser, newTable, openApp}) => {
@@ -105,7 +110,12 @@ test('blocks', async ({newUser, newTable, openApp}) => {
 
   const page = await openApp({user: player, screen: 'BlockedPeople'});
   await shot(page, 'blocked-empty');
+  await openScreen(page, 'RateGm', {tableId: table.id});
+  await shot(page, 'rate-too-soon');
+  await openScreen(page, 'PersonProfile', {userId: table.id});
+  await shot(page, 'profile-gone');
   await openScreen(page, 'PersonProfile', {userId: gm.id});
+  await tap(page, `Denunciar ou bloquear ${LONG_NAME}`);
   await tap(page, `Bloquear ${LONG_NAME}`);
   await shot(page, 'block');
   await confirmSheet(page, 'Bloquear');
@@ -113,4 +123,7 @@ test('blocks', async ({newUser, newTable, openApp}) => {
   await player.api.put(`/me/blocks/${(await newUser({name: 'Caio'})).id}`);
   await openScreen(page, 'BlockedPeople');
   await shot(page, 'blocked');
+  await tap(page, `Desbloquear ${LONG_NAME}`);
+  await shot(page, 'unblock');
+  await shotStates(page, 'blocked', '/me/blocks');
 });

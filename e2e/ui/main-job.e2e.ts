@@ -94,7 +94,7 @@ test('the main job: a player finds a table and pays by PIX, and the GM gets the 
     await tap(player, 'Pagar e entrar');
     await fill(player, 'Recado para o mestre', 'Levo os dados!');
     await confirmSheet(player, 'Enviar pedido');
-    await sees(player, 'O pagamento abre quando Mestre Ivo aceitar.');
+    await sees(player, 'Você só paga depois que Mestre Ivo aceitar.');
     await expect(player.getByText(ADDRESS)).toHaveCount(0);
   });
 

@@ -40,7 +40,7 @@ test('a player waits in line, gets the seat, and leaves it to the next', async (
   await tap(page, /1º na lista de espera/);
   await sees(page, 'Você está em 1º');
   await leave(ahead);
-  await expect(button(page, 'Retirar pedido')).toBeVisible();
+  await expect(button(page, 'Cancelar pedido')).toBeVisible();
 
   await gm.api.post(`/memberships/${(await membershipOf(player)).id}/accept`);
   await expect(button(page, /^Pagar · vence em 2[34] horas/)).toBeVisible();

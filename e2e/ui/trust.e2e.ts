@@ -34,8 +34,8 @@ test('a question goes from Table detail to the dashboard, and its answer to the 
   await tap(gm.page, /^1 pergunta sem resposta/);
   await tap(gm.page, 'Responder');
   await gm.page.getByLabel('Sua resposta').fill('Não, eu levo as fichas.');
-  await gm.page.getByRole('switch', {name: /^Mostrar na mesa/}).click();
-  await confirmSheet(gm.page, 'Responder e mostrar');
+  await gm.page.getByRole('switch', {name: /^Publicar para todos/}).click();
+  await confirmSheet(gm.page, 'Responder e publicar');
 
   await sees(page, 'Não, eu levo as fichas.');
   const seen = await (await newUser()).api.get(`/tables/${table.id}/questions`);

@@ -34,7 +34,7 @@ export type Routes = {
   Questions: {tableId: string};
   RateGm: {tableId: string};
   FileReport: {
-    subject: 'user' | 'table' | 'message' | 'review' | 'question' | 'session';
+    subject: 'user' | 'table' | 'message' | 'review' | 'question';
     subjectId: string;
   };
   BlockedPeople: undefined;

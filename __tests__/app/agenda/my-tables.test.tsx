@@ -143,11 +143,11 @@ test('leaving says first what comes back and what does not', async () => {
       'POST /memberships/seat/leave': leave,
     },
   );
-  await press('8 more sessions and options');
+  await press('8 more sessions');
   await press('Leave the table');
 
   await screen.findByText(/You get R\$.?60.00 back/);
-  expect(screen.getByText(/No refund of R\$.?30.00/)).toBeOnTheScreen();
+  expect(screen.getByText(/You won’t get R\$.?30.00 back/)).toBeOnTheScreen();
   expect(leave).not.toHaveBeenCalled();
   await press('Leave the table');
   await screen.findByText('You left the table');

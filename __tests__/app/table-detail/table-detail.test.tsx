@@ -1,4 +1,5 @@
 import {screen, within} from '@testing-library/react-native';
+import {Linking} from 'react-native';
 import {renderApp} from '../../support/app/render-app';
 import {press, type} from '../shell/steps';
 import {openedWith} from './opened-with';
@@ -57,7 +58,7 @@ test('"Pay and join" files a request with its message, and charges nothing', asy
   await type('Message to the GM (optional)', ' Levo os dados ');
   await press('Send request');
 
-  await screen.findByRole('button', {name: 'Withdraw request'});
+  await screen.findByRole('button', {name: 'Cancel request'});
   expect(calls.filter(({route}) => route.startsWith('POST'))).toMatchObject([
     {
       route: 'POST /memberships',
@@ -86,6 +87,31 @@ test('an accepted player sees the address and how long is left to pay', async ()
   });
 });
 
+test("a member opens the link in an online table's note", async () => {
+  await open({
+    ...seated,
+    format: 'online',
+    place: undefined,
+    linkNote: 'Sala: https://example.com/farol. Senha: d20',
+  });
+
+  await press('https://example.com/farol', 'link');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/farol');
+});
+
+test.each([
+  [0, 0],
+  [3000, 1],
+])(
+  'a closed table priced %i speaks of refunds %i times',
+  async (priceCents, times) => {
+    await open({status: 'closed', actions: [], priceCents});
+    await screen.findByText('Table closed');
+    expect(screen.queryAllByText(/are refunded/)).toHaveLength(times);
+  },
+);
+
 test('a skip waits for a second look when its refund ran out during the first', async () => {
   const preview = 'GET /sessions/first/refund-preview';
   const skip = jest.fn(() => session());
@@ -102,7 +128,7 @@ test('a skip waits for a second look when its refund ran out during the first', 
 
   routes[preview] = {refundCents: 0, keptCents: 3000};
   await press('Skip the session');
-  await screen.findByText(/No refund of R\$.?30.00/);
+  await screen.findByText(/You won’t get R\$.?30.00 back/);
   expect(skip).not.toHaveBeenCalled();
 
   await press('Skip the session');

@@ -1,19 +1,13 @@
 import Armchair from '@phosphor-icons/core/assets/regular/armchair.svg';
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import Button from '~/component/Button/Button';
 import EmptyState from '~/component/States/EmptyState';
-import type {Navigation} from '~/types/routes';
+import FindTableButton from '~/screens/Table/FindTableButton';
 
 const NoSeats = () => {
   const {t} = useTranslation('agenda');
-  const {popTo} = useNavigation<Navigation>();
   return (
     <EmptyState icon={Armchair} title={t('empty.title')} text={t('empty.text')}>
-      <Button
-        label={t('empty.discover')}
-        onPress={() => popTo('Home', {segment: 'Discover'})}
-      />
+      <FindTableButton label={t('empty.discover')} />
     </EmptyState>
   );
 };

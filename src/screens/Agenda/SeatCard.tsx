@@ -57,7 +57,7 @@ const SeatCard = ({table, now}: Props) => {
           onPress={() => navigate('TableDetail', {tableId})}
         />
       )}
-      <WhereaboutsRow table={table} lines={expanded ? undefined : 3} />
+      <WhereaboutsRow table={table} folded={!expanded} />
       {expanded && <LeaveRow table={table} membershipId={table.membershipId} />}
       <MoreRow
         label={t('more', {count: upcomingCount - first.length})}

@@ -16,11 +16,11 @@ type Props = {
 const TableLink = ({table, detail, disabled, children}: Props) => {
   const {navigate} = useNavigation();
   return (
-    <View className="flex-row items-center gap-3 pr-4">
+    <View className="flex-row items-start gap-3 px-4 py-3">
       <Touchable
         disabled={disabled}
         onPress={() => navigate('TableDetail', {tableId: table.id})}
-        className="flex-1 py-3 pl-4">
+        className="flex-1">
         <TableName table={table} detail={detail} />
       </Touchable>
       {children}

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Touchable from '~/component/Button/Touchable';
+import LinkedText from '~/component/LinkedText';
 import Text from '~/component/Text';
 import type {ChatRow} from '~/screens/Chat/chat-rows';
-import {splitAtLinks} from '~/utils/links';
 import {formatInstant} from '~/utils/dates';
 import {haptic} from '~/utils/haptics';
 import {personName} from '~/utils/labels';
@@ -20,23 +20,18 @@ const Bubble = ({row, onChoose}: Props) => {
   const {t} = useTranslation('chat');
   const {message, isMine, isFromGm, startsGroup} = row;
   const {author, body, status, createdAt} = message;
-  const hasFailed = status === 'failed';
-  const {ground, tone, noteTone} = hasFailed
-    ? LOOKS.failed
-    : LOOKS[isMine ? 'mine' : 'theirs'];
+  const {ground, tone, noteTone} =
+    status === 'failed' ? LOOKS.failed : LOOKS[isMine ? 'mine' : 'theirs'];
   const tail = isMine ? 'rounded-tr' : 'rounded-tl';
   const name = isMine ? t('you') : personName(author);
   const note = status
     ? t(status)
     : formatInstant(createdAt, row.utcOffsetMin, 'time');
-  const pieces = splitAtLinks(body);
 
   return (
     <Touchable
       aria-label={`${name}: ${body}, ${note}`}
-      accessibilityActions={[{name: 'activate'}]}
-      onAccessibilityAction={onChoose}
-      onPress={hasFailed || pieces.length > 1 ? onChoose : undefined}
+      onPress={onChoose}
       onLongPress={() => {
         haptic('decide');
         onChoose();
@@ -53,17 +48,9 @@ const Bubble = ({row, onChoose}: Props) => {
         </Text>
       )}
       <View className="flex-row flex-wrap items-end gap-x-2">
-        <Text tone={tone} className="max-w-full">
-          {pieces.map(({text, isLink}, index) =>
-            isLink ? (
-              <Text key={index} tone={tone} className="underline">
-                {text}
-              </Text>
-            ) : (
-              text
-            ),
-          )}
-        </Text>
+        <LinkedText tone={tone} className="max-w-full">
+          {body}
+        </LinkedText>
         <Text variant="caption" tone={noteTone} className="ml-auto">
           {note}
         </Text>

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import IconButton from '~/component/Button/IconButton';
+import {FIXED_TEXT_SCALE} from '~/component/large-text';
 import Text from '~/component/Text';
 import MessageInput from '~/screens/Chat/MessageInput';
 import {$online} from '~/store/connection';
@@ -52,10 +53,14 @@ const Composer = ({tableId, onSend}: Props) => {
               aria-live="polite"
               variant="caption"
               tone="bad"
+              maxFontSizeMultiplier={FIXED_TEXT_SCALE}
               className="flex-1">
               {problem}
             </Text>
-            <Text variant="caption" tone={problem ? 'bad' : 'muted'}>
+            <Text
+              variant="caption"
+              tone={problem ? 'bad' : 'muted'}
+              maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
               {length}/{MAX_MESSAGE_LENGTH}
             </Text>
           </View>

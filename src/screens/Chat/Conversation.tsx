@@ -59,7 +59,7 @@ const Conversation = ({tableId}: Props) => {
         <>
           {(query.offline || query.error) && (
             <View className="w-full max-w-2xl self-center px-3 pb-2">
-              <StaleBanner query={query} />
+              <StaleBanner fixed query={query} />
             </View>
           )}
           <MessageList

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, Text, TextInput, View} from 'react-native';
+import {useLargeText} from '~/component/large-text';
 import {usePalette} from '~/utils/palette';
 
 type Props = {value: string; onChange: (text: string) => void};
@@ -7,10 +8,14 @@ type Props = {value: string; onChange: (text: string) => void};
 const MessageInput = ({value, onChange}: Props) => {
   const {t} = useTranslation('chat');
   const palette = usePalette();
+  const mostLines = useLargeText() ? 3 : 5;
   return (
     <View className="flex-1 rounded-3xl border border-edge bg-page">
       {/* An unseen copy sets the height, so that the field grows and shrinks with its text. */}
-      <Text aria-hidden numberOfLines={5} style={[styles.text, styles.unseen]}>
+      <Text
+        aria-hidden
+        numberOfLines={mostLines}
+        style={[styles.text, styles.unseen]}>
         {`${value} `}
       </Text>
       <TextInput

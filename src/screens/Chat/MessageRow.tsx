@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Avatar from '~/component/Avatar';
 import IconButton from '~/component/Button/IconButton';
+import {useLargeText} from '~/component/large-text';
 import Bubble from '~/screens/Chat/Bubble';
 import type {ChatRow} from '~/screens/Chat/chat-rows';
 import DayDivider from '~/screens/Chat/DayDivider';
@@ -16,6 +17,7 @@ type Props = {
 
 const MessageRow = ({row, onChoose, onResend}: Props) => {
   const {t} = useTranslation('chat');
+  const largeText = useLargeText();
   const {message, isMine, startsDay, startsGroup} = row;
   return (
     <View testID="message" className="w-full max-w-2xl self-center px-3">
@@ -26,8 +28,8 @@ const MessageRow = ({row, onChoose, onResend}: Props) => {
         />
       )}
       <View
-        className={`flex-row items-start gap-2 ${startsGroup ? 'pt-3' : 'pt-0.5'} ${isMine ? 'justify-end pl-10' : 'justify-start pr-6'}`}>
-        {!isMine && (
+        className={`flex-row items-start gap-2 ${startsGroup ? 'pt-3' : 'pt-0.5'} ${isMine ? 'justify-end pl-6' : 'justify-start pr-6'}`}>
+        {!isMine && !largeText && (
           <View className="w-8">
             {startsGroup && <Avatar person={message.author} size={32} />}
           </View>

@@ -23,7 +23,12 @@ const CaseSummary = ({dispute}: Props) => {
       <PaidFor table={dispute.table} session={dispute.session} />
       <View className="flex-row flex-wrap items-center justify-between gap-2 border-t border-line pt-3">
         <Text variant="title">{formatMoney(dispute.amountCents)}</Text>
-        <Chip tone={TONES[status][viewerIs]} label={t(`case.${status}.chip`)} />
+        <View>
+          <Chip
+            tone={TONES[status][viewerIs]}
+            label={t(`case.${status}.chip`)}
+          />
+        </View>
       </View>
       <Text variant="small" tone="muted">
         {t(`case.${status}.${viewerIs}`)}

@@ -55,6 +55,7 @@ const DisputeCase = ({route}: ScreenProps<'DisputeCase'>) => {
         <ReasonField
           {...form.field('answer')}
           label={t('answer.label')}
+          placeholder={t('reasonExample')}
           hint={t('answer.hint')}
         />
       )}

@@ -68,6 +68,7 @@ const ReportProblem = ({route, navigation}: ScreenProps<'ReportProblem'>) => {
       <ReasonField
         {...form.field('reason')}
         label={t('problem.reason')}
+        placeholder={t('reasonExample')}
         hint={t(`problem.${purpose}.hint`)}
       />
     </Page>

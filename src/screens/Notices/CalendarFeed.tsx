@@ -45,17 +45,19 @@ const CalendarFeed = () => {
         {() => (
           <>
             <Card>
-              <View className="flex-row items-center gap-3">
-                <View className="rounded-full bg-accent-tint p-2.5">
-                  <Icon as={CalendarCheck} size={24} tone="accent" />
+              <View className="items-center gap-2">
+                <View className="rounded-full bg-accent-tint p-3">
+                  <Icon as={CalendarCheck} size={28} tone="accent" />
                 </View>
-                <Text role="heading" variant="heading" className="flex-1">
+                <Text role="heading" variant="heading" className="text-center">
                   {t('title')}
                 </Text>
+                <Text variant="small" tone="muted" className="text-center">
+                  {t('about')}
+                </Text>
               </View>
-              <Text tone="muted">{t('about')}</Text>
               <View className="rounded-control bg-well p-3">
-                <Text variant="small" selectable>
+                <Text variant="small" numberOfLines={1} ellipsizeMode="middle">
                   {url}
                 </Text>
               </View>

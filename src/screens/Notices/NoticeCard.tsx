@@ -9,6 +9,7 @@ import type {Notice} from '@vairolar/core/api/messages/notices';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Icon from '~/component/Icons/Icon';
+import {useLargeText} from '~/component/large-text';
 import Card from '~/component/Layout/Card';
 import Text from '~/component/Text';
 import type {Drawing} from '~/types/icon';
@@ -26,16 +27,19 @@ type Props = {notice: Notice; isNew: boolean; now: Date; onPress: () => void};
 
 const NoticeCard = ({notice, isNew, now, onPress}: Props) => {
   const {t} = useTranslation('notices');
+  const largeText = useLargeText();
   return (
     <Card onPress={notice.screen === 'inbox' ? undefined : onPress}>
       <View className="flex-row items-start gap-3">
-        <View
-          className={`rounded-full p-2.5 ${isNew ? 'bg-accent' : 'bg-well'}`}>
-          <Icon
-            as={(notice.topic && TOPIC_ICONS[notice.topic]) ?? Megaphone}
-            tone={isNew ? 'on-accent' : 'muted'}
-          />
-        </View>
+        {!largeText && (
+          <View
+            className={`rounded-full p-2.5 ${isNew ? 'bg-accent' : 'bg-well'}`}>
+            <Icon
+              as={(notice.topic && TOPIC_ICONS[notice.topic]) ?? Megaphone}
+              tone={isNew ? 'on-accent' : 'muted'}
+            />
+          </View>
+        )}
         <View className="flex-1 gap-1">
           <Text variant="strong">{notice.title}</Text>
           <Text variant="small" tone={isNew ? 'ink' : 'muted'}>

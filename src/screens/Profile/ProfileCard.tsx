@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {useAction} from '~/api/use-action';
 import FloatingAction from '~/component/Button/FloatingAction';
 import SegmentedControl from '~/component/Inputs/SegmentedControl';
+import {FIXED_TEXT_SCALE} from '~/component/large-text';
 import {usePageScroll} from '~/component/Layout/use-page-scroll';
 import Text from '~/component/Text';
 import {SHAPES, SIZES, type Shape} from '~/screens/Profile/Card/canvas';
@@ -50,7 +51,11 @@ const ProfileCard = () => {
             onAvatarSettled={setSettledUrl}
           />
         </CardFrame>
-        <Text variant="caption" tone="muted" className="text-center">
+        <Text
+          variant="caption"
+          tone="muted"
+          maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+          className="text-center">
           {t('card.private')}
         </Text>
       </View>

@@ -1,5 +1,6 @@
 import {useDeletionPreview} from '~/api/accounts/accounts-api';
 import Page from '~/component/Layout/Page';
+import LinesSkeleton from '~/component/Skeletons/LinesSkeleton';
 import QueryView from '~/component/States/QueryView';
 import Consequences from '~/screens/Settings/Deletion/Consequences';
 import DeleteAction from '~/screens/Settings/Deletion/DeleteAction';
@@ -11,7 +12,7 @@ const DeleteAccount = () => {
     <Page
       onRefresh={query.refresh}
       action={query.data && <DeleteAction preview={query.data} />}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<LinesSkeleton count={8} />}>
         {preview =>
           preview.obstacles.length > 0 ? (
             <Obstacles obstacles={preview.obstacles} />

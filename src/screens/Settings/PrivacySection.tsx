@@ -1,3 +1,4 @@
+import Lifebuoy from '@phosphor-icons/core/assets/regular/lifebuoy.svg';
 import Prohibit from '@phosphor-icons/core/assets/regular/prohibit.svg';
 import Scroll from '@phosphor-icons/core/assets/regular/scroll.svg';
 import ShieldCheck from '@phosphor-icons/core/assets/regular/shield-check.svg';
@@ -35,6 +36,11 @@ const PrivacySection = () => {
           icon={ShieldCheck}
           label={t('privacy.privacy')}
           onPress={() => open.run('/privacy')}
+        />
+        <LinkRow
+          icon={Lifebuoy}
+          label={t('privacy.contact')}
+          onPress={() => open.run('/contact')}
         />
       </RowGroup>
     </Section>

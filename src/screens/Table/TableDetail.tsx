@@ -2,10 +2,10 @@ import Compass from '@phosphor-icons/core/assets/regular/compass.svg';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useKnownTable} from '~/api/tables/tables-api';
-import Button from '~/component/Button/Button';
 import Page from '~/component/Layout/Page';
 import EmptyState from '~/component/States/EmptyState';
 import QueryView from '~/component/States/QueryView';
+import FindTableButton from '~/screens/Table/FindTableButton';
 import MainAction from '~/screens/Table/Seat/MainAction';
 import ShareButton from '~/screens/Table/ShareButton';
 import TableSections from '~/screens/Table/TableSections';
@@ -36,10 +36,7 @@ const TableDetail = ({route, navigation}: ScreenProps<'TableDetail'>) => {
           icon={Compass}
           title={t('gone.title')}
           text={t('gone.text')}>
-          <Button
-            label={t('findAnother')}
-            onPress={() => navigation.popTo('Home', {segment: 'Discover'})}
-          />
+          <FindTableButton />
         </EmptyState>
       </Page>
     );

@@ -32,12 +32,13 @@ const BlockedPeople = () => {
           ) : null
         }
         renderItem={person => (
-          <View className="flex-row flex-wrap items-center justify-end rounded-xl bg-card py-3 pl-4">
+          <View className="flex-row flex-wrap items-center justify-end rounded-xl bg-card px-4 py-3">
             <View className="shrink grow basis-40">
               <PersonLink person={person} />
             </View>
             <Button
               variant="quiet"
+              className="-mr-4"
               label={t('unblock.confirm')}
               aria-label={t('unblock.action', {name: personName(person)})}
               onPress={() => setChosen(person)}

@@ -29,7 +29,7 @@ const Questions = ({route}: ScreenProps<'Questions'>) => {
         header={
           data && (
             <>
-              <Text role="heading" variant="heading">
+              <Text role="heading" variant="label" tone="muted">
                 {data.title}
               </Text>
               {(filtered || data.unanswered > 0) && (

@@ -34,7 +34,7 @@ const RateGm = ({route}: ScreenProps<'RateGm'>) => {
               <EmptyState
                 icon={SealCheck}
                 title={t('rate.already')}
-                text={review.body}>
+                text={review.body && `“${review.body}”`}>
                 <View className="items-center">
                   <Stars count={review.stars} size={28} />
                 </View>

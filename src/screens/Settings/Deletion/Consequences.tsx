@@ -3,7 +3,6 @@ import ChatsCircle from '@phosphor-icons/core/assets/regular/chats-circle.svg';
 import Door from '@phosphor-icons/core/assets/regular/door.svg';
 import EnvelopeSimple from '@phosphor-icons/core/assets/regular/envelope-simple.svg';
 import Eraser from '@phosphor-icons/core/assets/regular/eraser.svg';
-import HandCoins from '@phosphor-icons/core/assets/regular/hand-coins.svg';
 import type {DeletionPreview} from '@vairolar/core/api/accounts/own-data';
 import {useTranslation} from 'react-i18next';
 import Card from '~/component/Layout/Card';
@@ -11,6 +10,7 @@ import Section from '~/component/Layout/Section';
 import Fact from '~/component/Rows/Fact';
 import RowGroup from '~/component/Rows/RowGroup';
 import Banner from '~/component/States/Banner';
+import LastPayout from '~/screens/Settings/Deletion/LastPayout';
 import ExportRow from '~/screens/Settings/ExportRow';
 import {formatMoney} from '~/utils/labels';
 
@@ -29,15 +29,11 @@ const Consequences = ({preview}: Props) => {
           text={t('deletion.needsDestinationText', {amount})}
         />
       )}
+      {availableCents > 0 && destination ? (
+        <LastPayout amount={amount} destination={destination} />
+      ) : null}
       <Section title={t('deletion.title')} detail={t('deletion.text')}>
         <Card>
-          {availableCents > 0 && destination ? (
-            <Fact
-              icon={HandCoins}
-              tone="good"
-              text={t('deletion.payout', {amount, destination})}
-            />
-          ) : null}
           {openTables > 0 && (
             <Fact
               icon={Door}

@@ -30,6 +30,7 @@ const SeatBanner = ({table}: Props) => {
   const obstacle = obstacleOf(table);
   const ending =
     membership?.status === 'declined' ? 'declined' : membership?.reason;
+  const refundNote = table.priceCents > 0 ? ` ${t('unplayedRefunded')}` : '';
 
   return (
     <>
@@ -37,11 +38,19 @@ const SeatBanner = ({table}: Props) => {
         <Banner
           tone="muted"
           title={t(`obstacles.${obstacle}.title`)}
-          text={t(`obstacles.${obstacle}.text`)}
+          text={
+            t(`obstacles.${obstacle}.text`) +
+            (obstacle === 'closed' ? refundNote : '')
+          }
         />
       )}
       {ending && ending !== 'closed' && ending !== 'withdrawn' && (
-        <Banner tone="muted" text={t(`endings.${ending}`)} />
+        <Banner
+          tone="muted"
+          text={
+            t(`endings.${ending}`) + (ending === 'removed' ? refundNote : '')
+          }
+        />
       )}
       {membership?.status === 'requested' && (
         <Banner
@@ -55,7 +64,7 @@ const SeatBanner = ({table}: Props) => {
               t('requested.message', {message: membership.message}),
           ]
             .filter(Boolean)
-            .join('\n')}
+            .join('\n\n')}
         />
       )}
       {due && (

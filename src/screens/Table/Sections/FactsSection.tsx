@@ -41,6 +41,15 @@ const FactsSection = ({table}: Props) => {
           detail={t(`facts.membersOnly.${format}`)}
         />
       )}
+      {priceCents > 0 ? (
+        <Row
+          icon={Coins}
+          label={t('perSession', {price: formatMoney(priceCents)})}
+          detail={t('facts.refundRule')}
+        />
+      ) : (
+        <Row icon={Coins} label={t('free')} />
+      )}
       {table.status !== 'closed' && (
         <Row
           icon={UsersThree}
@@ -50,15 +59,6 @@ const FactsSection = ({table}: Props) => {
             count: seats,
           })}
         />
-      )}
-      {priceCents > 0 ? (
-        <Row
-          icon={Coins}
-          label={t('perSession', {price: formatMoney(priceCents)})}
-          detail={t('facts.refundRule')}
-        />
-      ) : (
-        <Row icon={Coins} label={t('free')} />
       )}
     </RowGroup>
   );

@@ -7,7 +7,6 @@ import LinkRow from '~/component/Rows/LinkRow';
 import RowGroup from '~/component/Rows/RowGroup';
 import {mainActionOf} from '~/screens/Table/Seat/main-action';
 import WhereaboutsRow from '~/screens/Table/Seat/WhereaboutsRow';
-import {whereaboutsOf} from '~/screens/Table/table-labels';
 import {useNow} from '~/store/clock';
 
 type Props = {table: KnownTable};
@@ -18,9 +17,6 @@ const GroupSection = ({table}: Props) => {
   const {navigate} = useNavigation();
   const now = useNow();
   const unread = useUnreadMessages(table.id);
-  if (!whereaboutsOf(table)) {
-    return null;
-  }
   const chatFloats = 'actions' in table && mainActionOf(table, now) === 'chat';
   return (
     <RowGroup>

@@ -1,5 +1,6 @@
 import Backpack from '@phosphor-icons/core/assets/regular/backpack.svg';
 import House from '@phosphor-icons/core/assets/regular/house.svg';
+import LockKey from '@phosphor-icons/core/assets/regular/lock-key.svg';
 import ShieldCheck from '@phosphor-icons/core/assets/regular/shield-check.svg';
 import Storefront from '@phosphor-icons/core/assets/regular/storefront.svg';
 import Warning from '@phosphor-icons/core/assets/regular/warning.svg';
@@ -13,10 +14,22 @@ import {LEVEL_ICONS} from '~/data/play-icons';
 type Props = {table: TableCard};
 
 const LabelsSection = ({
-  table: {venue, beginnersWelcome, contentNotes, safetyTools, bring},
+  table: {
+    priceCents,
+    venue,
+    beginnersWelcome,
+    contentNotes,
+    safetyTools,
+    bring,
+  },
 }: Props) => {
   const {t} = useTranslation('table');
   const labels: (RowProps | false)[] = [
+    priceCents > 0 && {
+      icon: LockKey,
+      label: t('labels.held'),
+      detail: t('labels.heldHow'),
+    },
     beginnersWelcome && {
       icon: LEVEL_ICONS.beginner,
       label: t('beginnersWelcome'),

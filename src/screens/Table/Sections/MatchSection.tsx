@@ -1,6 +1,7 @@
 import type {TableCard} from '@vairolar/core/api/tables/tables';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useLargeText} from '~/component/large-text';
 import Card from '~/component/Layout/Card';
 import Section from '~/component/Layout/Section';
 import Text from '~/component/Text';
@@ -14,30 +15,25 @@ const MatchSection = ({
   table: {score, slots, sharedSlots, styles, sharedStyles},
 }: Props) => {
   const {t} = useTranslation('table');
+  const largeText = useLargeText();
   return (
     <Section title={t('match.title')}>
       <Card>
-        {slots.length > 0 && (
-          <>
-            <View className="flex-row items-center gap-3">
-              <View
-                accessible
-                role="img"
-                aria-label={t('match.score', {score})}>
-                <ScoreRing score={score} />
-              </View>
-              <Text variant="small" tone="muted" className="flex-1">
-                {t('match.how')}
-              </Text>
-            </View>
-            <MatchReasons
-              kind="slots"
-              all={slots}
-              shared={sharedSlots}
-              nameOf={slot => slotName(slot)}
-            />
-          </>
-        )}
+        <View
+          className={`items-center gap-3 ${largeText ? 'flex-col' : 'flex-row'}`}>
+          <View accessible role="img" aria-label={t('match.score', {score})}>
+            <ScoreRing score={score} />
+          </View>
+          <Text variant="small" tone="muted" className="shrink">
+            {t('match.how')}
+          </Text>
+        </View>
+        <MatchReasons
+          kind="slots"
+          all={slots}
+          shared={sharedSlots}
+          nameOf={slot => slotName(slot)}
+        />
         <MatchReasons
           kind="styles"
           all={styles}

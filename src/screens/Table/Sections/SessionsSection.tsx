@@ -11,7 +11,9 @@ const SHOWN_AT_FIRST = 4;
 
 type Props = {table: TableDetail};
 
-const SessionsSection = ({table: {sessions: all, minPlayers}}: Props) => {
+const SessionsSection = ({
+  table: {sessions: all, minPlayers, priceCents},
+}: Props) => {
   const {t} = useTranslation('table');
   const now = useNow();
   const [expanded, setExpanded] = useState(false);
@@ -27,12 +29,17 @@ const SessionsSection = ({table: {sessions: all, minPlayers}}: Props) => {
       ({mine, actions}) => ahead.length === 0 || (mine && actions.length > 0),
     );
   const first = [...last, ...ahead].slice(0, SHOWN_AT_FIRST);
+  const refundNote = priceCents > 0 ? ` ${t('quorum.refunds')}` : '';
 
   return (
     sessions.length > 0 && (
       <Section
         title={t('sessions.title')}
-        detail={minPlayers ? t('quorum.rule', {count: minPlayers}) : undefined}>
+        detail={
+          minPlayers
+            ? t('quorum.rule', {count: minPlayers}) + refundNote
+            : undefined
+        }>
         <RowGroup>
           {(expanded ? sessions : first).map(session => (
             <SessionRow key={session.id} session={session} />

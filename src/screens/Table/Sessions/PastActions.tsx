@@ -7,6 +7,7 @@ import {View} from 'react-native';
 import {confirmSession} from '~/api/tables/seats-api';
 import {useAction} from '~/api/use-action';
 import Button from '~/component/Button/Button';
+import {useLargeText} from '~/component/large-text';
 import Text from '~/component/Text';
 import {formatInstant} from '~/utils/dates';
 import {haptic} from '~/utils/haptics';
@@ -19,6 +20,7 @@ const PastActions = ({
 }: Props) => {
   const {t} = useTranslation('table');
   const {navigate} = useNavigation();
+  const largeText = useLargeText();
   const confirm = useAction(async () => {
     await confirmSession(id);
     haptic('success');
@@ -27,6 +29,9 @@ const PastActions = ({
   const paymentId = mine?.paymentId ?? undefined;
   const disputable = actions.includes('dispute');
   const confirmable = actions.includes('confirm');
+  const showsCase = mine?.disputed && paymentId;
+  // With nothing left to decide, the lone button stands beside the chips.
+  const compact = !(confirmable || disputable || showsCase || largeText);
   const moneyNote = [
     confirmable && t('past.confirmReleases'),
     releaseAt &&
@@ -36,7 +41,7 @@ const PastActions = ({
     .join(' ');
 
   return (
-    <View className="gap-1">
+    <View className={compact ? '-my-1.5 -mr-4 ml-auto' : 'w-full gap-1'}>
       {disputable && moneyNote ? (
         <Text variant="small" tone="muted" className="pb-2">
           {moneyNote}
@@ -50,7 +55,7 @@ const PastActions = ({
           onPress={confirm.run}
         />
       )}
-      {mine?.disputed && paymentId ? (
+      {showsCase ? (
         <Button
           variant="tonal"
           icon={Scales}

@@ -3,6 +3,7 @@ import CheckCircle from '@phosphor-icons/core/assets/regular/check-circle.svg';
 import DiceFive from '@phosphor-icons/core/assets/regular/dice-five.svg';
 import Timer from '@phosphor-icons/core/assets/regular/timer.svg';
 import UsersThree from '@phosphor-icons/core/assets/regular/users-three.svg';
+import type {PastSession} from '@vairolar/core/api/tables/agenda';
 import type {Session} from '@vairolar/core/api/tables/sessions';
 import {min} from 'date-fns/min';
 import {t} from 'i18next';
@@ -12,6 +13,7 @@ import Chip from '~/component/Chip';
 import {isPressing} from '~/screens/Table/Seat/main-action';
 import {useNow} from '~/store/clock';
 import {formatInstant} from '~/utils/dates';
+import {formatMoney} from '~/utils/labels';
 
 type ChipProps = ComponentProps<typeof Chip>;
 
@@ -73,8 +75,19 @@ const standingChip = (
   return {label: t(`table:standings.${standing}`), ...looks[standing]};
 };
 
+type ShownSession = Session & Partial<Pick<PastSession, 'payment'>>;
+
+const paymentChip = ({payment}: ShownSession): ChipProps | undefined =>
+  payment
+    ? {
+        label: t(`table:past.${payment.refunded ? 'refunded' : 'paid'}`, {
+          amount: formatMoney(payment.amountCents),
+        }),
+      }
+    : undefined;
+
 type Props = {
-  session: Session;
+  session: ShownSession;
   /** Buttons, which share the chips' line when there is room. */
   children?: ReactNode;
 };
@@ -85,10 +98,11 @@ const SessionChips = ({session, children}: Props) => {
     statusChip(session),
     standingChip(session, now),
     quorumChip(session),
+    paymentChip(session),
   ].filter(chip => chip !== undefined);
   return (
     chips.length > 0 && (
-      <View className="flex-row flex-wrap items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-1 gap-y-2">
         <View className="max-w-full flex-row flex-wrap gap-1.5">
           {chips.map(chip => (
             <Chip key={chip.label} {...chip} />

@@ -41,10 +41,10 @@ const SessionRow = ({session}: Props) => {
       </View>
       <SessionChips session={session}>
         {mine && upcoming && <UpcomingActions session={session} when={when} />}
+        {mine && !upcoming && session.started && (
+          <PastActions session={session} />
+        )}
       </SessionChips>
-      {mine && !upcoming && session.started && (
-        <PastActions session={session} />
-      )}
     </View>
   );
 };

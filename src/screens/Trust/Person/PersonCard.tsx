@@ -1,62 +1,55 @@
-import Crown from '@phosphor-icons/core/assets/regular/crown-simple.svg';
 import {useStore} from '@nanostores/react';
-import type {PublicProfile} from '@vairolar/core/api/accounts/accounts';
+import type {PersonProfile} from '@vairolar/core/api/trust/people';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Avatar from '~/component/Avatar';
-import Chip from '~/component/Chip';
 import Card from '~/component/Layout/Card';
+import StyleChips from '~/component/Tables/StyleChips';
 import Text from '~/component/Text';
-import {LEVEL_ICONS, STYLE_ICONS} from '~/data/play-icons';
+import PersonBadges from '~/screens/Trust/Person/PersonBadges';
+import RatingFact from '~/screens/Trust/Person/RatingFact';
+import SafetyMenu from '~/screens/Trust/Safety/SafetyMenu';
 import {$me} from '~/store/account';
 import {formatInstant} from '~/utils/dates';
 import {personName} from '~/utils/labels';
 
-type Props = {person: PublicProfile};
+type Props = {person: PersonProfile};
 
 const PersonCard = ({person}: Props) => {
   const {t} = useTranslation('trust');
   const utcOffsetMin = useStore($me)?.utcOffsetMin ?? 0;
-  const {level, styles, gameSystems, createdAt} = person;
+  const {styles, gameSystems, createdAt} = person;
+
   return (
     <Card>
-      <View className="flex-row items-center gap-4">
-        <Avatar person={person} size={72} />
-        <View className="flex-1 gap-0.5">
-          <Text role="heading" variant="heading">
-            {personName(person)}
-          </Text>
-          <Text variant="small" tone="muted">
-            {t('person.since', {
-              month: formatInstant(createdAt, utcOffsetMin, 'month'),
-            })}
-          </Text>
+      <View className="gap-1 pt-1">
+        <View className="items-center pb-2">
+          <Avatar person={person} size={88} />
+        </View>
+        <Text role="heading" variant="title" className="text-center">
+          {personName(person)}
+        </Text>
+        <Text variant="small" tone="muted" className="text-center">
+          {t('person.since', {
+            month: formatInstant(createdAt, utcOffsetMin, 'month'),
+          })}
+        </Text>
+        <View className="items-center">
+          <RatingFact rating={person.rating} />
         </View>
       </View>
-      <View className="flex-row flex-wrap gap-1.5">
-        {person.isFounder && (
-          <Chip tone="accent" icon={Crown} label={t('founder')} />
-        )}
-        {level && (
-          <Chip
-            tone="accent"
-            icon={LEVEL_ICONS[level]}
-            label={t(`levels.${level}`)}
-          />
-        )}
-        {styles.map(style => (
-          <Chip
-            key={style}
-            icon={STYLE_ICONS[style]}
-            label={t(`styles.${style}`)}
-          />
-        ))}
+      <View className="flex-row flex-wrap justify-center gap-1.5">
+        <PersonBadges person={person} />
+        <StyleChips styles={styles} />
       </View>
-      <Text variant="small" tone="muted">
+      <Text variant="small" tone="muted" className="text-center">
         {t('person.plays', {
           systems: gameSystems.map(({name}) => name).join(', '),
         })}
       </Text>
+      <View className="absolute right-4 top-2">
+        <SafetyMenu person={person} subject="user" subjectId={person.id} />
+      </View>
     </Card>
   );
 };

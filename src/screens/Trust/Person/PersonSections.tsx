@@ -9,8 +9,6 @@ import Banner from '~/component/States/Banner';
 import TableRow from '~/component/Tables/TableRow';
 import PersonCard from '~/screens/Trust/Person/PersonCard';
 import RecordMeter from '~/screens/Trust/Person/RecordMeter';
-import RatingHeading from '~/screens/Trust/Reviews/RatingHeading';
-import SafetyRows from '~/screens/Trust/Safety/SafetyRows';
 import UnblockSheet from '~/screens/Trust/Safety/UnblockSheet';
 
 type Props = {person: PersonProfile};
@@ -53,8 +51,12 @@ const PersonSections = ({person}: Props) => {
           ))}
         </Section>
       )}
-      <SafetyRows person={person} subject="user" subjectId={person.id} />
-      {person.isGm && <RatingHeading rating={person.rating} />}
+      {person.isGm && (
+        <Section
+          title={t('reviews.count', {count: person.rating?.count ?? 0})}
+          detail={t('reviews.how')}
+        />
+      )}
       <UnblockSheet
         person={unblocking ? person : undefined}
         onClose={() => setUnblocking(false)}

@@ -46,9 +46,9 @@ const ReviewForm = ({tableId, gm}: Props) => {
           onPress={form.submit}
         />
       }>
-      <View className="flex-row items-center gap-3">
+      <View className="items-center gap-2">
         <Avatar person={gm} size={56} />
-        <Text role="heading" variant="heading" className="flex-1">
+        <Text role="heading" variant="heading" className="w-full text-center">
           {t('rate.question', {name: personName(gm)})}
         </Text>
       </View>

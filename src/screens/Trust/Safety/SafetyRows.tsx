@@ -16,7 +16,7 @@ import {personName} from '~/utils/labels';
 export type SafetyProps = {
   /** Who answers for the subject. */
   person: Person & {blocked?: boolean};
-  subject: Exclude<Routes['FileReport']['subject'], 'session'>;
+  subject: Routes['FileReport']['subject'];
   subjectId: string;
   onBlocked?: () => void;
 };
