@@ -119,7 +119,7 @@ test('tables stay readable offline, and an ended seat is forgotten once online',
   await openScreen(page, 'MyTables');
   await sees(page, /^Última atualização /);
   await page.context().setOffline(true);
-  await tap(page, new RegExp(`^${table.title}`));
+  await tap(page, new RegExp(table.title));
   await tap(page, 'Copiar endereço');
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
     ADDRESS,
