@@ -7,7 +7,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Avatar from '~/component/Avatar';
-import {useLargeText} from '~/component/large-text';
+import {useLargeText, useWrappingEmail} from '~/component/large-text';
 import Card from '~/component/Layout/Card';
 import LinkRow from '~/component/Rows/LinkRow';
 import RowGroup from '~/component/Rows/RowGroup';
@@ -30,6 +30,7 @@ const MenuSheet = ({open, onClose}: Props) => {
   const navigation = useNavigation();
   const largeText = useLargeText();
   const me = useStore($me);
+  const email = useWrappingEmail(me?.email);
 
   return (
     <Sheet open={open} onClose={onClose} title={t('menu')}>
@@ -43,7 +44,7 @@ const MenuSheet = ({open, onClose}: Props) => {
                 variant="small"
                 tone="muted"
                 numberOfLines={largeText ? undefined : 1}>
-                {me.email}
+                {email}
               </Text>
               {me.isFounder && (
                 <Text variant="caption" tone="accent">

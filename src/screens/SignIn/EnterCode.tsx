@@ -11,6 +11,7 @@ import Button from '~/component/Button/Button';
 import FloatingAction from '~/component/Button/FloatingAction';
 import IconButton from '~/component/Button/IconButton';
 import CodeField from '~/component/Inputs/CodeField';
+import {useWrappingEmail} from '~/component/large-text';
 import HeaderBar from '~/component/Layout/HeaderBar';
 import Page from '~/component/Layout/Page';
 import Text from '~/component/Text';
@@ -21,6 +22,7 @@ import {useBackPress} from '~/utils/use-back-press';
 const EnterCode = () => {
   const {t} = useTranslation('auth');
   const {email} = useStore($signIn);
+  const shownEmail = useWrappingEmail(email);
   const form = useForm(
     verifyCode.body,
     {code: ''},
@@ -60,7 +62,7 @@ const EnterCode = () => {
             {t('codeTitle')}
           </Text>
           <Text tone="muted">
-            {t('codeSent')} <Text variant="strong">{email}</Text>
+            {t('codeSent')} <Text variant="strong">{shownEmail}</Text>
           </Text>
         </View>
         <CodeField

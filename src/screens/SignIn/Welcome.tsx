@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import Logo from '~/assets/brand/logo.svg';
 import Icon from '~/component/Icons/Icon';
 import SystemEmblem from '~/component/Icons/SystemEmblem';
+import {useLargeText} from '~/component/large-text';
 import Text from '~/component/Text';
 
 // Systems sit around the die as players do around a table.
@@ -17,28 +18,32 @@ const SEATS = [
 
 const Welcome = () => {
   const {t} = useTranslation('auth');
+  const largeText = useLargeText();
   return (
     <View className="items-center gap-2">
-      <View className="h-52 w-full items-center justify-center">
-        <View className="rounded-full bg-accent-tint p-7">
+      <View
+        className={`w-full items-center justify-center ${largeText ? 'h-32' : 'h-52'}`}>
+        <View
+          className={`rounded-full bg-accent-tint ${largeText ? 'p-0' : 'p-7'}`}>
           <View className="rounded-full bg-accent p-5">
             <Icon as={Logo} size={80} tone="on-accent" />
           </View>
         </View>
-        {SEATS.map(({x, y, tilt, ...emblem}) => (
-          <View
-            key={emblem.systemId}
-            className="absolute"
-            style={{
-              transform: [
-                {translateX: x},
-                {translateY: y},
-                {rotate: `${tilt}deg`},
-              ],
-            }}>
-            <SystemEmblem {...emblem} />
-          </View>
-        ))}
+        {!largeText &&
+          SEATS.map(({x, y, tilt, ...emblem}) => (
+            <View
+              key={emblem.systemId}
+              className="absolute"
+              style={{
+                transform: [
+                  {translateX: x},
+                  {translateY: y},
+                  {rotate: `${tilt}deg`},
+                ],
+              }}>
+              <SystemEmblem {...emblem} />
+            </View>
+          ))}
       </View>
       <Text role="heading" variant="display">
         {t('appName')}
