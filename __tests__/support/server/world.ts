@@ -6,6 +6,7 @@ import {buildStandInServer} from '../../../dev/server/stand-in-server';
 import {clientOf} from './client';
 import {emptyDatabase} from './empty-database';
 import {profileForm, tableForm} from './forms';
+import {makeTriggersPausable} from './triggers';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -27,6 +28,7 @@ export const openWorld = async ({
     process.env.TEMPLATE_DATABASE_URL,
   );
   const store = await openDevStore(database.url);
+  await makeTriggersPausable(store);
   let time = Date.parse(START);
   const clock = {
     now: () => new Date(time),

@@ -1,9 +1,10 @@
+import {PAUSE_TRIGGERS} from '../server/triggers';
+
 const tablesIn = async store =>
   (
     await store.query(
       `select relname as name, string_agg(quote_ident(attname), ',') as columns,
-         bool_or(attname = 'id' and atttypid = 'uuid'::regtype) as "hasId",
-         exists(select from pg_trigger where tgrelid = c.oid and not tgisinternal) as "hasTrigger"
+         bool_or(attname = 'id' and atttypid = 'uuid'::regtype) as "hasId"
        from pg_class c join pg_attribute on attrelid = c.oid
        where relnamespace = 'public'::regnamespace and relkind = 'r' and relpersistence = 'p'
          and relname not like 'kysely%' and attnum > 0 and not attisdropped and attgenerated = ''
@@ -34,12 +35,11 @@ const defineRestore = async (store, tables) => {
     `select conrelid::regclass as "table", conname as name from pg_constraint
      where contype = 'f' and connamespace = 'public'::regnamespace`,
   );
-  const triggered = tables.filter(({hasTrigger}) => hasTrigger);
   await store.query(`
     ${each(keys, ({table, name}) => `alter table ${table} alter constraint ${name} deferrable`)}
     create function saved.restore() returns void language plpgsql as $$ begin
       set constraints all deferred;
-      ${each(triggered, ({name}) => `alter table ${name} disable trigger user`)}
+      ${PAUSE_TRIGGERS};
       ${each(tables, ({name}) => `delete from ${missingFrom('saved', 'public', name)}`)}
       ${each(
         tables,
@@ -47,8 +47,6 @@ const defineRestore = async (store, tables) => {
           `insert into ${name} (${columns}) overriding system value
            select ${columns} from ${missingFrom('public', 'saved', name)}`,
       )}
-      set constraints all immediate;
-      ${each(triggered, ({name}) => `alter table ${name} enable trigger user`)}
     end $$`);
 };
 
