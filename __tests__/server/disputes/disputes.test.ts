@@ -1,5 +1,6 @@
 import {wakeTable} from '../../../server/src/flows/tables/wake-table';
-import {dispute, endedSession, raceAt} from '../../support/server/operator';
+import {dispute, endedSession} from '../../support/server/operator';
+import {raceAt} from '../../support/server/races';
 import {after, campaign, statusOf} from '../../support/server/scenes';
 import {DAY, HOUR, worldPerTest} from '../../support/server/world';
 

@@ -3,10 +3,10 @@ import {
   endedSession,
   OLGA,
   OTTO,
-  raceAt,
   signInOperator,
   STAFFED,
 } from '../../support/server/operator';
+import {raceAt} from '../../support/server/races';
 import {statusOf} from '../../support/server/scenes';
 import {DAY, HOUR, worldPerTest} from '../../support/server/world';
 

@@ -1,13 +1,11 @@
-import {setTimeout as pause} from 'node:timers/promises';
 import {brokenInvariants} from '../../support/server/invariants';
-import {dispute, endedSession, raceAt} from '../../support/server/operator';
+import {dispute, endedSession} from '../../support/server/operator';
+import {raceAt, raceBehind} from '../../support/server/races';
 import {after, campaign} from '../../support/server/scenes';
 import {HOUR, worldPerTest} from '../../support/server/world';
 import {gmWith, PIX, sentCents} from '../payouts/earnings';
 
 const world = worldPerTest({env: {LOG_LEVEL: 'silent'}});
-
-const WAITING = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
 
 const statusOfDeleting = async user =>
   (await user.request('DELETE', '/me')).statusCode;
@@ -106,26 +104,19 @@ describe('at the same moment as the deletion', () => {
     },
   );
 
-  /** Stops `first` just short of its commit, at a write to `table`, until `second` waits for it too. */
-  const overlap = async (table, first, second) => {
-    const gate = await world.store.connect();
-    await gate.query(`begin; lock ${table} in share mode`);
-    const running = [];
-    for (const start of [first, second]) {
-      running.push(
-        start().then(
-          () => 'done',
-          () => 'refused',
-        ),
-      );
-      while ((await world.store.query(WAITING)).rowCount < running.length) {
-        await pause(5);
-      }
-    }
-    await gate.query('commit');
-    gate.release();
-    return Promise.all(running);
-  };
+  /** Stops the first just short of its commit, at a write to `table`, until the second waits for it too. */
+  const overlap = (table, ...contenders) =>
+    raceBehind(
+      world,
+      `lock ${table} in share mode`,
+      contenders.map(
+        start => () =>
+          start().then(
+            () => 'done',
+            () => 'refused',
+          ),
+      ),
+    );
 
   test('a table begun just before is closed', async () => {
     const gm = await world.signUp();

@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {setTimeout as sleep} from 'node:timers/promises';
 import {transact} from '../../../server/src/db/transaction';
 import {
   eraseDestination,
   queueLastPayout,
 } from '../../../server/src/steps/payouts/close-wallet';
+import {raceBehind} from '../../support/server/races';
 import {DAY, HOUR, worldPerTest} from '../../support/server/world';
 import {
   gmWith,
@@ -18,19 +18,14 @@ import {
 
 const world = worldPerTest();
 
-/** Holds the wallet's row until every call waits for it on a connection of its own. */
-const race = async (...calls) => {
-  const gate = await world.store.connect();
-  await gate.query('begin; select from wallets for no key update');
-  const results = Promise.allSettled(calls.map(start => start()));
-  const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  while ((await world.store.query(waiting)).rowCount < calls.length) {
-    await sleep(10);
-  }
-  await gate.query('commit');
-  gate.release();
-  return results;
-};
+const race = async (...calls) =>
+  (
+    await raceBehind(
+      world,
+      'select from wallets for no key update',
+      calls.map(start => () => Promise.allSettled([start()])),
+    )
+  ).flat();
 
 test('a withdrawal leaves the balance when queued, and counts as paid out when sent', async () => {
   const gm = await gmWith(world, 10_000);

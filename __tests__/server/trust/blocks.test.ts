@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {HOME} from '../../support/server/forms';
 import {brokenInvariants} from '../../support/server/invariants';
+import {raceBehind} from '../../support/server/races';
 import {campaign, statusOf} from '../../support/server/scenes';
 import {HOUR, worldPerTest} from '../../support/server/world';
 import {block, itemsAt, play} from './play';
@@ -151,13 +152,6 @@ test("two who play at each other's tables both lose the seat, and the next in li
   ]);
 });
 
-const untilWaiting = async count => {
-  const waiting = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  while ((await world.store.query(waiting)).rowCount < count) {
-    await new Promise(resolve => setTimeout(resolve, 20));
-  }
-};
-
 test.each(['request', 'acceptance'])(
   'a block waits for a racing %s that is past its checks, and then ends it',
   async racer => {
@@ -167,17 +161,10 @@ test.each(['request', 'acceptance'])(
     const filed = racer === 'acceptance' && (await request());
 
     // Both write a notice after their checks, so this holds them just short of committing.
-    const gate = await world.store.connect();
-    await gate.query('begin; lock table notices in share mode');
-    const racing = filed
-      ? gm.post(`/memberships/${filed.id}/accept`)
-      : request();
-    await untilWaiting(1);
-    const blocking = block(ana, gm);
-    await untilWaiting(2);
-    await gate.query('commit');
-    gate.release();
-    await Promise.all([racing, blocking]);
+    await raceBehind(world, 'lock notices in share mode', [
+      filed ? () => gm.post(`/memberships/${filed.id}/accept`) : request,
+      () => block(ana, gm),
+    ]);
 
     expect(await liveMemberships()).toEqual([]);
     expect(await brokenInvariants(world.store)).toEqual([]);

@@ -116,28 +116,3 @@ export const report = (user, subject, {id}, changes?) =>
     kind: 'harassment',
     ...changes,
   });
-
-/** Holds a table's lock until all the contenders wait for it, each on its own connection and in this order. */
-export const raceAt = async ({store}, table, contenders) => {
-  const gate = await store.connect();
-  await gate.query('begin');
-  await gate.query('select from game_tables where id = $1 for no key update', [
-    table.id,
-  ]);
-  const waiting = async () =>
-    (
-      await store.query(
-        `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-      )
-    ).rowCount;
-  const running = [];
-  for (const start of contenders) {
-    running.push(start());
-    while ((await waiting()) < running.length) {
-      await pause(5);
-    }
-  }
-  await gate.query('commit');
-  gate.release();
-  return Promise.all(running);
-};
