@@ -10,7 +10,7 @@ import Haptics from 'react-native-haptic-feedback';
 import App from '~/App';
 import {refreshQueries} from '~/store/connection';
 import {runtime} from '~/store/runtime';
-import {press, restart, stoppedServerUrl} from '../shell/steps';
+import {callsTo, press, restart, stoppedServerUrl} from '../shell/steps';
 import {cardOf, pageOf} from './cards';
 import {dragCard, findCard, openDeck, touchCard} from './deck-steps';
 
@@ -18,9 +18,6 @@ const NO_MORE = 'No more tables, widen your filters';
 const [first, second, third] = ['First', 'Second', 'Third'].map(title =>
   cardOf(title),
 );
-
-const callsTo = (calls, route: string) =>
-  calls.filter(call => call.route === route);
 
 const refetch = async calls => {
   const before = callsTo(calls, 'GET /deck').length;

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {renderApp} from '../../support/app/render-app';
-import {press, type} from '../shell/steps';
+import {bodiesOf, press, type} from '../shell/steps';
 
 const person = (id, displayName) => ({
   id,
@@ -30,9 +30,6 @@ const DISPUTE = {
 };
 
 const SUBJECT_ID = '3f0e4a52-6a55-4b0c-9f0a-1d2e3f4a5b6c';
-
-const bodiesOf = (calls, route) =>
-  calls.filter(call => call.route === route).map(call => call.body);
 
 test('a problem with a held payment opens a dispute and shows its case', async () => {
   const {calls} = await renderApp({

@@ -1,4 +1,3 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
 import {testUser} from '../../support/app/test-user';
 
 export const listOf = (items, more = {}) => ({items, next: null, ...more});
@@ -56,11 +55,3 @@ export const tableOf = (changes = {}) => ({
   waiting: 0,
   ...changes,
 });
-
-export const press = async (name, role = 'button') => {
-  const control = await screen.findByRole(role, {name});
-  await act(async () => fireEvent.press(control));
-};
-
-export const bodiesOf = (calls, route) =>
-  calls.filter(call => call.route === route).map(call => call.body);

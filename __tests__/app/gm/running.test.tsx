@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {renderApp} from '../../support/app/render-app';
-import {bodiesOf, listOf, player, press, sessionOf, tableOf} from './fixtures';
+import {bodiesOf, press} from '../shell/steps';
+import {listOf, player, sessionOf, tableOf} from './fixtures';
 
 const wallet = {heldCents: 4500, availableCents: 9000, paidOutCents: 2000};
 const noRequests = listOf([], {total: 0});

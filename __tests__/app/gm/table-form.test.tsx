@@ -1,7 +1,8 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {renderApp} from '../../support/app/render-app';
+import {bodiesOf, press, type} from '../shell/steps';
 import {testUser} from '../../support/app/test-user';
-import {bodiesOf, press, tableOf} from './fixtures';
+import {tableOf} from './fixtures';
 
 const open = (name, params?, routes = {}) =>
   renderApp({
@@ -14,9 +15,6 @@ const open = (name, params?, routes = {}) =>
       ...routes,
     },
   });
-
-const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 const pick = async (name, value) => {
   fireEvent.press(await screen.findByLabelText(name));

@@ -27,7 +27,7 @@ test('leaving an edited profile asks first, and saving it does not', async () =>
   await press('Agora não');
   await press('Salvar');
   await waitFor(() =>
-    expect(screen.queryByLabelText('Nome ou apelido')).toBeNull(),
+    expect(screen.queryByLabelText('Nome ou apelido')).not.toBeOnTheScreen(),
   );
   expect($me.get().displayName).toBe('Mari Lua');
 });

@@ -1,7 +1,7 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {renderApp} from '../../support/app/render-app';
-import {type} from '../shell/steps';
+import {press, type} from '../shell/steps';
 
 const inHours = hours => new Date(Date.now() + hours * 3_600_000).toISOString();
 
@@ -27,9 +27,6 @@ const openCheckout = (checkout, routes = {}) =>
     params: {tableId: 't1'},
     routes: {[CHECKOUT]: {table, ...checkout}, ...routes},
   });
-
-const press = async name =>
-  fireEvent.press(await screen.findByRole('button', {name, disabled: false}));
 
 const refusal = (status, code) =>
   Response.json({code, message: code}, {status});

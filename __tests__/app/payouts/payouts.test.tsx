@@ -1,10 +1,6 @@
-import {
-  fireEvent,
-  fireEventAsync,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {renderApp} from '../../support/app/render-app';
+import {press} from '../shell/steps';
 
 const wallet = {
   heldCents: 4500,
@@ -45,9 +41,6 @@ const open = (name, routes = {}) =>
       ...routes,
     },
   });
-
-const press = async (name, role = 'button') =>
-  fireEventAsync.press(await screen.findByRole(role, {name}));
 
 test('Payouts shows when held money comes and why a payout failed, and withdraws everything', async () => {
   const {calls} = await open('Payouts', {'POST /payouts': {}});

@@ -8,7 +8,7 @@ import {runtime} from '~/store/runtime';
 import {startStandInApi} from '../../support/app/stand-in-api';
 
 export const press = async (name: string | RegExp, role = 'button') =>
-  fireEventAsync.press(await screen.findByRole(role, {name}));
+  fireEventAsync.press(await screen.findByRole(role, {name, disabled: false}));
 
 export const type = async (label: string, text: string) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
@@ -24,6 +24,12 @@ export const stoppedServerUrl = async () => {
   stop();
   return url;
 };
+
+export const callsTo = (calls, route: string) =>
+  calls.filter(call => call.route === route);
+
+export const bodiesOf = (calls, route: string) =>
+  callsTo(calls, route).map(call => call.body);
 
 export const refusal = (status: number, message: string, fields?: object) =>
   Response.json({code: 'refused', message, fields}, {status});

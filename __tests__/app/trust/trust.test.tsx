@@ -1,5 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {renderApp} from '../../support/app/render-app';
+import {callsTo, press, type} from '../shell/steps';
 
 const person = (id, displayName) => ({
   id,
@@ -12,12 +13,6 @@ const createdAt = '2027-01-08T12:00:00Z';
 const IVO = person('ivo', 'Mestre Ivo');
 const BIA = person('bia', 'Bia');
 const QUESTIONS = {...list(), title: 'O Farol', gm: IVO, unanswered: 0};
-
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, {name, disabled: false}));
-const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-const sentTo = (calls, route) => calls.filter(call => call.route === route);
 
 test('a profile shows the record and reviews, and blocks only at the cost it showed', async () => {
   const seat = {id: 't1', title: 'O Farol', outcome: 'leave'};
@@ -67,11 +62,11 @@ test('a profile shows the record and reviews, and blocks only at the cost it sho
   });
   await press('Bloquear');
   await screen.findByText(/Você não recebe R\$\s30,00/);
-  expect(sentTo(calls, 'PUT /me/blocks/ivo')).toEqual([]);
+  expect(callsTo(calls, 'PUT /me/blocks/ivo')).toEqual([]);
 
   await press('Bloquear');
   await screen.findByText('Você bloqueou Mestre Ivo');
-  expect(sentTo(calls, 'PUT /me/blocks/ivo')).toHaveLength(1);
+  expect(callsTo(calls, 'PUT /me/blocks/ivo')).toHaveLength(1);
 });
 
 test('a review needs its stars', async () => {
@@ -89,7 +84,7 @@ test('a review needs its stars', async () => {
   await press('Publicar avaliação');
 
   await screen.findByText('Avaliação publicada. Valeu!');
-  expect(sentTo(calls, 'POST /tables/t1/review')).toMatchObject([
+  expect(callsTo(calls, 'POST /tables/t1/review')).toMatchObject([
     {body: {stars: 5}},
   ]);
 });
@@ -112,7 +107,7 @@ test('a question that failed is kept, and sent again under the same id', async (
   await press('Enviar pergunta');
 
   await screen.findByText('Pergunta enviada');
-  const [first, second] = sentTo(calls, route);
+  const [first, second] = callsTo(calls, route);
   expect(first.body).toEqual({
     id: expect.any(String),
     body: 'Precisa de ficha?',
@@ -146,7 +141,7 @@ test('an answer is private unless the GM chooses to show it', async () => {
   await press('Responder em particular');
 
   await screen.findByText('Resposta enviada em particular');
-  expect(sentTo(calls, 'PUT /questions/q1/answer')).toMatchObject([
+  expect(callsTo(calls, 'PUT /questions/q1/answer')).toMatchObject([
     {body: {answer: 'Dois.', published: false}},
   ]);
 });
@@ -162,7 +157,7 @@ test('unblocking asks first, and empties the list', async () => {
   await press('Unblock');
 
   await screen.findByText('Peace in the tavern');
-  expect(sentTo(calls, 'DELETE /me/blocks/bia')).toHaveLength(1);
+  expect(callsTo(calls, 'DELETE /me/blocks/bia')).toHaveLength(1);
 });
 
 test('a sent report offers to block whoever answers for it', async () => {
@@ -184,6 +179,6 @@ test('a sent report offers to block whoever answers for it', async () => {
   await press('Bloquear');
 
   await screen.findByText('Você bloqueou Mestre Ivo');
-  expect(sentTo(calls, 'PUT /me/blocks/ivo')).toHaveLength(1);
+  expect(callsTo(calls, 'PUT /me/blocks/ivo')).toHaveLength(1);
   expect(screen.queryByText('Denúncia enviada')).toBeNull();
 });
