@@ -12,7 +12,7 @@ beforeAll(async () => {
   world.clock.set(Date.now());
   here = await urlOf(world);
   there = await startServerProcess(world);
-}, 180_000);
+});
 
 afterAll(async () => {
   await there?.stop();

@@ -4,8 +4,6 @@ import {overHttp, seatAtFreeTable, tableSoon} from '../../support/faults/phone';
 import {startProduction} from '../../support/faults/production';
 import {clientOf} from '../../support/server/client';
 
-jest.setTimeout(300_000);
-
 let database, catcher, settings;
 const running = [];
 beforeAll(async () => {

@@ -4,8 +4,6 @@ import {runTrial} from '../../support/faults/trial';
 // `npm run faults` runs the same trials at full size.
 const SHORT = {lanes: 2, times: 2, outageMs: 1000, isPatient: false};
 
-jest.setTimeout(300_000);
-
 let cluster;
 beforeAll(async () => {
   cluster = await startCluster();

@@ -24,8 +24,6 @@ import {
 } from './crowd';
 import {plainFinding} from './plain-finding';
 
-jest.setTimeout(180_000);
-
 const SWIPED_SHARES = [0, 0.5, 0.9];
 
 let world;

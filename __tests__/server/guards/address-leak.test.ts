@@ -7,8 +7,6 @@ import {leaksIn, SECRETS, wholeOf} from '../../support/walk/secrets';
 import {listen, send, succeeded} from '../../support/walk/send';
 import {takeSnapshot} from '../../support/walk/snapshot';
 
-jest.setTimeout(180_000);
-
 let world, group, people, guest, forms, snapshot;
 
 // An acknowledgement arrives after all that was sent to that socket before it.

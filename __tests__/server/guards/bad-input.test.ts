@@ -28,8 +28,6 @@ const SEED = Number(process.env.SEED ?? 1);
 const OPEN_TO_ALL =
   /^(memberships|swipes|waitlist|blocks|reports|questions|notices)$/;
 
-jest.setTimeout(300_000);
-
 let world, theirs, ours, operator, snapshot;
 const tried = new Map();
 

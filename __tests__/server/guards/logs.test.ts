@@ -116,4 +116,4 @@ test('a whole journey, with its failures, logs no code, token, key, card or addr
       new RegExp(`(?<!\\w)${secret}(?!\\w)`).test(logged),
     ),
   ).toEqual([]);
-}, 180_000);
+});

@@ -11,4 +11,4 @@ test('no cent is lost or paid twice in a thousand steps of things going wrong', 
     seats: {lapsed: expect.any(Number)},
     webhook: {crashed: expect.any(Number)},
   });
-}, 240_000);
+});

@@ -51,11 +51,12 @@ beforeEach(() => {
 // Under test, NativeWind leaves React Native's own components unregistered.
 require('react-native-css-interop/dist/runtime/components');
 
-// The library's own clean-up first lets the event loop turn, where late replies land outside act().
+// Replies come over real HTTP and timers are real, so updates cannot all land inside act().
+// The library's own clean-up would tell React again that they must.
+global.IS_REACT_ACT_ENVIRONMENT = false;
 require('@testing-library/react-native/dont-cleanup-after-each');
 const {cleanupAsync, configure} = require('@testing-library/react-native');
 afterEach(cleanupAsync);
 
-// Replies come over real HTTP, and a screen's code is compiled when it first opens.
-configure({asyncUtilTimeout: 30_000});
-jest.setTimeout(180_000);
+// A screen's code is compiled when it first opens.
+configure({asyncUtilTimeout: 60_000});

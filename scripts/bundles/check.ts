@@ -1,8 +1,8 @@
 // Builds both release bundles as the native projects would, and checks what is in them.
 import {execFile} from 'node:child_process';
 import {mkdtemp, readFile, rm, stat} from 'node:fs/promises';
-import {availableParallelism, tmpdir} from 'node:os';
-import {join, relative} from 'node:path';
+import {tmpdir} from 'node:os';
+import {dirname, join, relative} from 'node:path';
 import {promisify} from 'node:util';
 import ts from 'typescript';
 
@@ -60,9 +60,16 @@ const buildBundle = async (
       '--entry-file=index.js',
       `--bundle-output=${bundle}`,
       `--sourcemap-output=${bundle}.map`,
-      `--max-workers=${Math.ceil(availableParallelism() / 2)}`,
+      '--config=scripts/bundles/metro.config.js',
+      '--max-workers=1',
     ],
-    {env: {...process.env, API_URL: 'https://api.example.com'}},
+    {
+      env: {
+        ...process.env,
+        API_URL: 'https://api.example.com',
+        BUNDLES_FOLDER: dirname(bundle),
+      },
+    },
   );
   const map: {sources: string[]; sourcesContent: string[]} = JSON.parse(
     await readFile(`${bundle}.map`, 'utf8'),
@@ -130,8 +137,7 @@ const checkBytecode = async (platform: string, bundle: string) => {
     : [];
 };
 
-const checkPlatform = async (platform: string) => {
-  const folder = await mkdtemp(join(tmpdir(), 'vai-rolar-bundle-'));
+const checkPlatform = async (platform: string, folder: string) => {
   const bundle = join(folder, `${platform}.js`);
   const faults: string[] = [];
   try {
@@ -139,8 +145,6 @@ const checkPlatform = async (platform: string) => {
     faults.push(...(await checkBytecode(platform, bundle)));
   } catch (error) {
     faults.push(String(error));
-  } finally {
-    await rm(folder, {recursive: true});
   }
   for (const fault of faults) {
     console.error(`${platform}: ${fault}`);
@@ -148,4 +152,11 @@ const checkPlatform = async (platform: string) => {
   }
 };
 
-['android', 'ios'].forEach(checkPlatform);
+const main = async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'vai-rolar-bundles-'));
+  await checkPlatform('android', folder);
+  await checkPlatform('ios', folder);
+  await rm(folder, {recursive: true});
+};
+
+main();
