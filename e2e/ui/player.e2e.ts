@@ -96,7 +96,8 @@ test('tables stay readable offline, and an ended seat is forgotten once online',
   server,
 }) => {
   const gm = await newUser();
-  const table = await newTable(gm, {format: 'in_person'});
+  // Of another system, so that it is never in the saved deck.
+  const table = await newTable(gm, {format: 'in_person', systemId: 'fate'});
   const firstDate = await dateIn(server, 4);
   await newTable(gm, {
     title: 'Coração de Rubi',
@@ -114,7 +115,7 @@ test('tables stay readable offline, and an ended seat is forgotten once online',
   await page.reload();
   await tap(page, /Coração de Rubi/);
   await sees(page, /R\$\s25,00 por sessão/);
-  await sees(page, 'Horários em comum: 1/1');
+  await sees(page, /Horários em comum: 1\sde\s1/);
 
   await openScreen(page, 'MyTables');
   await sees(page, /^Última atualização /);

@@ -133,7 +133,7 @@ test('settings are saved, data is exported, and a blocked deletion goes through 
 
   await page.getByRole('switch', {name: /^Lembretes/}).click();
   await page.getByRole('tab', {name: 'English'}).click();
-  await sees(page, 'Privacy and data');
+  await sees(page, 'Privacy and help');
   await expect
     .poll(() => api.get('/me'))
     .toMatchObject({language: 'en', mutedTopics: ['reminders']});
