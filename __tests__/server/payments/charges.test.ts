@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {until} from '../../support/faults/until';
 import {tableForm} from '../../support/server/forms';
 import {HOUR, MINUTE, worldPerTest} from '../../support/server/world';
 import {loseNextAnswer, seatAtPaidTable, WEEKLY} from './paid-table';
@@ -67,6 +68,33 @@ test("a repeated id changes nothing, and someone else's id is refused", async ()
   await expect(other.get(`/payments/${id}`)).rejects.toMatchObject({
     status: 404,
   });
+});
+
+test('of two tables that take one id at the same moment, the second is refused', async () => {
+  const seats = [await seatAtPaidTable(world), await seatAtPaidTable(world)];
+  const id = randomUUID();
+  // Both find the id free, and then wait here to insert it.
+  const gate = await world.store.connect();
+  await gate.query('begin; lock payments in share mode');
+
+  const answers = Promise.all(
+    seats.map(({charge}) =>
+      charge('pix', {id}).then(
+        ({status}) => status,
+        ({code}) => code,
+      ),
+    ),
+  );
+  await until('both wait to insert', async () => {
+    const {rowCount} = await world.store.query(
+      `select from pg_stat_activity where datname = current_database()
+         and wait_event_type = 'Lock' and query like 'insert into "payments"%'`,
+    );
+    return rowCount === 2;
+  });
+  gate.release(true);
+
+  expect((await answers).sort()).toEqual(['id_taken', 'pending']);
 });
 
 test('a provider time-out is retried under the same charge id', async () => {
