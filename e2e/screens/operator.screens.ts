@@ -127,4 +127,10 @@ test('money that is stuck', async ({desk, server, newUser, newTable}) => {
     await sees(desk, 'na fila há');
     await shotAtDesk(desk, queue);
   }
+
+  await desk.goto('/operator/refunds');
+  await desk.getByLabel('Motivo').last().fill('A conta foi encerrada.');
+  await tap(desk, 'Assumir reembolso');
+  await sees(desk, 'Você assumiu este reembolso');
+  await shotAtDesk(desk, 'refund-taken-over');
 });

@@ -67,7 +67,8 @@ CREATE TABLE refunds (
   status        refund_status NOT NULL DEFAULT 'pending',
   -- The provider's words when it refused.
   failure       text,
-  -- The bank's reference, when an operator paid it by hand.
+  -- The operator who took a stuck one over to pay it by hand, and then the bank's reference.
+  taken_by      text,
   external_ref  text,
   created_at    timestamptz NOT NULL,
   done_at       timestamptz,

@@ -9,7 +9,7 @@ import {
   signInOperator,
   STAFFED,
 } from '../../support/server/operator';
-import {DAY, HOUR, worldPerTest} from '../../support/server/world';
+import {DAY, HOUR, MINUTE, worldPerTest} from '../../support/server/world';
 
 const world = worldPerTest(STAFFED);
 
@@ -96,8 +96,19 @@ test('a pending refund is listed after a day, but cannot be sent again', async (
 });
 
 describe('a refund that is returned by hand', () => {
+  const takeOver = (operator, {id}) =>
+    operator.act('/refunds', 'take_refund_over', id);
+  const handBack = (operator, {id}) =>
+    operator.act('/refunds', 'hand_refund_back', id);
   const byHand = (operator, {id}, reference = 'TED 0042') =>
     operator.act('/refunds', 'refund_by_hand', id, {reference});
+
+  const takenByOlga = async () => {
+    const refund = await refundThatIs('rejected');
+    const olga = await signInOperator(world);
+    await takeOver(olga, refund);
+    return {olga, refund: await theRefund()};
+  };
 
   test('is booked once for two operators, told to its payer, and lets their erasure finish', async () => {
     const {gm, player, session} = await endedSession(world);
@@ -111,9 +122,11 @@ describe('a refund that is returned by hand', () => {
       await signInOperator(world, OTTO),
     ];
 
-    const pages = await Promise.all(staff.map(one => byHand(one, refund)));
+    for (const step of [takeOver, byHand]) {
+      const pages = await Promise.all(staff.map(one => step(one, refund)));
+      expect(pages.map(page => page.status).sort()).toEqual([303, 409]);
+    }
 
-    expect(pages.map(page => page.status).sort()).toEqual([303, 409]);
     expect((await staff[0].open('/log')).text).toContain(
       'Refund returned by hand · R$50.00',
     );
@@ -136,12 +149,12 @@ describe('a refund that is returned by hand', () => {
   });
 
   test.each(['unknown', 'pending', 'done'])(
-    'is refused when the provider finds the last attempt %s',
+    'is not taken over when the provider finds the last attempt %s',
     async outcome => {
       const refund = await refundThatIs('rejected');
       jest.spyOn(world.ctx.payments, 'getRefund').mockResolvedValue({outcome});
 
-      const page = await byHand(await signInOperator(world), refund);
+      const page = await takeOver(await signInOperator(world), refund);
 
       expect(page.status).toBe(409);
       expect(await theRefund()).toEqual(refund);
@@ -155,20 +168,112 @@ describe('a refund that is returned by hand', () => {
       `update users set email = '${OLGA}' where id = (select user_id from payments)`,
       403,
     ],
-  ])('is refused %s', async (_, change, status) => {
+  ])('is not taken over %s', async (_, change, status) => {
     const refund = await refundThatIs('rejected');
     await world.store.query(change);
 
-    const page = await byHand(await signInOperator(world), refund);
+    const page = await takeOver(await signInOperator(world), refund);
 
     expect(page.status).toBe(status);
     expect(await theRefund()).toEqual(refund);
   });
 
-  test('needs its reference', async () => {
+  test('is not recorded before it is taken over', async () => {
     const refund = await refundThatIs('rejected');
 
-    const page = await byHand(await signInOperator(world), refund, ' ');
+    const page = await byHand(await signInOperator(world), refund);
+
+    expect(page.status).toBe(409);
+    expect(await theRefund()).toEqual(refund);
+  });
+
+  test("is out of colleagues' reach, and sent again by nobody, until it is handed back", async () => {
+    const {olga, refund} = await takenByOlga();
+    const otto = await signInOperator(world, OTTO);
+
+    for (const step of [retry, takeOver, handBack, byHand]) {
+      const page = await step(otto, refund);
+      expect(page.status).toBe(409);
+      expect(page.text).toContain(`${OLGA} has taken this refund over`);
+      expect(page.html).not.toContain('name="action"');
+    }
+    expect((await retry(olga, refund)).status).toBe(409);
+    expect(await theRefund()).toEqual(refund);
+
+    await handBack(olga, refund);
+    await retry(otto, refund);
+    await world.advance(0);
+    expect(await timesPaid('refund')).toBe(1);
+  });
+
+  test('is finished by anyone once its operator has left, even with the provider down', async () => {
+    const {olga, refund} = await takenByOlga();
+    await world.store.query(`update refunds set taken_by = 'gone@example.com'`);
+    jest
+      .spyOn(world.ctx.payments, 'getRefund')
+      .mockResolvedValue({outcome: 'unknown'});
+    expect((await olga.open('/refunds')).text).toMatch(
+      /no longer an operator.*Record it as returned/,
+    );
+
+    await byHand(olga, refund);
+
+    expect(await theRefund()).toMatchObject({status: 'done'});
+  });
+
+  test.each([
+    ['stays a loss if they had paid', byHand, 'own_funds'],
+    ['counts as the refund if they had not', handBack, 'loss'],
+  ])(
+    'warns its operator of a chargeback, which %s',
+    async (_, finish, account) => {
+      const {olga, refund} = await takenByOlga();
+      const {rows} = await world.store.query(
+        'select provider_ref from payments',
+      );
+      await world.provider.bank.chargeBack(refund.endToEndId);
+      await world.sendWebhook(rows[0].provider_ref);
+      await world.advance(5 * MINUTE);
+      expect((await olga.open('/refunds')).text).toContain(
+        'Do not pay: a chargeback',
+      );
+
+      expect((await finish(olga, refund)).status).toBe(303);
+      await world.advance(5 * MINUTE);
+
+      const closings = await world.store.query(
+        `select to_account from transfers where from_account = 'refunds_due'`,
+      );
+      expect(closings.rows).toEqual([{to_account: account}]);
+      expect(await timesPaid('refund')).toBe(0);
+      expect(await brokenInvariants(world.store)).toEqual([]);
+      expect(await booksDifferences(world.store)).toEqual([]);
+    },
+  );
+
+  test('does not show its payer who has it', async () => {
+    const {gm, player, session} = await endedSession(world);
+    world.provider.behaviour.refunds = 'rejected';
+    await gm.post(`/sessions/${session.id}/cancel`);
+    await world.advance(0);
+    await takeOver(await signInOperator(world), await theRefund());
+
+    const seen = [
+      await player.get('/me/export'),
+      await player.get('/payments'),
+    ];
+
+    expect(await theRefund()).toMatchObject({
+      id: seen[0].refunds[0].id,
+      takenBy: OLGA,
+    });
+    expect(JSON.stringify(seen)).not.toContain(OLGA);
+  });
+
+  test('needs its reference', async () => {
+    const {olga, refund} = await takenByOlga();
+
+    const page = await byHand(olga, refund, ' ');
 
     expect(page.status).toBe(400);
     expect(page.text).toMatch(

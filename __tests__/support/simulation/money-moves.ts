@@ -3,8 +3,10 @@ import {decideDispute} from '../../../server/src/flows/disputes/decide-dispute';
 import {openDispute} from '../../../server/src/flows/disputes/open-dispute';
 import {ruleOnSession} from '../../../server/src/flows/disputes/rule-on-session';
 import {
+  handRefundBack,
   refundByHand,
   retryRefund,
+  takeRefundOver,
 } from '../../../server/src/flows/operator/stuck-refund';
 import {refundAsFavour} from '../../../server/src/flows/payments/refund-as-favour';
 import {sendCard} from '../../../server/src/flows/payments/send-card';
@@ -26,6 +28,10 @@ const anyGm = ({dice, gms}) => dice.pick(gms);
 const verdict = dice => dice.pick(['release', 'refund']);
 
 const disputed = one('payments', payment => payment.dispute === 'open');
+const takenOver = one(
+  'refunds',
+  refund => refund.status === 'stuck' && refund.taken_by,
+);
 const favour = ({ctx}, {gm_id, id}) => refundAsFavour(ctx, gm_id, id);
 
 const charge = fits => play =>
@@ -186,11 +192,21 @@ export const MONEY_MOVES = {
     ({ctx}, {id}) => retryRefund(ctx, WARRANT, id),
     ['getRefund'],
   ],
-  refundByHand: [
-    10,
+  takeRefundOver: [
+    15,
     one('refunds', is('stuck')),
-    ({ctx}, {id}) => refundByHand(ctx, WARRANT, id, 'TED 0042'),
+    ({ctx}, {id}) => takeRefundOver(ctx, WARRANT, id),
     ['getRefund'],
+  ],
+  handRefundBack: [
+    10,
+    takenOver,
+    ({ctx}, {id}) => handRefundBack(ctx, WARRANT, id),
+  ],
+  refundByHand: [
+    15,
+    takenOver,
+    ({ctx}, {id}) => refundByHand(ctx, WARRANT, id, 'TED 0042'),
   ],
   withdraw: [
     40,

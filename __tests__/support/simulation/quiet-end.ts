@@ -2,7 +2,10 @@ import assert from 'node:assert/strict';
 import {ruleOnSession} from '../../../server/src/flows/disputes/rule-on-session';
 import {markSuspended} from '../../../server/src/flows/operator/manage-user';
 import {resendPayout} from '../../../server/src/flows/operator/resend-payout';
-import {retryRefund} from '../../../server/src/flows/operator/stuck-refund';
+import {
+  handRefundBack,
+  retryRefund,
+} from '../../../server/src/flows/operator/stuck-refund';
 import {booksDifferences} from '../server/invariants';
 import {DAY, HOUR} from '../server/world';
 import {DESTINATIONS} from './account-moves';
@@ -16,7 +19,10 @@ const clearQueues = async ({ctx, store}) => {
   for (const {session_id} of payments.filter(is('held'))) {
     await attempt(() => ruleOnSession(ctx, WARRANT, session_id, 'release'));
   }
-  for (const {id} of refunds.filter(is('stuck'))) {
+  for (const {id, taken_by} of refunds.filter(is('stuck'))) {
+    if (taken_by) {
+      await handRefundBack(ctx, WARRANT, id);
+    }
     await retryRefund(ctx, WARRANT, id);
   }
   for (const {id} of users.filter(user => user.suspended)) {

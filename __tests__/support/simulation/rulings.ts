@@ -28,9 +28,10 @@ const RULINGS = breachesOf({
     select from refunds r join arrivals a using (end_to_end_id) left join dev.orders o on o.id = r.provider_ref
     where r.status = 'done' and a.charged_back_at is null and r.external_ref is null
       and o.outcome is distinct from 'done'`,
-  'a refund returned by hand is not also made by the provider': `
-    select from refunds r join dev.orders o on o.id = r.provider_ref
-    where r.external_ref is not null and o.outcome <> 'rejected'`,
+  'a refund that was taken over ends only by hand, and no other does': `
+    select from refunds r left join dev.orders o on o.id = r.provider_ref
+    where case when r.taken_by is null then r.external_ref is not null
+      else o.outcome <> 'rejected' or r.status <> 'stuck' and r.external_ref is null end`,
   'no payout is ordered in the day after a change of destination': `
     select from payouts p join notices n on n.user_id = p.gm_id
     where n.kind in ('destination_changed', 'last_payout_redirected')

@@ -16,7 +16,7 @@ const SNAPSHOT = `select
   ${list(`select id, suspended_at is not null as suspended, deleted_at is not null as deleted,
             available_cents + sending_cents > 0 as is_owed, held_cents
           from users left join wallets on gm_id = id order by id`)} as users,
-  ${list(`select id, status from refunds order by id`)} as refunds`;
+  ${list(`select id, status, taken_by from refunds order by id`)} as refunds`;
 
 /** What there is to act on, in an order that repeats with the seed. */
 export const snapshotOf = async store =>

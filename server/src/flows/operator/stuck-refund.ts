@@ -1,13 +1,18 @@
+import type {Updateable} from 'kysely';
 import type {Context} from '../../context';
 import {notFound, paymentById} from '../../db/find';
+import type {OperatorActionKind, Refunds} from '../../db/schema';
 import {transact, type Work} from '../../db/transaction';
 import {askProvider, newProviderRef} from '../../money/provider';
 import {finishRefund, refundOrderOf, type Refund} from '../../money/refunds';
 import {aboutPayment, tell} from '../../notices/tell';
-import {reason, Refusal, refuseIf} from '../../rules/refusal';
+import {reason, refuseIf} from '../../rules/refusal';
 import {refuseIfParty} from '../../steps/operator/impartiality';
 import {logAction, type Warrant} from '../../steps/operator/log-action';
-import {ALREADY_DECIDED} from '../../steps/operator/stale-reasons';
+import {
+  ALREADY_DECIDED,
+  CASE_CHANGED,
+} from '../../steps/operator/stale-reasons';
 
 const FATE_UNKNOWN = reason(
   409,
@@ -23,13 +28,22 @@ const GOING_BACK_ALREADY = reason(
   'The provider or the bank is already returning this money. Do not pay it by hand: send the refund again to finish it.',
 );
 
+const TAKEN_OVER = reason(
+  409,
+  'refund_taken_over',
+  'Alguém da equipe assumiu este reembolso para pagá-lo por fora. Sua decisão não foi aplicada.',
+  'An operator has taken this refund over, to pay it by hand. Your decision was not applied.',
+);
+
+const refundWith = ({db}: Context | Work, id: string) =>
+  db.selectFrom('refunds').selectAll().where('id', '=', id);
+
+const updateRefund = ({db}: Work, id: string, changes: Updateable<Refunds>) =>
+  db.updateTable('refunds').set(changes).where('id', '=', id).execute();
+
 /** A stuck refund, and what the provider now says of its last attempt. */
 const lookUp = async (ctx: Context, id: string) => {
-  const refund = await ctx.db
-    .selectFrom('refunds')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(notFound);
+  const refund = await refundWith(ctx, id).executeTakeFirstOrThrow(notFound);
   refuseIf(refund.status !== 'stuck' && ALREADY_DECIDED);
   const {outcome} = await askProvider(ctx, ({payments}) =>
     payments.getRefund(refundOrderOf(refund)),
@@ -38,30 +52,45 @@ const lookUp = async (ctx: Context, id: string) => {
   return {refund, outcome};
 };
 
-/** Locks the refund, unless it has moved on since it was looked up, and logs what is done with it. */
-const takeUp = async (
+/** Locks a stuck refund, and logs what is done with it. */
+const lockStuck = async (
   work: Work,
   warrant: Warrant,
-  action: 'retry_refund' | 'refund_by_hand',
-  {providerRef, paymentId, amountCents}: Refund,
+  action: OperatorActionKind,
+  id: string,
 ) => {
-  const {chargedBackAt} = await work.db
-    .selectFrom('refunds')
-    .innerJoin('arrivals', 'arrivals.endToEndId', 'refunds.endToEndId')
-    .select('chargedBackAt')
-    .where('providerRef', '=', providerRef)
-    .where('status', '=', 'stuck')
-    .forNoKeyUpdate('refunds')
-    .executeTakeFirstOrThrow(() => new Refusal(ALREADY_DECIDED));
-  const payment = await paymentById(work.db, paymentId);
+  const refund = await refundWith(work, id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(notFound);
+  refuseIf(refund.status !== 'stuck' && ALREADY_DECIDED);
+  const payment = await paymentById(work.db, refund.paymentId);
   await refuseIfParty(work, warrant, [payment.userId]);
   await logAction(work, warrant, action, {
     ...aboutPayment(payment),
-    amountCents,
+    amountCents: refund.amountCents,
     userId: payment.userId,
   });
-  return {payment, chargedBackAt};
+  return {refund, payment};
 };
+
+const refuseUnlessFree = ({takenBy, providerRef}: Refund, lookedUp: Refund) => {
+  refuseIf(takenBy !== null && TAKEN_OVER);
+  refuseIf(providerRef !== lookedUp.providerRef && ALREADY_DECIDED);
+};
+
+/** Anyone may finish what a former operator took over. */
+const refuseUnlessTheirs = (
+  {settings}: Context,
+  {operator}: Warrant,
+  {takenBy}: Refund,
+) =>
+  refuseIf(
+    takenBy === null
+      ? CASE_CHANGED
+      : takenBy !== operator &&
+          settings.OPERATOR_EMAILS.includes(takenBy) &&
+          TAKEN_OVER,
+  );
 
 /** Puts a stuck refund back on its way. A new id could pay twice, so only a rejected one is replaced. */
 export const retryRefund = async (
@@ -69,41 +98,67 @@ export const retryRefund = async (
   warrant: Warrant,
   id: string,
 ) => {
-  const {refund, outcome} = await lookUp(ctx, id);
+  const {refund: lookedUp, outcome} = await lookUp(ctx, id);
   await transact(ctx, async work => {
-    await takeUp(work, warrant, 'retry_refund', refund);
-    await work.db
-      .updateTable('refunds')
-      .set({
-        status: 'pending',
-        failure: null,
-        checkAt: work.now,
-        providerRef:
-          outcome === 'rejected' ? newProviderRef() : refund.providerRef,
-      })
-      .where('id', '=', id)
-      .execute();
+    const {refund} = await lockStuck(work, warrant, 'retry_refund', id);
+    refuseUnlessFree(refund, lookedUp);
+    await updateRefund(work, id, {
+      status: 'pending',
+      failure: null,
+      checkAt: work.now,
+      providerRef:
+        outcome === 'rejected' ? newProviderRef() : refund.providerRef,
+    });
     work.afterCommit(({wake}) => wake('refunds'));
   });
 };
 
-/** Records that the company paid a stuck refund from its own bank account. The payer gets the reference. */
-export const refundByHand = async (
+/** Comes before any money leaves the company's bank, so that nobody sends the refund again meanwhile. */
+export const takeRefundOver = async (
+  ctx: Context,
+  warrant: Warrant,
+  id: string,
+) => {
+  const {refund: lookedUp, outcome} = await lookUp(ctx, id);
+  refuseIf(['done', 'pending'].includes(outcome) && GOING_BACK_ALREADY);
+  await transact(ctx, async work => {
+    const {refund} = await lockStuck(work, warrant, 'take_refund_over', id);
+    refuseUnlessFree(refund, lookedUp);
+    const {chargedBackAt} = await work.db
+      .selectFrom('arrivals')
+      .select('chargedBackAt')
+      .where('endToEndId', '=', refund.endToEndId)
+      .executeTakeFirstOrThrow();
+    refuseIf(chargedBackAt && GOING_BACK_ALREADY);
+    await updateRefund(work, id, {takenBy: warrant.operator});
+  });
+};
+
+export const handRefundBack = (ctx: Context, warrant: Warrant, id: string) =>
+  transact(ctx, async work => {
+    const {refund} = await lockStuck(work, warrant, 'hand_refund_back', id);
+    refuseUnlessTheirs(ctx, warrant, refund);
+    await updateRefund(work, id, {takenBy: null});
+  });
+
+/**
+ * Records that the company paid from its own bank account. The payer gets the reference.
+ * The money has gone, so a chargeback that came meanwhile refuses nothing, and stays a loss.
+ */
+export const refundByHand = (
   ctx: Context,
   warrant: Warrant,
   id: string,
   externalRef: string,
-) => {
-  const {refund, outcome} = await lookUp(ctx, id);
-  refuseIf(['done', 'pending'].includes(outcome) && GOING_BACK_ALREADY);
-  await transact(ctx, async work => {
-    const {payment, chargedBackAt} = await takeUp(
+) =>
+  transact(ctx, async work => {
+    const {refund, payment} = await lockStuck(
       work,
       warrant,
       'refund_by_hand',
-      refund,
+      id,
     );
-    refuseIf(chargedBackAt && GOING_BACK_ALREADY);
+    refuseUnlessTheirs(ctx, warrant, refund);
     await finishRefund(work, refund, 'hand', externalRef);
     await tell(work, [payment.userId], 'refunded_by_hand', {
       ...aboutPayment(payment),
@@ -111,4 +166,3 @@ export const refundByHand = async (
       note: externalRef,
     });
   });
-};

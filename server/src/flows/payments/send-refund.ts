@@ -29,7 +29,7 @@ export const sendRefund = async (ctx: Context, id: string) => {
     .select('arrivals.chargedBackAt')
     .where('refunds.id', '=', id)
     .executeTakeFirstOrThrow();
-  const {status, chargedBackAt} = refund;
+  const {status, chargedBackAt, takenBy} = refund;
   // A stuck one is only looked up, since an operator may be paying it by hand.
   const mayStart = status === 'pending' && !chargedBackAt;
   const answer = await pursue(ctx, refundOrderOf(refund), mayStart);
@@ -40,7 +40,10 @@ export const sendRefund = async (ctx: Context, id: string) => {
     chargedBackAt &&
     ['missing', 'rejected'].includes(answer.outcome)
   ) {
-    await transact(ctx, work => finishRefund(work, refund, 'chargeback'));
+    // Whoever took it over may have paid already, so it waits for their word.
+    if (!takenBy) {
+      await transact(ctx, work => finishRefund(work, refund, 'chargeback'));
+    }
   } else if (answer.outcome === 'rejected') {
     await ctx.db
       .updateTable('refunds')

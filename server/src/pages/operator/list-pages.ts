@@ -3,7 +3,12 @@ import * as v from 'valibot';
 import {checkInput} from '@vairolar/core/check-input';
 import {line} from '@vairolar/core/fields/text';
 import {resendPayout} from '../../flows/operator/resend-payout';
-import {refundByHand, retryRefund} from '../../flows/operator/stuck-refund';
+import {
+  handRefundBack,
+  refundByHand,
+  retryRefund,
+  takeRefundOver,
+} from '../../flows/operator/stuck-refund';
 import {cleanInput} from '../../routes/http/serve';
 import {readActions} from '../../views/operator/actions';
 import {QUEUE_NAMES, readQueue} from '../../views/operator/queues';
@@ -20,6 +25,8 @@ export const listPages = async (app: FastifyInstance) => {
   const actions: Record<string, Actions> = {
     refunds: {
       retry_refund: (warrant, {id}) => retryRefund(ctx, warrant, id),
+      take_refund_over: (warrant, {id}) => takeRefundOver(ctx, warrant, id),
+      hand_refund_back: (warrant, {id}) => handRefundBack(ctx, warrant, id),
       refund_by_hand: (warrant, form, language) =>
         refundByHand(
           ctx,

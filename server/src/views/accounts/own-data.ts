@@ -94,7 +94,7 @@ const asUser = (db: Db, id: string): Lists => ({
 
 const asPayer = (db: Db, id: string): Lists => {
   const payments = db.selectFrom('payments').where('userId', '=', id);
-  const about = (table: 'cardAttempts' | 'arrivals' | 'refunds' | 'disputes') =>
+  const about = (table: 'cardAttempts' | 'arrivals' | 'disputes') =>
     db
       .selectFrom(table)
       .selectAll()
@@ -112,7 +112,15 @@ const asPayer = (db: Db, id: string): Lists => {
     ],
     cardAttempts: [about('cardAttempts'), 'paymentId'],
     arrivals: [about('arrivals'), 'endToEndId'],
-    refunds: [about('refunds'), 'id'],
+    refunds: [
+      db
+        .selectFrom('refunds')
+        .select(['id', 'paymentId', 'endToEndId', 'providerRef', 'externalRef'])
+        .select(['amountCents', 'reason', 'status', 'failure'])
+        .select(['createdAt', 'doneAt'])
+        .where('paymentId', 'in', payments.select('id')),
+      'id',
+    ],
     disputes: [about('disputes'), 'id'],
   };
 };

@@ -1,6 +1,7 @@
 import {subHours} from 'date-fns/subHours';
 import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
 import type {Context} from '../../context';
+import {anyOf} from '../../db/any-of';
 import {PAGE_SIZE, pageOf} from '../page';
 
 const SLOW_AFTER_HOURS = 24;
@@ -93,8 +94,13 @@ const QUEUES = {
       .leftJoin('payments as p', 'p.id', 'r.paymentId')
       .leftJoin('users as u', 'u.id', 'p.userId')
       .leftJoin('gameTables as t', 't.id', 'p.tableId')
+      .leftJoin('arrivals as a', 'a.endToEndId', 'r.endToEndId')
       .selectAll('r')
-      .select([
+      .select(eb => [
+        eb('r.takenBy', '=', anyOf(ctx.settings.OPERATOR_EMAILS)).as(
+          'takerIsOnStaff',
+        ),
+        'a.chargedBackAt',
         'p.userId',
         'p.sessionId',
         'p.method',
