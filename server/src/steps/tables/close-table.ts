@@ -1,3 +1,4 @@
+import {batchesOf} from '../../db/batches';
 import type {Work} from '../../db/transaction';
 import {tell} from '../../notices/tell';
 import {sessionsToCome, type TableState} from '../../rules/tables/table-state';
@@ -38,10 +39,8 @@ export const closeTable = async (work: Work, state: TableState) => {
     .where('tableId', '=', tableId)
     .returning('userId')
     .execute();
-  await tell(
-    work,
-    [...asking, ...waiting].map(row => row.userId),
-    'table_closed',
-    {tableId},
-  );
+  const userIds = [...asking, ...waiting].map(row => row.userId);
+  for (const batch of batchesOf(userIds)) {
+    await tell(work, batch, 'table_closed', {tableId});
+  }
 };
