@@ -1,6 +1,6 @@
 import {sql, type SelectQueryBuilder} from 'kysely';
 
-const ROWS = 200;
+const ROWS = 50;
 
 /** A query, and the columns that tell its rows apart. */
 export type List = [
