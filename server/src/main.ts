@@ -29,8 +29,6 @@ const stop = async (app: FastifyInstance) => {
     app.log.error('stopped with work unfinished');
     process.exit(1);
   }, STOP_WITHIN_MS);
-  // A connection kept alive after its last reply would hold the server open.
-  setInterval(() => app.server.closeIdleConnections(), 100);
   await app.close();
   process.exit();
 };

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {setTimeout as pause} from 'node:timers/promises';
 import helmet from '@fastify/helmet';
 import Fastify, {type FastifyBaseLogger} from 'fastify';
 import type {Context, Handed} from './context';
@@ -8,12 +9,14 @@ import {buildMetricsServer} from './metrics/metrics';
 import {pages} from './pages/pages';
 import {guardRequests} from './routes/http/guard';
 import {answerBadPath, answerErrors} from './routes/http/errors';
+import {hangUpWhileClosing} from './routes/http/hang-up';
 import {routes} from './routes/routes';
 import {acceptSockets, createSockets} from './routes/socket/sockets';
 import {createScheduler} from './scheduler/scheduler';
 import {sweepLanes} from './scheduler/sweep';
 
 const MAX_BODY_BYTES = 64 * 1024;
+const GOODBYE_MS = 5000;
 
 /** Builds the server from what it is handed. Listening and starting the scheduler are the caller's. */
 export const buildServer = (handed: Handed) => {
@@ -55,12 +58,21 @@ export const buildServer = (handed: Handed) => {
   app.register(routes);
   app.register(pages);
   app.addHook('preClose', acceptSockets(ctx));
+  hangUpWhileClosing(app);
 
-  app.addHook('onClose', async () => {
-    await metrics?.close();
+  const leaveDatabase = async () => {
     await scheduler.stop();
     await ctx.io.close();
     await pool.end();
+  };
+  app.addHook('onClose', async () => {
+    await metrics?.close();
+    await scheduler.finishSweeps();
+    // A connection that died in silence never answers, and no work is left to wait for.
+    await Promise.race([
+      leaveDatabase(),
+      pause(GOODBYE_MS, null, {ref: false}),
+    ]);
   });
   return {app, ctx, sweepCtx, scheduler, metrics};
 };

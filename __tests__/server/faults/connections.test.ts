@@ -1,5 +1,6 @@
 import {once} from 'node:events';
 import {createServer} from 'node:http';
+import net from 'node:net';
 import {Server} from 'socket.io';
 import {openPool, queryBuilderOn} from '../../../server/src/db/connection';
 import {dropSilentConnections} from '../../../server/src/db/drop-silent';
@@ -134,4 +135,38 @@ test('sweeps that are all stuck hold a third of the pool, and requests are answe
   await app.close();
 
   expect([me.id, held]).toEqual([user.id, 2]);
+});
+
+test('a stop waits for no silent connection, of a caller or to the database', async () => {
+  const server = buildServer({
+    settings: {...world.settings, DATABASE_URL},
+    clock: world.clock,
+    mail: world.mail,
+  });
+  const {port} = new URL(await urlOf(server));
+  await server.scheduler.start();
+  await server.scheduler.runDue();
+  const [unused, phone] = [0, 1].map(() =>
+    net.connect({port: +port, host: '127.0.0.1', allowHalfOpen: true}),
+  );
+  phone.write(
+    [
+      'GET /socket.io/?EIO=4&transport=websocket HTTP/1.1',
+      'Host: localhost',
+      'Connection: Upgrade',
+      'Upgrade: websocket',
+      'Sec-WebSocket-Version: 13',
+      'Sec-WebSocket-Key: AAAAAAAAAAAAAAAAAAAAAA==\r\n\r\n',
+    ].join('\r\n'),
+  );
+  expect(String(await once(phone, 'data'))).toContain('101 Switching');
+  const warn = jest.spyOn(server.ctx.log, 'warn');
+
+  proxy.blackHole();
+  await server.app.close();
+
+  // Had it waited for any, the pool would have given a connection up meanwhile.
+  expect(warn).not.toHaveBeenCalled();
+  expect(server.ctx.pool.totalCount).toBeGreaterThan(0);
+  [unused, phone].forEach(socket => socket.destroy());
 });

@@ -85,10 +85,14 @@ export const createScheduler = (ctx: Context) => {
     }
   };
 
-  const stop = async () => {
+  const finishSweeps = () => {
     stopping = true;
-    await Promise.allSettled([runner?.stop(), ...running.values()]);
+    return Promise.allSettled(running.values());
   };
 
-  return {start, stop, wake, sweep, runDue};
+  const stop = async () => {
+    await Promise.allSettled([finishSweeps(), runner?.stop()]);
+  };
+
+  return {start, finishSweeps, stop, wake, sweep, runDue};
 };
