@@ -3,7 +3,7 @@ import {cutCalls} from '../support/browser/network';
 import {openScreen} from '../support/browser/phone';
 import {button, confirmSheet, sees, tap} from '../support/hands';
 import {dateIn, pay, seat} from '../support/server/tables';
-import {sessionRow} from '../support/steps';
+import {sessionRow, topCard} from '../support/steps';
 import {test} from '../support/test';
 
 const ADDRESS = 'Rua das Tavernas, 20, Centro, São Paulo, SP';
@@ -109,6 +109,7 @@ test('tables stay readable offline, and an ended seat is forgotten once online',
   const saved = () => page.evaluate(() => JSON.stringify(localStorage));
   const membership = await seat(gm, player, table);
   await expect.poll(saved).toContain(table.place.address);
+  await expect(topCard(page)).toContainText('Coração de Rubi');
   await expect.poll(saved).toContain('Coração de Rubi');
 
   const reconnect = await cutCalls(page, /./);
