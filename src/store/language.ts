@@ -30,9 +30,9 @@ export const startTexts = () => {
     initAsync: false,
     interpolation: {escapeValue: false},
   });
-  // Inside a sentence, Portuguese writes a weekday in lower case.
+  // Inside a sentence, Portuguese writes a weekday in lower case. Without its dot, "ter" is a verb.
   i18next.services.formatter?.add('lowercase', (text: string) =>
-    text.toLowerCase(),
+    text.toLowerCase().replace(/^(...),/, '$1.,'),
   );
 };
 

@@ -44,7 +44,7 @@ const open = (name, routes = {}) =>
 
 test('Payouts shows when held money comes and why a payout failed, and withdraws everything', async () => {
   const {calls} = await open('Payouts', {'POST /payouts': {}});
-  await screen.findByText(/45,00 previstos para dom, 17 de jan às 22:00/i);
+  await screen.findByText(/45,00 previstos para dom\., 17 de jan às 22:00/);
   await screen.findByText('Conta encerrada');
   await press('Sacar');
   await press(/^Tudo/);
