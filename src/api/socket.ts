@@ -26,8 +26,11 @@ export const openSocket = (token: string) => {
     transports: ['websocket'],
     forceNew: true,
   });
-  socket.on('connect', () => $online.set(true));
-  socket.io.on('reconnect', refreshQueries);
+  socket.on('connect', () => {
+    $online.set(true);
+    // Even the first connection may come after something has happened.
+    refreshQueries();
+  });
   let burst: ReturnType<typeof setTimeout> | undefined;
   socket.on('notice.new', () => {
     clearTimeout(burst);

@@ -77,6 +77,21 @@ test('opening the inbox reads its notices, which stay marked as new meanwhile', 
   });
 });
 
+test('a notice sent before the socket first connects is not missed', async () => {
+  const inboxOf = (...items) => ({...listOf(...items), unread: 0});
+  const earlier = {...NOTICE, id: 'n0', title: 'Antes', read: true};
+  const {routes} = await renderApp({
+    screen: 'Inbox',
+    routes: {'GET /notices': inboxOf(earlier)},
+  });
+  await screen.findByText('Antes');
+
+  routes['GET /notices'] = inboxOf({...NOTICE, read: true}, earlier);
+  await serverEmits('connect', {});
+
+  expect(await screen.findByText(NOTICE.title)).toBeOnTheScreen();
+});
+
 test.each([
   ['table', 'TableDetail', {tableId: 't1'}],
   ['manage_table', 'ManageTable', {tableId: 't1'}],

@@ -43,9 +43,7 @@ const check = async (page: Page, name: string) => {
     .soft(await accessFaults(page, {contrastOnly: true}), `${name}, ${other}`)
     .toEqual([]);
 
-  if (process.env.SCREENS === 'quick') {
-    await checkLargeText(page, name);
-  }
+  await checkLargeText(page, name);
 };
 
 const savePicture = async (page: Page, name: string) => {

@@ -1,4 +1,3 @@
-import {useStore} from '@nanostores/react';
 import {
   listMessages,
   type Message,
@@ -6,7 +5,7 @@ import {
 } from '@vairolar/core/api/messages/chat';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {addressOf, call} from '~/api/call';
-import {$socket, useSocketEvent} from '~/api/socket';
+import {useSocketEvent} from '~/api/socket';
 import {useAction} from '~/api/use-action';
 import {useLoader} from '~/api/use-loader';
 import {
@@ -111,17 +110,6 @@ export const useThread = (tableId: string) => {
       setThread(old => withHidden(old, hidden.number));
     }
   });
-
-  // A reconnection refreshes every query, but the first connection may also come late.
-  const socket = useStore($socket);
-  useEffect(() => {
-    if (socket?.disconnected) {
-      socket.once('connect', refresh);
-    }
-    return () => {
-      socket?.off('connect', refresh);
-    };
-  }, [socket, refresh]);
 
   const gapAfter = thread.ahead.length > 0 ? thread.upTo : null;
   useEffect(() => {

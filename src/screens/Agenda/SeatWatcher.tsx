@@ -20,11 +20,9 @@ const SeatWatcher = () => {
   useSocketEvent('notice.new', saveAgenda);
 
   useEffect(() => {
-    socket?.on('connect', refresh);
-    socket?.io.on('reconnect', saveAgenda);
+    socket?.on('connect', refresh).on('connect', saveAgenda);
     return () => {
-      socket?.off('connect', refresh);
-      socket?.io.off('reconnect', saveAgenda);
+      socket?.off('connect', refresh).off('connect', saveAgenda);
     };
   }, [socket, refresh, saveAgenda]);
 
