@@ -150,7 +150,7 @@ test('settings are saved, data is exported, and a blocked deletion goes through 
   await tap(page, 'Excluir conta');
   await sees(page, 'Ainda não dá para excluir');
   await expect(
-    page.getByRole('button', {name: /A Torre Afogada.*retidos.*Previsão/}),
+    page.getByRole('button', {name: /A Torre Afogada.*retidos.*prevista/}),
   ).toBeVisible();
   await expect(
     page.getByRole('button', {name: 'Excluir minha conta'}),
