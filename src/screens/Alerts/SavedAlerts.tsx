@@ -3,15 +3,14 @@ import {LEAST_ALERT_SCORE, MAX_ALERTS} from '@vairolar/core/api/finding/alerts';
 import {useTranslation} from 'react-i18next';
 import {removeAlert, useAlerts} from '~/api/finding/alerts-api';
 import {useAction} from '~/api/use-action';
-import Button from '~/component/Button/Button';
 import ListPage from '~/component/Layout/ListPage';
 import EmptyState from '~/component/States/EmptyState';
 import Text from '~/component/Text';
 import AlertCard from '~/screens/Alerts/AlertCard';
-import type {ScreenProps} from '~/types/routes';
+import FindTableButton from '~/screens/Table/FindTableButton';
 import {toast} from '~/utils/toast';
 
-const SavedAlerts = ({navigation}: ScreenProps<'SavedAlerts'>) => {
+const SavedAlerts = () => {
   const {t} = useTranslation('alerts');
   const alerts = useAlerts();
   const items = alerts.data?.items;
@@ -45,11 +44,7 @@ const SavedAlerts = ({navigation}: ScreenProps<'SavedAlerts'>) => {
           icon={BellRinging}
           title={t('empty.title')}
           text={t('empty.text')}>
-          <Button
-            variant="tonal"
-            label={t('empty.discover')}
-            onPress={() => navigation.popTo('Home', {segment: 'Discover'})}
-          />
+          <FindTableButton label={t('empty.discover')} />
         </EmptyState>
       }
     />

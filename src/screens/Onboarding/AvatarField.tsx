@@ -1,11 +1,11 @@
 import {useStore} from '@nanostores/react';
 import Camera from '@phosphor-icons/core/assets/regular/camera.svg';
 import Trash from '@phosphor-icons/core/assets/regular/trash.svg';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {removeAvatar, saveAvatar} from '~/api/accounts/accounts-api';
 import {useAction} from '~/api/use-action';
+import {useConfirmation} from '~/api/use-confirmation';
 import Avatar from '~/component/Avatar';
 import Button from '~/component/Button/Button';
 import IconButton from '~/component/Button/IconButton';
@@ -21,7 +21,6 @@ type Props = {displayName: string};
 const AvatarField = ({displayName}: Props) => {
   const {t} = useTranslation('onboarding');
   const avatarUrl = useStore($me)?.avatarUrl ?? null;
-  const [asking, setAsking] = useState(false);
 
   const choose = useAction(async () => {
     const image = await runtime().device.pickImage();
@@ -30,11 +29,7 @@ const AvatarField = ({displayName}: Props) => {
       toast(t('avatar.saved'));
     }
   });
-  const remove = useAction(async () => {
-    await removeAvatar();
-    setAsking(false);
-    toast(t('avatar.removed'));
-  });
+  const removal = useConfirmation(removeAvatar, t('avatar.removed'));
 
   return (
     <View className="flex-row items-center gap-4">
@@ -54,19 +49,16 @@ const AvatarField = ({displayName}: Props) => {
             <IconButton
               icon={Trash}
               label={t('avatar.remove')}
-              onPress={() => setAsking(true)}
+              onPress={removal.ask}
             />
           ) : null}
         </View>
       </View>
       <ConfirmSheet
-        open={asking}
-        onClose={() => setAsking(false)}
+        {...removal.sheet}
         title={t('avatar.sure')}
         message={t('avatar.initials')}
         confirmLabel={t('buttons.remove')}
-        busy={remove.busy}
-        onConfirm={remove.run}
         danger
       />
     </View>

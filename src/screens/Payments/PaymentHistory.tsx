@@ -1,13 +1,12 @@
 import Coins from '@phosphor-icons/core/assets/regular/coins.svg';
 import {useTranslation} from 'react-i18next';
 import {usePaymentHistory} from '~/api/money/payments-api';
-import Button from '~/component/Button/Button';
 import ListPage from '~/component/Layout/ListPage';
 import EmptyState from '~/component/States/EmptyState';
 import PaymentCard from '~/screens/Payments/History/PaymentCard';
-import type {ScreenProps} from '~/types/routes';
+import FindTableButton from '~/screens/Table/FindTableButton';
 
-const PaymentHistory = ({navigation}: ScreenProps<'PaymentHistory'>) => {
+const PaymentHistory = () => {
   const {t} = useTranslation('payments');
   const history = usePaymentHistory();
   return (
@@ -21,11 +20,7 @@ const PaymentHistory = ({navigation}: ScreenProps<'PaymentHistory'>) => {
           icon={Coins}
           title={t('history.empty')}
           text={t('history.emptyText')}>
-          <Button
-            variant="tonal"
-            label={t('history.findTable')}
-            onPress={() => navigation.popTo('Home', {segment: 'Discover'})}
-          />
+          <FindTableButton label={t('history.findTable')} />
         </EmptyState>
       }
     />
