@@ -10,7 +10,10 @@ export const createMovableClock = async (store: pg.Pool) => {
     now: () => addMinutes(new Date(), minutesAhead),
     advance: async (minutes: number) => {
       minutesAhead += minutes;
-      await store.query('insert into dev.clock values ($1)', [minutesAhead]);
+      await store.query(
+        'with earlier as (delete from dev.clock) insert into dev.clock values ($1)',
+        [minutesAhead],
+      );
     },
   };
 };
