@@ -107,5 +107,7 @@ li + li {
   bottom: 16px;
   min-height: 56px;
   border-radius: 16px;
+  /* Keeps half lines of the page from showing under the button. */
+  box-shadow: 0 36px 0 8px var(--page);
   font-size: min(1rem, 22px);
 }
