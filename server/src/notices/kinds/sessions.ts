@@ -45,7 +45,7 @@ export const SESSION_NOTICES = {
     screen: 'table',
     pt: f => [
       'Sessão remarcada',
-      `“${f.table}” mudou para ${f.when}${f.count > 1 ? ', e as sessões seguintes mudaram junto' : ''}. Se não puder ir, pule a sessão, mesmo que já tivesse pulado a data antiga.`,
+      `“${f.table}” mudou para ${f.when}${f.count > 1 ? ', e as sessões seguintes mudaram junto' : ''}. Se não puder ir, pule a sessão, mesmo que já tenha pulado a data antiga.`,
     ],
     en: f => [
       'Session moved',
