@@ -14,7 +14,7 @@ test('a dispute, from both sides', async ({desk, server, signIn, newTable}) => {
   await seat(gm, payer, table);
   const {id: paymentId} = await pay(payer, session);
   await server.advanceTo(session.startsAt, {hours: 4});
-  const params = {tableId: table.id, sessionId: session.id, paymentId};
+  const params = {sessionId: session.id, paymentId};
 
   await openScreen(payer.page, 'ReportProblem', params);
   await shot(payer.page, 'problem-paid');
@@ -47,7 +47,7 @@ test('a dispute, from both sides', async ({desk, server, signIn, newTable}) => {
 
 test('reports', async ({signIn}) => {
   const {page, id} = await signIn();
-  await openScreen(page, 'ReportProblem', {tableId: id, sessionId: id});
+  await openScreen(page, 'ReportProblem', {sessionId: id});
   await shot(page, 'problem-free');
 
   await openScreen(page, 'FileReport', {subject: 'question', subjectId: id});

@@ -56,6 +56,7 @@ test('profile and reviews', async ({newUser, newTable, openApp, server}) => {
   await openScreen(page, 'MyTables');
   await openScreen(page, 'RateGm', params);
   await shot(page, 'rated');
+  await shotStates(page, 'rate', /\/review$/);
   await openScreen(page, 'PersonProfile', {userId: gm.id});
   await shotStates(page, 'profile', /\/users\//);
 });

@@ -23,7 +23,7 @@ test('a dispute is settled each way', async ({
   await server.advanceTo(session.startsAt, {hours: 4});
   await bia.api.post('/disputes', {paymentId: bias.id, reason: 'Não gostei'});
 
-  const params = {tableId: table.id, sessionId: session.id, paymentId: anas.id};
+  const params = {sessionId: session.id, paymentId: anas.id};
   const phone = await openApp({user: ana, screen: 'ReportProblem', params});
   await choose(phone, 'Acabou muito antes');
   await phone.getByLabel('Conte o que aconteceu').fill('Caí aos dez minutos');

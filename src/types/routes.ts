@@ -15,7 +15,7 @@ export type Routes = {
   TableDetail: {tableId: string};
   Checkout: {tableId: string; sessionId?: string};
   PaymentHistory: undefined;
-  ReportProblem: {tableId: string; sessionId: string; paymentId?: string};
+  ReportProblem: {sessionId: string; paymentId?: string};
   DisputeCase: {paymentId: string};
   TableForm: {tableId?: string; copyOfId?: string} | undefined;
   ManageTable: {tableId: string};

@@ -104,7 +104,7 @@ test('ruling that it did not refunds everyone and cancels it', async () => {
     availableCents: 0,
   });
   expect((await olga.open(`/sessions/${session.id}`)).text).toContain(
-    'Cancelled by an operator',
+    'Cancelled by the team',
   );
   expect(await bia.notices('ruled_did_not_happen')).toHaveLength(1);
 });

@@ -71,6 +71,8 @@ export const startDevServer = async () => {
       codesRead.set(to, codes.length);
       return codes[0];
     },
+    /** For what no call can bring about. */
+    runSql: (statements: string) => runOn(database.url, statements),
     setProvider: (outcome: 'approve' | 'decline' | 'silent') =>
       api.post('/dev/provider', {outcome}),
     /** No data, no mail and the same time, whatever ran before. */

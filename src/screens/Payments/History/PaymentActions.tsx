@@ -36,9 +36,7 @@ const PaymentActions = ({payment}: Props) => {
           variant="tonal"
           icon={Flag}
           label={t('screens.ReportProblem')}
-          onPress={() =>
-            navigate('ReportProblem', {tableId, sessionId, paymentId})
-          }
+          onPress={() => navigate('ReportProblem', {sessionId, paymentId})}
         />
       )}
     </>

@@ -1,3 +1,4 @@
+import ArrowSquareOut from '@phosphor-icons/core/assets/regular/arrow-square-out.svg';
 import Copy from '@phosphor-icons/core/assets/regular/copy.svg';
 import MapPin from '@phosphor-icons/core/assets/regular/map-pin.svg';
 import Monitor from '@phosphor-icons/core/assets/regular/monitor.svg';
@@ -11,6 +12,7 @@ import LinkedText from '~/component/LinkedText';
 import Text from '~/component/Text';
 import {whereaboutsOf, type Located} from '~/screens/Table/table-labels';
 import {copyText} from '~/utils/copy-text';
+import {splitAtLinks} from '~/utils/links';
 
 type Props = {table: Located; folded?: boolean};
 
@@ -20,6 +22,7 @@ const WhereaboutsRow = ({table, folded}: Props) => {
   const openLink = useAction((url: string) => Linking.openURL(url));
   const {format} = table;
   const text = whereaboutsOf(table);
+  const link = splitAtLinks(text).find(({isLink}) => isLink);
 
   return (
     <View className="flex-row items-center gap-3 py-3 pl-4 pr-2">
@@ -42,11 +45,20 @@ const WhereaboutsRow = ({table, folded}: Props) => {
           {text}
         </LinkedText>
       </View>
-      <IconButton
-        icon={Copy}
-        label={t(`whereabouts.${format}.copy`)}
-        onPress={() => copyText(text, t(`whereabouts.${format}.copied`))}
-      />
+      <View className={largeText ? 'flex-col' : 'flex-row'}>
+        {link && (
+          <IconButton
+            icon={ArrowSquareOut}
+            label={t('whereabouts.online.open')}
+            onPress={() => openLink.run(link.text)}
+          />
+        )}
+        <IconButton
+          icon={Copy}
+          label={t(`whereabouts.${format}.copy`)}
+          onPress={() => copyText(text, t(`whereabouts.${format}.copied`))}
+        />
+      </View>
     </View>
   );
 };

@@ -16,7 +16,7 @@ import {toast} from '~/utils/toast';
 type Props = {session: Session};
 
 const PastActions = ({
-  session: {id, tableId, actions, mine, releaseAt, utcOffsetMin},
+  session: {id, actions, mine, releaseAt, utcOffsetMin},
 }: Props) => {
   const {t} = useTranslation('table');
   const {navigate} = useNavigation();
@@ -68,7 +68,6 @@ const PastActions = ({
           label={t('past.report')}
           onPress={() =>
             navigate('ReportProblem', {
-              tableId,
               sessionId: id,
               paymentId: disputable ? paymentId : undefined,
             })
