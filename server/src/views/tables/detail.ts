@@ -76,10 +76,11 @@ export const readTable = async (
       !position && !isLive(membership) && !whyNotWait(state, viewer.id),
     leave_waitlist: position,
     manage: isGm,
-    edit: isGm && !card.closedAt,
+    edit: isGm && !state.table.closedAt,
   };
   return {
     ...card,
+    description: state.table.description,
     ...(secrets && toWhereabouts(card, secrets)),
     gm: await readProfile(ctx, gm),
     sessions,
