@@ -19,7 +19,7 @@ const SETTINGS = {
 export const startProduction = async (settings, onLine = _line => {}) => {
   const child = spawn(
     process.execPath,
-    ['--import', 'tsx', 'server/src/main.ts'],
+    ['--max-old-space-size=512', '--import', 'tsx', 'server/src/main.ts'],
     {env: {...process.env, ...SETTINGS, ...settings}},
   );
   const kill = () => child.kill('SIGKILL');

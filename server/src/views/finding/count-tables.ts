@@ -4,7 +4,7 @@ import {prepared} from '../../db/prepared';
 import {EVERY_SHELF, inDeck, readSystems} from './listings';
 import {SEARCH_INPUTS, valuesOf} from './rank';
 import type {Search} from './search';
-import {surveyCrowd} from './survey';
+import {hasManyTables} from './survey';
 
 type Count = {count: number};
 
@@ -41,7 +41,7 @@ export const countNearby = async (search: Search, maxKm: number) => {
 /** How many tables the deck has, up to the search's limit. */
 export const countTables = async (search: Search) => {
   const {format, maxKm} = search.criteria;
-  if (format === 'in_person' && maxKm && (await surveyCrowd(search))) {
+  if (format === 'in_person' && maxKm && (await hasManyTables(search))) {
     return countNearby(search, maxKm);
   }
   const [row] = await countAnywhere(search.database, valuesOf(search));

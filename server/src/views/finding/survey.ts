@@ -6,6 +6,8 @@ import {rankColumns, SEARCH_INPUTS, valuesOf, type SearchInputs} from './rank';
 import type {Search} from './search';
 import type {SwipedKm} from './walk-plan';
 
+// These samples decide only how a deck is read, never what is in it.
+
 /** Up to this many, scoring each table is quicker than walking the tiers of each system. */
 const fewTablesFor = (systemIds: string[]) => 1200 + 300 * systemIds.length;
 
@@ -26,26 +28,35 @@ const furthestOfSomeSwipes = (input: SearchInputs) => sql`
   ) swiped
   group by score`;
 
+/** One row if the sample reaches the limit, and otherwise none. */
+const ifMany = (input: SearchInputs) => sql`
+  from (${readSystems(input, sql`${isSampled} and ${hasPrice(input)}`)} limit ${input.limit}) sample
+  having count(*) = ${input.limit}`;
+
 const sampleTables = prepared(
+  SEARCH_INPUTS,
+  input => sql`select ${ifMany(input)}`,
+);
+
+const sampleTablesAndSwipes = prepared(
   SEARCH_INPUTS,
   input => sql<{swipedKm: SwipedKm}>`
     select (
       select coalesce(json_object_agg(score, km), '{}')
       from (${furthestOfSomeSwipes(input)}) furthest
-    ) as swiped_km
-    from (${readSystems(input, sql`${isSampled} and ${hasPrice(input)}`)} limit ${input.limit}) sample
-    having count(*) = ${input.limit}`,
+    ) as swiped_km ${ifMany(input)}`,
 );
 
-/**
- * Undefined where a search has few tables to choose from. Where it has many, how far out the player
- * has swiped. Both come from samples, and decide only how the deck is read, never what is in it.
- */
-export const surveyCrowd = async (search: Search) => {
-  const few = fewTablesFor(search.criteria.systemIds);
-  const [crowd] = await sampleTables(
-    search.database,
-    valuesOf({...search, limit: Math.ceil(few / ONE_SAMPLED_IN)}),
-  );
-  return crowd;
-};
+const samplingFor = (search: Search) =>
+  valuesOf({
+    ...search,
+    limit: Math.ceil(fewTablesFor(search.criteria.systemIds) / ONE_SAMPLED_IN),
+  });
+
+export const hasManyTables = async (search: Search) =>
+  (await sampleTables(search.database, samplingFor(search))).length > 0;
+
+/** How far out the player has swiped, or undefined where there are few tables to choose from. */
+export const swipedKmAmongMany = async (search: Search) =>
+  (await sampleTablesAndSwipes(search.database, samplingFor(search)))[0]
+    ?.swipedKm;

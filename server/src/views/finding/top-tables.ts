@@ -10,7 +10,7 @@ import {
   valuesOf,
 } from './rank';
 import type {Rank, Search} from './search';
-import {surveyCrowd} from './survey';
+import {swipedKmAmongMany} from './survey';
 import {walkTiers} from './walk';
 import type {SwipedKm} from './walk-plan';
 
@@ -28,6 +28,6 @@ export const topOfMany = async (search: Search, swipedKm: SwipedKm) =>
   withPartialMatches(search, await walkTiers(search, swipedKm));
 
 export const topTables = async (search: Search) => {
-  const crowd = await surveyCrowd(search);
-  return crowd ? topOfMany(search, crowd.swipedKm) : topOfFew(search);
+  const swipedKm = await swipedKmAmongMany(search);
+  return swipedKm ? topOfMany(search, swipedKm) : topOfFew(search);
 };
