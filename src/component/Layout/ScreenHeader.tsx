@@ -20,7 +20,7 @@ const ScreenHeader = ({navigation, options}: NativeStackHeaderProps) => {
         variant="heading"
         numberOfLines={2}
         maxFontSizeMultiplier={FIXED_TEXT_SCALE}
-        className="flex-1 py-1 pr-3">
+        className="my-1 flex-1 pr-3">
         {options.title}
       </Text>
       {options.headerRight?.({canGoBack: true})}
