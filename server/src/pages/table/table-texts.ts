@@ -28,7 +28,7 @@ const pt = {
   perSession: (amount: string) => `${amount} por sessão`,
   heldHint: 'Fica retido até a sessão ser confirmada.',
   openSeats: (open: number, all: number) =>
-    open ? `${open} ${open > 1 ? 'vagas' : 'vaga'} de ${all}` : 'Lotada',
+    open ? `${open} ${open > 1 ? 'livres' : 'livre'} de ${all}` : 'Lotada',
   waitHint: 'Dá para entrar na lista de espera.',
   labels: {
     none: 'One-shot',
