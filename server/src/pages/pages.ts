@@ -11,6 +11,7 @@ import {pageAssets} from './shared/page-assets';
 import {showPage} from './shared/show-page';
 
 const PROBLEM_TITLE: Bilingual = {pt: 'Não rolou', en: 'That didn’t work'};
+const CONTACT: Bilingual = {pt: 'Fale com a gente', en: 'Contact us'};
 
 export const pages = async (app: FastifyInstance) => {
   // A refused form is shown again, so its values must be text, as JSON's need not be.
@@ -21,6 +22,7 @@ export const pages = async (app: FastifyInstance) => {
     return showPage(reply.code(status), 'shared/message', {
       title: PROBLEM_TITLE[language],
       text: body.message,
+      contact: CONTACT[language],
     });
   });
   app.register(pageAssets);
