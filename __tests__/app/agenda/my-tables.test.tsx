@@ -112,7 +112,6 @@ test.each([
   await open({}, {'GET /agenda/past': listOf(played({actions}))});
   await press('Report a problem');
   expect(openedWith('ReportProblem')).toEqual({
-    tableId: TABLE_ID,
     sessionId: 'first',
     paymentId,
   });

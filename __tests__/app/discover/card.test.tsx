@@ -38,7 +38,7 @@ test('the card shows the labels, and the town of a place with no district', asyn
     'rola com 2+',
     'Aceita iniciantes',
     'Cartão X',
-    'Temas: aranhas',
+    'Conteúdo: aranhas',
     'Precisa de: dados',
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
