@@ -1,4 +1,4 @@
-import {latestMembership, stopWaiting} from '../../db/tables/seats';
+import {latestMembership} from '../../db/tables/seats';
 import type {Work} from '../../db/transaction';
 import type {TableState} from '../../rules/tables/table-state';
 import {backOut} from '../seats/end-membership';
@@ -35,14 +35,27 @@ export const lockTablesOf = ({db}: Work, userId: string) =>
     .forNoKeyUpdate()
     .execute();
 
+/** There may be hundreds, and ending them makes nothing due. An offer is left, since it passes to the next in line. */
+const endRequestsAndWaits = async ({db, now}: Work, userId: string) => {
+  await db.deleteFrom('waitlist').where('userId', '=', userId).execute();
+  await db
+    .updateTable('memberships')
+    .set({status: 'left', reason: 'withdrawn', endedAt: now})
+    .where('userId', '=', userId)
+    .where('status', '=', 'requested')
+    .where('fromWaitlist', '=', false)
+    .execute();
+};
+
 /** Ends a user's seats, requests and waits. `atOwnTable` says what becomes of the tables they run. */
 export const leaveAllTables = async (
   work: Work,
   userId: string,
   atOwnTable: (work: Work, state: TableState) => Promise<void>,
 ) => {
+  await lockTablesOf(work, userId);
+  await endRequestsAndWaits(work, userId);
   for (const {id} of await lockTablesOf(work, userId)) {
-    await stopWaiting(work.db, id, userId);
     await withTable(work, id, async (_, state) => {
       if (state.table.gmId === userId) {
         return atOwnTable(work, state);
