@@ -57,7 +57,8 @@ nav a {
   padding: 0 12px;
   border-radius: 8px;
   color: var(--muted);
-  font-size: 0.875rem;
+  /* Any larger, the longest tab and its count would not fit a phone. */
+  font-size: min(0.875rem, 5.25vw);
   font-weight: 600;
   text-decoration: none;
 }
@@ -70,13 +71,14 @@ nav a[aria-current='true'] {
   scroll-initial-target: nearest;
 }
 .count {
-  min-width: 1.25rem;
+  flex: none;
+  min-width: 1.7em;
   padding: 0 6px;
   border-radius: 1rem;
   background: var(--accent);
   color: var(--on-accent);
-  font-size: 0.75rem;
-  line-height: 1.25rem;
+  font-size: 0.86em;
+  line-height: 1.7;
   text-align: center;
 }
 

@@ -174,6 +174,26 @@ form,
     1rem/1.5 Inter,
     sans-serif;
 }
+/* The browser's own arrow ignores the padding. */
+.picker {
+  position: relative;
+}
+.picker select {
+  appearance: none;
+  padding-right: 36px;
+  text-overflow: ellipsis;
+}
+.picker::after {
+  content: '';
+  position: absolute;
+  top: calc(50% - 6px);
+  right: 16px;
+  padding: 3px;
+  border: solid var(--muted);
+  border-width: 0 2px 2px 0;
+  transform: rotate(45deg);
+  pointer-events: none;
+}
 .field :focus-visible {
   outline-offset: -1px;
 }

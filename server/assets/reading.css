@@ -1,6 +1,10 @@
 ul {
   padding-left: 1.125rem;
 }
+ul:has(li:only-child) {
+  padding-left: 0;
+  list-style: none;
+}
 li + li {
   margin-top: 8px;
 }
