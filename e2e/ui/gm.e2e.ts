@@ -143,12 +143,11 @@ test('a GM runs a paid campaign from its first request to its close', async ({
   await openScreen(page, 'GmTables');
   await tap(page, /Confirme a sessão para receber R\$\s90,00/);
   await tap(page, 'Dar presença a 2 jogadores');
-  await expect(button(page, /^Beto/)).toContainText('Presente');
-  await page
-    .getByRole('group', {name: 'Presença de Beto'})
-    .getByRole('checkbox', {name: 'Faltou'})
-    .click();
-  await expect(button(page, /^Beto/)).toContainText('Faltou');
+  const marks = page.getByRole('group', {name: 'Presença de Beto'});
+  const chosenMark = marks.getByRole('checkbox', {checked: true});
+  await expect(chosenMark).toHaveText('Presente');
+  await marks.getByRole('checkbox', {name: 'Faltou'}).click();
+  await expect(chosenMark).toHaveText('Faltou');
   await tap(page, 'Reembolsar Beto');
   await confirmSheet(page, /Reembolsar R\$\s50,00/);
   await sees(page, /R\$\s50,00 reembolsado/);

@@ -6,16 +6,33 @@ import Text from '~/component/Text';
 import type {Drawing} from '~/types/icon';
 import {TINTS, type Tone} from '~/utils/palette';
 
+const BORDERS: Record<Tone, string> = {
+  muted: 'border-muted',
+  accent: 'border-accent',
+  good: 'border-good',
+  warn: 'border-warn',
+  bad: 'border-bad',
+};
+
 type Props = {
   label: string;
+  /** One that can be pressed shows it only when selected. */
   tone?: Tone;
   icon?: Drawing;
   /** Makes it a thumb-sized button, or with `selected` a checkbox. */
   onPress?: () => void;
   selected?: boolean;
+  role?: 'radio';
 };
 
-const Chip = ({label, tone = 'muted', icon, onPress, selected}: Props) => {
+const Chip = ({
+  label,
+  icon,
+  onPress,
+  selected,
+  role,
+  tone = onPress ? 'accent' : 'muted',
+}: Props) => {
   if (!onPress) {
     return (
       <View
@@ -28,13 +45,13 @@ const Chip = ({label, tone = 'muted', icon, onPress, selected}: Props) => {
     );
   }
   const mark = selected ? Check : icon;
-  const ink = selected ? 'accent' : 'ink';
+  const ink = selected ? tone : 'ink';
   return (
     <Touchable
-      role={selected === undefined ? 'button' : 'checkbox'}
+      role={role ?? (selected === undefined ? 'button' : 'checkbox')}
       aria-checked={selected}
       onPress={onPress}
-      className={`min-h-11 max-w-full flex-row items-center gap-1.5 self-start rounded-control border px-3 py-1 ${selected ? 'border-accent bg-accent-tint' : 'border-line bg-card'}`}>
+      className={`min-h-11 max-w-full flex-row items-center gap-1.5 self-start rounded-control border px-3 py-1 ${selected ? `${BORDERS[tone]} ${TINTS[tone]}` : 'border-line bg-card'}`}>
       {mark && <TextIcon as={mark} size={16} tone={ink} />}
       <Text variant="label" tone={ink} className="shrink">
         {label}

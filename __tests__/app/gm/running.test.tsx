@@ -136,6 +136,8 @@ test('a session offers only what the server lists, and a second press takes a ma
     screen.queryByRole('button', {name: /^(Refund|Cancel|Move)/}),
   ).toBeNull();
 
+  expect(screen.getAllByText('Absent')).toHaveLength(1);
+  expect(screen.getByRole('checkbox', {name: 'Absent'})).toBeChecked();
   await press('Absent', 'checkbox');
   await waitFor(() =>
     expect(bodiesOf(calls, 'PUT /sessions/s1/attendance/ana')).toEqual([

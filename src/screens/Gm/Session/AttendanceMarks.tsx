@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {markAttendance} from '~/api/tables/gm-api';
 import {useAction} from '~/api/use-action';
 import Chip from '~/component/Chip';
+import {STATUS_TONES} from '~/screens/Gm/Session/status-tones';
 import {personName} from '~/utils/labels';
 
 const MARKS = ['present', 'absent'] as const;
@@ -23,6 +24,7 @@ const AttendanceMarks = ({sessionId, attendee: {player, status}}: Props) => {
         <Chip
           key={mark}
           label={t(`attendance.statuses.${mark}`)}
+          tone={STATUS_TONES[mark]}
           selected={status === mark}
           onPress={() =>
             run(sessionId, player.id, status === mark ? 'expected' : mark)

@@ -9,20 +9,10 @@ import {useLargeText} from '~/component/large-text';
 import Text from '~/component/Text';
 import AttendanceMarks from '~/screens/Gm/Session/AttendanceMarks';
 import PaymentLine from '~/screens/Gm/Session/PaymentLine';
+import {STATUS_TONES} from '~/screens/Gm/Session/status-tones';
 import PersonLink from '~/screens/Trust/Person/PersonLink';
 import {formatInstant} from '~/utils/dates';
 import {personName} from '~/utils/labels';
-import type {Tone} from '~/utils/palette';
-
-const STATUS_TONES: Record<Attendee['status'], Tone> = {
-  accepted: 'accent',
-  unpaid: 'warn',
-  paid: 'good',
-  refunded: 'muted',
-  skipping: 'muted',
-  present: 'good',
-  absent: 'bad',
-};
 
 type Props = {session: GmSession; attendee: Attendee};
 
@@ -32,6 +22,9 @@ const AttendeeRow = ({session, attendee}: Props) => {
   const largeText = useLargeText();
   const {player, status, payment, dueAt, unpaidAtStart, actions} = attendee;
   const canMark = actions.includes('mark_attendance');
+  const statusShownElsewhere =
+    (canMark && (status === 'present' || status === 'absent')) ||
+    (unpaidAtStart && status === 'unpaid');
   const notes = [
     unpaidAtStart
       ? t('attendance.notExpected')
@@ -44,7 +37,7 @@ const AttendeeRow = ({session, attendee}: Props) => {
     <View className="gap-2 px-4 py-3">
       <PersonLink person={player}>
         <View className="flex-row flex-wrap gap-1.5">
-          {!(unpaidAtStart && status === 'unpaid') && (
+          {!statusShownElsewhere && (
             <Chip
               tone={STATUS_TONES[status]}
               label={t(`attendance.statuses.${status}`)}
