@@ -10,6 +10,7 @@ import Haptics from 'react-native-haptic-feedback';
 import App from '~/App';
 import {refreshQueries} from '~/store/connection';
 import {runtime} from '~/store/runtime';
+import {testUser} from '../../support/app/test-user';
 import {callsTo, press, restart, stoppedServerUrl} from '../shell/steps';
 import {cardOf, pageOf} from './cards';
 import {dragCard, findCard, openDeck, touchCard} from './deck-steps';
@@ -45,6 +46,26 @@ test('acceptance 3: swiping the only table left shows the empty message, and it 
   await restart({apiUrl: await stoppedServerUrl()});
   expect(await screen.findByText(NO_MORE)).toBeOnTheScreen();
   expect(screen.queryByText('First')).toBeNull();
+});
+
+test('with no filter set, an empty deck offers more systems for the profile', async () => {
+  const fate = {id: 'fate', name: 'Fate'};
+  const {calls, routes} = await openDeck([], {
+    routes: {'GET /systems': pageOf([fate]), 'PUT /me': testUser},
+  });
+  await screen.findByText(/only your profile’s systems/);
+  expect(screen.queryByText('Change filters')).toBeNull();
+
+  await press('Add systems');
+  await press('Fate', 'checkbox');
+  routes['GET /deck'] = () =>
+    pageOf(callsTo(calls, 'PUT /me').length ? [first] : []);
+  await press('Save');
+
+  await findCard('First');
+  expect(callsTo(calls, 'PUT /me')).toMatchObject([
+    {body: {systems: ['tormenta20', 'fate'], styles: testUser.styles}},
+  ]);
 });
 
 test('a flick decides, and a short drag or a pull back does not', async () => {
