@@ -1,9 +1,17 @@
 import '../../../global.css';
 
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, renderAsync, screen} from '@testing-library/react-native';
+import {AccessibilityInfo, Dimensions} from 'react-native';
+import TextField from '~/component/Inputs/TextField';
 import ListPage from '~/component/Layout/ListPage';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
 import SheetHost from '~/component/Sheets/SheetHost';
+import Banner from '~/component/States/Banner';
 import EmptyState from '~/component/States/EmptyState';
 import ScreenBoundary from '~/component/States/ScreenBoundary';
 import ToastHost from '~/component/States/ToastHost';
@@ -88,6 +96,74 @@ test('word that the phone is offline goes when it is back', async () => {
   expect(screen.getByText("You're offline")).toBeOnTheScreen();
   await act(async () => $online.set(true));
   expect(screen.queryByText("You're offline")).toBeNull();
+});
+
+describe('VoiceOver', () => {
+  const voice = jest.mocked(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  );
+  const said = () => voice.mock.calls.map(([message]) => message);
+  beforeEach(() => voice.mockClear());
+
+  test('says a failure once as its age grows, and no static note', async () => {
+    const stale = (minutes, cause) => (
+      <>
+        <Banner text="Reports are private." />
+        {list({data: [], savedAt: serverNow() - minutes * 60_000, ...cause})}
+      </>
+    );
+    await renderAsync(stale(150, {}));
+    expect(said()).toEqual([]);
+
+    await screen.rerenderAsync(stale(150, {offline: true}));
+    await screen.rerenderAsync(stale(210, {offline: true}));
+    expect(screen.getByText('Last updated 3 hours ago.')).toBeOnTheScreen();
+    expect(said()).toEqual(["You're offline. Last updated 2 hours ago."]);
+
+    await screen.rerenderAsync(stale(210, {error: {}}));
+    expect(said()).toHaveLength(2);
+  });
+
+  test('says the banner of a covered screen when it first comes to the front', async () => {
+    const Stack = createNativeStackNavigator();
+    const navigation = createNavigationContainerRef();
+    await renderAsync(
+      <NavigationContainer
+        ref={navigation}
+        initialState={{routes: [{name: 'Lower'}, {name: 'Upper'}]}}>
+        <Stack.Navigator>
+          <Stack.Screen name="Lower">
+            {() => <Banner announce text="Card declined" />}
+          </Stack.Screen>
+          <Stack.Screen name="Upper">{() => null}</Stack.Screen>
+        </Stack.Navigator>
+      </NavigationContainer>,
+    );
+    expect(said()).toEqual([]);
+
+    await act(async () => navigation.goBack());
+    await act(async () => navigation.navigate('Upper'));
+    await act(async () => navigation.goBack());
+    expect(said()).toEqual(['Card declined']);
+  });
+});
+
+test.each([
+  ['in the field', 1],
+  ['under the field', 2],
+])('a long placeholder stands %s at text scale %d', async (_, fontScale) => {
+  const size = jest
+    .spyOn(Dimensions, 'get')
+    .mockReturnValue({...Dimensions.get('window'), fontScale});
+  const example = 'Street, number and flat';
+  await renderAsync(
+    <TextField label="Address" value="" placeholder={example} />,
+  );
+  size.mockRestore();
+  expect(screen.queryAllByPlaceholderText(example)).toHaveLength(
+    fontScale === 1 ? 1 : 0,
+  );
+  expect(screen.queryAllByText(example)).toHaveLength(fontScale === 1 ? 0 : 1);
 });
 
 test('of two open sheets, a screen reader finds only the upper one', async () => {

@@ -40,6 +40,7 @@ const ConfirmSheet = ({
       {query?.loading && <LinesSkeleton count={2} />}
       {query?.error && (
         <Banner
+          announce
           tone="warn"
           text={query.error.message}
           action={{label: t('buttons.retry'), onPress: query.refresh}}

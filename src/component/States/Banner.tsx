@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import Touchable from '~/component/Button/Touchable';
 import TextIcon from '~/component/Icons/TextIcon';
 import {FIXED_TEXT_SCALE} from '~/component/large-text';
+import {useAnnouncement} from '~/component/States/use-announcement';
 import Text from '~/component/Text';
 import {TONE_ICONS} from '~/data/tone-icons';
 import type {Drawing} from '~/types/icon';
@@ -15,9 +16,20 @@ type Props = {
   action?: {label: string; onPress: () => unknown};
   /** Half as tall, for where it does not scroll away. */
   fixed?: boolean;
+  /** It reports a failure or a change, so a screen reader says it unasked. */
+  announce?: boolean;
 };
 
-const Banner = ({text, title, tone = 'accent', icon, action, fixed}: Props) => {
+const Banner = ({
+  text,
+  title,
+  tone = 'accent',
+  icon,
+  action,
+  fixed,
+  announce,
+}: Props) => {
+  useAnnouncement(announce ? title || text : undefined, title && text);
   const scaling = fixed && {maxFontSizeMultiplier: FIXED_TEXT_SCALE};
   const link = action && (
     <Touchable
@@ -35,8 +47,6 @@ const Banner = ({text, title, tone = 'accent', icon, action, fixed}: Props) => {
 
   return (
     <View
-      collapsable={false}
-      aria-live="polite"
       className={`flex-row gap-2.5 rounded-xl px-3 ${fixed ? 'items-center py-1.5' : 'items-start py-3'} ${TINTS[tone]}`}>
       <TextIcon as={icon ?? TONE_ICONS[tone]} tone={tone} />
       <View className="flex-1">

@@ -30,6 +30,7 @@ const StaleBanner = ({
     : t('problems.outOfDate');
   return (
     <Banner
+      announce
       fixed={fixed}
       tone="warn"
       icon={offline ? WifiSlash : undefined}

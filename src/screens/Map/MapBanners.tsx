@@ -38,6 +38,7 @@ const MapBanners = ({
       {denied && (
         <View className="pb-2">
           <Banner
+            announce
             fixed
             icon={GpsSlash}
             title={t('denied')}
@@ -56,6 +57,7 @@ const MapBanners = ({
       {viewFailed && (
         <View className="pb-2">
           <Banner
+            announce
             fixed
             tone="warn"
             icon={MapTrifold}

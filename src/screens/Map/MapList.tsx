@@ -31,6 +31,7 @@ const MapList = ({query, tables, home, maxHeight, onOpen, onSteer}: Props) => {
 
   const unanswered = error ? (
     <Banner
+      announce
       tone="warn"
       icon={offline ? WifiSlash : undefined}
       title={t(offline ? 'problems.offline' : 'problems.notLoaded')}

@@ -34,6 +34,7 @@ const LanguageSection = () => {
       />
       {me && me.language !== language && !tellServer.busy && (
         <Banner
+          announce
           tone="warn"
           text={t('language.mailDiffers')}
           action={{label: t('language.tellServer'), onPress: tellServer.run}}

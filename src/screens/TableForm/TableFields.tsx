@@ -31,6 +31,7 @@ const TableFields = ({edited, copied}: TableSource) => {
       }>
       {restored && (
         <Banner
+          announce
           text={t('draft.restored')}
           action={{label: t('draft.discard'), onPress: discardDraft}}
         />

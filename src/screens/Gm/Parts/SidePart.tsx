@@ -18,6 +18,7 @@ const SidePart = <T,>({query, failure, skeleton, children}: Props<T>) => {
   }
   return query.error ? (
     <Banner
+      announce
       tone="warn"
       text={failure}
       action={{label: t('buttons.retry'), onPress: query.refresh}}

@@ -51,6 +51,7 @@ const MethodChoice = ({table, bill, paying}: Props) => {
       {payment && !openCharge && <Setback payment={payment} />}
       {amountCents !== firstSeenCents && (
         <Banner
+          announce
           tone="warn"
           title={t('priceChanged')}
           text={t('priceChangedText', {

@@ -31,6 +31,7 @@ const PixCharge = ({table, bill, charge, code, offline, onSwitch}: Props) => {
     <Page>
       {offline && (
         <Banner
+          announce
           tone="warn"
           icon={WifiSlash}
           title={t('problems.offline')}

@@ -8,6 +8,7 @@ const ReturnedMoney = () => {
   const navigation = useNavigation();
   return (
     <Banner
+      announce
       icon={ArrowUUpLeft}
       title={t('returned.title')}
       text={t('returned.text')}

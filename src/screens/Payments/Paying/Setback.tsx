@@ -14,6 +14,7 @@ const Setback = ({payment: {status, failure, method}}: Props) => {
   const why = failure ?? 'expired';
   return why === 'cancelled' ? null : (
     <Banner
+      announce
       tone={why === 'declined' ? 'bad' : 'warn'}
       title={t(`setbacks.${why}.${method}.title`)}
       text={t(`setbacks.${why}.${method}.text`)}

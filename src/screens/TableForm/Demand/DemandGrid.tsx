@@ -36,6 +36,7 @@ const DemandGrid = ({audience, value, onChange}: Props) => {
     <Field label={title} hint={t(`hints.${kind}`)}>
       {!data && (error || offline) && (
         <Banner
+          announce
           tone="warn"
           title={offline ? t('problems.offline') : undefined}
           text={t('notCounted')}

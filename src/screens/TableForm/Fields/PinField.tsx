@@ -57,6 +57,7 @@ const PinField = ({city, value: pin, onChange, error}: Props) => {
         error={error && !pin ? t('pin.missing') : error}>
         {mapFailed ? (
           <Banner
+            announce
             tone="warn"
             text={t('pin.mapFailed')}
             action={{
@@ -89,6 +90,7 @@ const PinField = ({city, value: pin, onChange, error}: Props) => {
       </Field>
       {kmFromTown > FAR_FROM_TOWN_KM && (
         <Banner
+          announce
           tone="warn"
           text={t('pin.farAway', {
             distance: formatDistance(kmFromTown),
@@ -105,6 +107,7 @@ const PinField = ({city, value: pin, onChange, error}: Props) => {
       />
       {notLocated && (
         <Banner
+          announce
           tone="warn"
           text={t(`pin.${notLocated}`)}
           action={

@@ -55,6 +55,7 @@ const SeatFields = ({form, edited}: FieldsProps) => {
       />
       {edited && taken > 0 && cents !== null && cents !== edited.priceCents && (
         <Banner
+          announce
           tone="warn"
           text={t(`seats.${priceChange(edited.priceCents, cents)}`)}
         />

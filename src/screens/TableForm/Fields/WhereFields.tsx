@@ -24,6 +24,7 @@ const WhereFields = ({form, edited}: FieldsProps) => {
     edited && edited.openSeats < edited.seats && hasMoved(edited, values);
   const warning = movesPlayers && (
     <Banner
+      announce
       tone="warn"
       text={t(edited.priceCents > 0 ? 'where.changedPaid' : 'where.changed')}
     />

@@ -47,6 +47,7 @@ const DatesPreview = (plan: OverlapQuery) => {
       </View>
       {checked && overlaps.length > 0 && (
         <Banner
+          announce
           tone="warn"
           title={t('when.overlaps', {count: overlaps.length})}
           text={overlaps
