@@ -15,6 +15,9 @@ const KEY_FORMATS: Partial<Record<PixKeyKind, (key: string) => string>> = {
   phone: key => key.replace(/^\+55(\d\d)(\d{5})/, '($1) $2-'),
 };
 
+export const formatPixKey = (kind: PixKeyKind, key: string) =>
+  KEY_FORMATS[kind]?.(key) ?? key;
+
 /** Only USDT has a network. */
 export const methodName = (network: UsdtNetwork | null) =>
   network ? `USDT · ${t(`networks.${network}`, {ns: 'payouts'})}` : 'PIX';
@@ -30,7 +33,7 @@ export const destinationRow = ({
     return {
       icon: METHOD_ICONS.pix,
       label: `PIX · ${t(`keyKinds.${pixKeyKind}`, {ns: 'payouts'})}`,
-      detail: KEY_FORMATS[pixKeyKind]?.(pixKey) ?? pixKey,
+      detail: formatPixKey(pixKeyKind, pixKey),
     };
   }
   return usdtAddress

@@ -3,11 +3,13 @@ import {PAYOUT_METHODS, type Wallet} from '@vairolar/core/api/money/wallet';
 import {PIX_KEY_KINDS} from '@vairolar/core/fields/pix-key';
 import {networkOf} from '@vairolar/core/rules/payouts';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import FloatingAction from '~/component/Button/FloatingAction';
+import ChoiceChips from '~/component/Inputs/ChoiceChips';
 import ChoiceList from '~/component/Inputs/ChoiceList';
 import TextField from '~/component/Inputs/TextField';
+import {useLargeText} from '~/component/large-text';
 import Page from '~/component/Layout/Page';
+import Fact from '~/component/Rows/Fact';
 import Banner from '~/component/States/Banner';
 import {useDestinationForm} from '~/screens/Payouts/Destination/use-destination-form';
 import {METHOD_ICONS} from '~/screens/Payouts/payout-labels';
@@ -32,6 +34,8 @@ type Props = {wallet: Wallet; onSaved: () => void};
 const DestinationForm = ({wallet, onSaved}: Props) => {
   const {t} = useTranslation('payouts');
   const form = useDestinationForm(wallet, onSaved);
+  // So that the whole address can be checked at a glance.
+  const addressLines = useLargeText() ? 3 : 2;
   const network = networkOf(form.values.usdtAddress.trim());
   return (
     <Page
@@ -43,9 +47,6 @@ const DestinationForm = ({wallet, onSaved}: Props) => {
           onPress={form.submit}
         />
       }>
-      {wallet.payoutMethod && (
-        <Banner icon={ShieldCheck} text={t('destination.changeRule')} />
-      )}
       <ChoiceList
         {...form.field('payoutMethod')}
         label={t('destination.method')}
@@ -58,7 +59,7 @@ const DestinationForm = ({wallet, onSaved}: Props) => {
       />
       {form.values.payoutMethod === 'pix' ? (
         <>
-          <ChoiceList
+          <ChoiceChips
             {...form.field('pixKeyKind')}
             label={t('destination.keyKind')}
             choices={PIX_KEY_KINDS.map(value => ({
@@ -84,10 +85,11 @@ const DestinationForm = ({wallet, onSaved}: Props) => {
             hint={t('destination.addressHint')}
             multiline
             submitBehavior="blurAndSubmit"
-            style={styles.address}
+            minLines={addressLines}
           />
           {network && !form.errors.usdtAddress && (
             <Banner
+              announce
               tone="warn"
               title={t('destination.network', {
                 network: t(`networks.${network}`),
@@ -97,13 +99,11 @@ const DestinationForm = ({wallet, onSaved}: Props) => {
           )}
         </>
       )}
+      {wallet.payoutMethod && (
+        <Fact icon={ShieldCheck} text={t('destination.changeRule')} />
+      )}
     </Page>
   );
 };
-
-const styles = StyleSheet.create({
-  // Two lines, so that the whole address can be checked at a glance.
-  address: {minHeight: 64},
-});
 
 export default DestinationForm;

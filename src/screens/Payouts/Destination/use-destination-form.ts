@@ -3,6 +3,7 @@ import {ApiError} from '~/api/api-error';
 import {requestDestinationCode, saveWallet} from '~/api/money/payouts-api';
 import {useForm} from '~/api/use-form';
 import {$pendingChange} from '~/screens/Payouts/Destination/pending-change';
+import {formatPixKey} from '~/screens/Payouts/payout-labels';
 
 export const useDestinationForm = (wallet: Wallet, onSaved: () => void) =>
   useForm(
@@ -10,7 +11,10 @@ export const useDestinationForm = (wallet: Wallet, onSaved: () => void) =>
     {
       payoutMethod: wallet.payoutMethod ?? 'pix',
       pixKeyKind: wallet.pixKeyKind ?? 'cpf',
-      pixKey: wallet.pixKey ?? '',
+      pixKey:
+        wallet.pixKeyKind && wallet.pixKey
+          ? formatPixKey(wallet.pixKeyKind, wallet.pixKey)
+          : '',
       usdtAddress: wallet.usdtAddress ?? '',
     },
     {
