@@ -7,10 +7,18 @@ import {PageErrors} from '~/component/Layout/use-error-scroll';
 
 type Props = Omit<ComponentProps<typeof Button>, 'size' | 'className'>;
 
+// A tinted button would merge with a banner of its tint that scrolls behind it.
+const OUTLINES: Partial<Record<NonNullable<Props['variant']>, string>> = {
+  tonal: 'border border-accent',
+  danger: 'border border-bad',
+};
+
 /** A screen's main action. It stays above the home bar and rides the keyboard. */
 const FloatingAction = ({onPress, ...button}: Props) => {
   const {bottom} = useSafeAreaInsets();
   const errors = useContext(PageErrors);
+  const outline =
+    button.variant && !button.disabled ? OUTLINES[button.variant] : undefined;
   const press = () => {
     // An error left from the last try may be out of sight.
     errors?.showFirst();
@@ -24,7 +32,13 @@ const FloatingAction = ({onPress, ...button}: Props) => {
       {/* Keeps half lines of the page from showing under the button. */}
       <View className="absolute inset-x-0 bottom-0 top-7 bg-page" />
       <View className="w-full max-w-2xl self-center px-4">
-        <Button fixed size="large" onPress={press} {...button} />
+        <Button
+          fixed
+          size="large"
+          className={outline}
+          onPress={press}
+          {...button}
+        />
       </View>
     </KeyboardStickyView>
   );

@@ -32,7 +32,8 @@ const WeekGrid = ({renderCell}: Props) => {
             <Text
               variant="caption"
               tone="muted"
-              maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
+              maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+              className="text-center">
               {t(`dayPartHours.${part}`)}
             </Text>
           </View>

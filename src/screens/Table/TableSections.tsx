@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {KnownTable} from '~/api/tables/tables-api';
 import RowGroup from '~/component/Rows/RowGroup';
 import LinesSkeleton from '~/component/Skeletons/LinesSkeleton';
@@ -52,13 +53,15 @@ const TableSections = ({table, loading}: Props) => {
       )}
       {card && <LabelsSection table={card} />}
       {detail && <QuestionsSection tableId={table.id} />}
-      {detail?.membership && detail.actions.includes('leave') && (
-        <RowGroup>
-          <LeaveRow table={detail} membershipId={detail.membership.id} />
-        </RowGroup>
-      )}
-      {card && (
-        <SafetyRows person={card.gm} subject="table" subjectId={card.id} />
+      {card && !detail?.actions.includes('manage') && (
+        <View className="gap-3 pt-5">
+          {detail?.membership && detail.actions.includes('leave') && (
+            <RowGroup>
+              <LeaveRow table={detail} membershipId={detail.membership.id} />
+            </RowGroup>
+          )}
+          <SafetyRows person={card.gm} subject="table" subjectId={card.id} />
+        </View>
       )}
     </>
   );

@@ -1,12 +1,13 @@
 import CalendarX from '@phosphor-icons/core/assets/regular/calendar-x.svg';
 import {useTranslation} from 'react-i18next';
+import Button from '~/component/Button/Button';
 import Page from '~/component/Layout/Page';
 import EmptyState from '~/component/States/EmptyState';
 import WithTable from '~/screens/TableForm/WithTable';
 import MoveSessionForm from '~/screens/TableForm/Schedule/MoveSessionForm';
 import type {ScreenProps} from '~/types/routes';
 
-const MoveSession = ({route}: ScreenProps<'MoveSession'>) => {
+const MoveSession = ({navigation, route}: ScreenProps<'MoveSession'>) => {
   const {t} = useTranslation('tableForm');
   const {tableId, sessionId} = route.params;
   return (
@@ -20,8 +21,12 @@ const MoveSession = ({route}: ScreenProps<'MoveSession'>) => {
             <EmptyState
               icon={CalendarX}
               title={t('move.tooLate')}
-              text={t('move.tooLateText')}
-            />
+              text={t('move.tooLateText')}>
+              <Button
+                label={t('move.addInstead')}
+                onPress={() => navigation.replace('AddSessions', {tableId})}
+              />
+            </EmptyState>
           </Page>
         );
       }}

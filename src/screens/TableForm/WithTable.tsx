@@ -3,6 +3,7 @@ import type {TableDetail} from '@vairolar/core/api/tables/tables';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTableToChange} from '~/api/tables/gm-api';
+import GotItButton from '~/component/Button/GotItButton';
 import Page from '~/component/Layout/Page';
 import LinesSkeleton from '~/component/Skeletons/LinesSkeleton';
 import EmptyState from '~/component/States/EmptyState';
@@ -27,8 +28,9 @@ const WithTable = ({tableId, needs, children}: Props) => {
           <EmptyState
             icon={Lock}
             title={t('notEditable')}
-            text={t('notEditableText')}
-          />
+            text={t('notEditableText')}>
+            <GotItButton />
+          </EmptyState>
         )}
       </QueryView>
     </Page>

@@ -2,6 +2,7 @@ import Ghost from '@phosphor-icons/core/assets/regular/ghost.svg';
 import {useTranslation} from 'react-i18next';
 import {usePerson} from '~/api/trust/people-api';
 import {useReviews} from '~/api/trust/reviews-api';
+import GotItButton from '~/component/Button/GotItButton';
 import ListPage from '~/component/Layout/ListPage';
 import Page from '~/component/Layout/Page';
 import EmptyState from '~/component/States/EmptyState';
@@ -20,8 +21,9 @@ const PersonProfile = ({route}: ScreenProps<'PersonProfile'>) => {
         <EmptyState
           icon={Ghost}
           title={t('person.gone')}
-          text={t('person.goneHint')}
-        />
+          text={t('person.goneHint')}>
+          <GotItButton />
+        </EmptyState>
       </Page>
     );
   }

@@ -3,6 +3,7 @@ import Star from '@phosphor-icons/core/assets/regular/star.svg';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useOwnReview} from '~/api/trust/reviews-api';
+import GotItButton from '~/component/Button/GotItButton';
 import Page from '~/component/Layout/Page';
 import LinesSkeleton from '~/component/Skeletons/LinesSkeleton';
 import EmptyState from '~/component/States/EmptyState';
@@ -25,8 +26,9 @@ const RateGm = ({route}: ScreenProps<'RateGm'>) => {
         <EmptyState
           icon={Star}
           title={t('rate.tooSoon')}
-          text={own.error.message}
-        />
+          text={own.error.message}>
+          <GotItButton />
+        </EmptyState>
       ) : (
         <QueryView query={own} skeleton={<LinesSkeleton />}>
           {({review}) =>

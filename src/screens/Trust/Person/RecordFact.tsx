@@ -1,5 +1,5 @@
+import Footprints from '@phosphor-icons/core/assets/regular/footprints.svg';
 import SealCheck from '@phosphor-icons/core/assets/regular/seal-check.svg';
-import Plant from '@phosphor-icons/core/assets/regular/plant.svg';
 import type {PersonRecord} from '@vairolar/core/api/trust/people';
 import {useTranslation} from 'react-i18next';
 import Fact from '~/component/Rows/Fact';
@@ -11,7 +11,7 @@ const RecordFact = ({as, record}: Props) => {
   return record ? (
     <Fact icon={SealCheck} text={t(`record.${as}.kept`, {...record})} />
   ) : (
-    <Fact icon={Plant} text={t(`record.${as}.new`)} />
+    <Fact icon={Footprints} text={t(`record.${as}.new`)} />
   );
 };
 

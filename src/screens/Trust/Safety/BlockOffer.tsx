@@ -17,10 +17,7 @@ const BlockOffer = ({title, person, onDone}: Props) => {
   const name = personName(person);
   return (
     <Page>
-      <EmptyState
-        icon={ShieldCheck}
-        title={title}
-        text={t('block.offer', {name})}>
+      <EmptyState icon={ShieldCheck} title={title} text={t('block.offer')}>
         <Button
           variant="tonal"
           icon={Prohibit}
