@@ -1,19 +1,11 @@
 import {useStore} from '@nanostores/react';
-import {t} from 'i18next';
 import {useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {Notifier, NotifierRoot} from 'react-native-notifier';
 import Toast from '~/component/States/Toast';
-import {$online} from '~/store/connection';
 import {$toast} from '~/utils/toast';
 
 const clearToast = () => $toast.set(null);
-
-const clearOfflineToast = (online: boolean) => {
-  if (online && $toast.get()?.title === t('problems.offline')) {
-    clearToast();
-  }
-};
 
 /** The notifier exists only while it shows, or screen readers would find it off screen. */
 const ToastHost = () => {
@@ -37,7 +29,6 @@ const ToastHost = () => {
       onHidden: () => $toast.get() === shown && clearToast(),
     });
   }, [shown]);
-  useEffect(() => $online.listen(clearOfflineToast), []);
   useEffect(() => clearToast, []);
 
   return shown && <NotifierRoot key={shown.serial} />;
