@@ -4,14 +4,14 @@ import type {Logger} from 'pino';
 
 /**
  * Lends the adapter the one connection that it listens on. Left to itself it never
- * gives a dead one back to the pool, never notices a silent one, and asks for two
- * when one dies while it is being set up.
+ * gives a dead one back to the pool, never notices a silent one, asks for two when
+ * one dies while it is being set up, and keeps asking a pool that has ended.
  */
 const listenerFrom = (pool: pg.Pool, afterGap: () => void) => {
   let isLent = false;
   let attempts = 0;
   return async () => {
-    if (isLent) {
+    if (isLent || pool.ending) {
       return new Promise<never>(() => {});
     }
     isLent = true;
