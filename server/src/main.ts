@@ -3,7 +3,6 @@ import {pathToFileURL} from 'node:url';
 import type {FastifyInstance} from 'fastify';
 import type {Handed} from './context';
 import {migrate} from './db/migrate';
-import {buildServer} from './server';
 import {BadSettings, readSettings, type Settings} from './settings';
 import {smtpMail} from './smtp-mail';
 
@@ -42,6 +41,8 @@ const start = async () => {
     : {};
   await migrate(settings.DATABASE_URL).catch(blame('DATABASE_URL'));
 
+  // It takes seconds to load, which a complaint about a setting need not wait for.
+  const {buildServer} = await import('./server');
   const clock = {now: () => new Date()};
   const {app, scheduler, metrics} = buildServer({
     settings,
