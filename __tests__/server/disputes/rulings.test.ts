@@ -1,16 +1,13 @@
 import {
   dispute,
   endedSession,
-  OLGA,
-  OTTO,
   signInOperator,
-  STAFFED,
 } from '../../support/server/operator';
 import {raceAt} from '../../support/server/races';
 import {statusOf} from '../../support/server/scenes';
-import {DAY, HOUR, worldPerTest} from '../../support/server/world';
+import {DAY, HOUR, OLGA, OTTO, worldPerTest} from '../../support/server/world';
 
-const world = worldPerTest(STAFFED);
+const world = worldPerTest();
 
 /** Ana and Bia paid; Ana disputes. */
 const disputed = async () => {

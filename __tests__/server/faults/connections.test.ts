@@ -146,6 +146,8 @@ test('a stop waits for no silent connection, of a caller or to the database', as
   const {port} = new URL(await urlOf(server));
   await server.scheduler.start();
   await server.scheduler.runDue();
+  // A sweep that the minute's turn began would rightly be waited for.
+  await server.scheduler.finishSweeps();
   const [unused, phone] = [0, 1].map(() =>
     net.connect({port: +port, host: '127.0.0.1', allowHalfOpen: true}),
   );

@@ -8,7 +8,7 @@ import {
 } from '../../support/server/forms';
 import {DAY, MINUTE, worldPerTest} from '../../support/server/world';
 
-const world = worldPerTest();
+const world = worldPerTest({});
 
 let gm;
 let player;

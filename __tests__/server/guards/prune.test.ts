@@ -1,9 +1,9 @@
 import {prune} from '../../../server/src/scheduler/prune';
-import {signInOperator, STAFFED} from '../../support/server/operator';
+import {signInOperator} from '../../support/server/operator';
 import {campaign} from '../../support/server/scenes';
 import {DAY, HOUR, MINUTE, worldPerTest} from '../../support/server/world';
 
-const world = worldPerTest(STAFFED);
+const world = worldPerTest();
 
 const countOf = async table =>
   (await world.store.query(`select from ${table}`)).rowCount;

@@ -1,14 +1,11 @@
 import {
   askForCode,
   browserOf,
-  OLGA,
-  OTTO,
   signInOperator,
-  STAFFED,
 } from '../../support/server/operator';
-import {HOUR, worldPerTest} from '../../support/server/world';
+import {HOUR, OLGA, OTTO, worldPerTest} from '../../support/server/world';
 
-const world = worldPerTest(STAFFED);
+const world = worldPerTest();
 
 const SENT_AWAY = {status: 303, location: '/operator/sign-in'};
 

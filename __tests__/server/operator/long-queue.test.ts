@@ -4,7 +4,7 @@ import {
 } from '../../../server/src/views/operator/queues';
 import {DAY, worldPerTest} from '../../support/server/world';
 
-const world = worldPerTest();
+const world = worldPerTest({});
 
 test('a long queue of cases made at one instant is paged and counted without reading them all', async () => {
   const gm = await world.signUp();

@@ -1,13 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {HOME} from '../../support/server/forms';
-import {report, signInOperator, STAFFED} from '../../support/server/operator';
+import {report, signInOperator} from '../../support/server/operator';
 import {campaign, statusOf} from '../../support/server/scenes';
 import {connect, urlOf} from '../../support/server/socket';
 import {worldPerTest} from '../../support/server/world';
 import {writeQuestion, writeReview} from './posts';
 
-const world = worldPerTest(STAFFED);
+const world = worldPerTest();
 
 const uphold = async (filed, measures, form?) => {
   const olga = await signInOperator(world);

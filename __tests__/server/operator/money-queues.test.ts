@@ -2,16 +2,17 @@ import {
   booksDifferences,
   brokenInvariants,
 } from '../../support/server/invariants';
+import {endedSession, signInOperator} from '../../support/server/operator';
 import {
-  endedSession,
+  DAY,
+  HOUR,
+  MINUTE,
   OLGA,
   OTTO,
-  signInOperator,
-  STAFFED,
-} from '../../support/server/operator';
-import {DAY, HOUR, MINUTE, worldPerTest} from '../../support/server/world';
+  worldPerTest,
+} from '../../support/server/world';
 
-const world = worldPerTest(STAFFED);
+const world = worldPerTest();
 
 const theRefund = () =>
   world.db.selectFrom('refunds').selectAll().executeTakeFirstOrThrow();

@@ -2,15 +2,13 @@ import {randomUUID} from 'node:crypto';
 import {
   dispute,
   endedSession,
-  OLGA,
   report,
   signInOperator,
-  STAFFED,
 } from '../../support/server/operator';
 import {campaign} from '../../support/server/scenes';
-import {HOUR, worldPerTest} from '../../support/server/world';
+import {HOUR, OLGA, worldPerTest} from '../../support/server/world';
 
-const world = worldPerTest(STAFFED);
+const world = worldPerTest();
 
 test('disputes are grouped by session, oldest first', async () => {
   const paid = {players: 2, paid: true, priceCents: 5000};

@@ -1,16 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {
-  OLGA,
-  OTTO,
-  report,
-  signInOperator,
-  STAFFED,
-} from '../../support/server/operator';
+import {report, signInOperator} from '../../support/server/operator';
 import {campaign} from '../../support/server/scenes';
-import {HOUR, worldPerTest} from '../../support/server/world';
+import {HOUR, OLGA, OTTO, worldPerTest} from '../../support/server/world';
 import {writeMessage, writeQuestion} from './posts';
 
-const world = worldPerTest(STAFFED);
+const world = worldPerTest();
 
 const allReports = () =>
   world.db.selectFrom('reports').selectAll().orderBy('number').execute();

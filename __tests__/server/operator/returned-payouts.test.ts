@@ -1,15 +1,10 @@
 import {REFUSED_PIX_KEY} from '../../../dev/server/provider/fake-provider';
 import {brokenInvariants} from '../../support/server/invariants';
-import {
-  OLGA,
-  OTTO,
-  signInOperator,
-  STAFFED,
-} from '../../support/server/operator';
-import {DAY, HOUR, worldPerTest} from '../../support/server/world';
+import {signInOperator} from '../../support/server/operator';
+import {DAY, HOUR, OLGA, OTTO, worldPerTest} from '../../support/server/world';
 import {gmWith, PIX, sentCents, TRON} from '../payouts/earnings';
 
-const world = worldPerTest(STAFFED);
+const world = worldPerTest();
 
 const CLOSED = {pixKeyKind: 'email', pixKey: REFUSED_PIX_KEY};
 const CORRECTED = {kind: 'cpf', destination: '123.456.789-09'};

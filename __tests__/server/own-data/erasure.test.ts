@@ -3,13 +3,13 @@ import {
   booksDifferences,
   brokenInvariants,
 } from '../../support/server/invariants';
-import {report, signInOperator, STAFFED} from '../../support/server/operator';
+import {report, signInOperator} from '../../support/server/operator';
 import {campaign} from '../../support/server/scenes';
 import {DAY, HOUR, worldPerTest} from '../../support/server/world';
 import {gmWith, PIX, sentCents} from '../payouts/earnings';
 import {busyLife, ZORA} from './busy-life';
 
-const world = worldPerTest(STAFFED);
+const world = worldPerTest({});
 // The job queue makes its own tables when a scheduler starts, which this world's never does.
 beforeAll(() => runMigrations({pgPool: world.ctx.pool}));
 

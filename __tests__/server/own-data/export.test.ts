@@ -1,10 +1,9 @@
 import {ownDataJson} from '../../../server/src/views/accounts/own-data';
 import {HOME} from '../../support/server/forms';
-import {OLGA, STAFFED} from '../../support/server/operator';
-import {worldPerTest} from '../../support/server/world';
+import {OLGA, worldPerTest} from '../../support/server/world';
 import {busyLife, tablesAboutUsers, ZORA} from './busy-life';
 
-const world = worldPerTest(STAFFED);
+const world = worldPerTest();
 
 // Search indexes that triggers derive from rows which are exported.
 const DERIVED = ['listings', 'watchers'];

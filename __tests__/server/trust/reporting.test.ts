@@ -1,9 +1,9 @@
-import {report, signInOperator, STAFFED} from '../../support/server/operator';
+import {report, signInOperator} from '../../support/server/operator';
 import {campaign} from '../../support/server/scenes';
 import {worldPerTest} from '../../support/server/world';
 import {photo, upload} from '../own-data/photos';
 
-const world = worldPerTest(STAFFED);
+const world = worldPerTest();
 
 test('an operator reads each reported wording of an answer once, however it was edited', async () => {
   const {gm, player, table} = await campaign(world);

@@ -1,11 +1,6 @@
 import {setTimeout as pause} from 'node:timers/promises';
 import {campaign} from './scenes';
-import {HOUR} from './world';
-
-export const OLGA = 'olga@example.com';
-export const OTTO = 'otto@example.com';
-
-export const STAFFED = {env: {OPERATOR_EMAILS: `${OLGA},${OTTO}`}};
+import {HOUR, OLGA} from './world';
 
 /** Keeps cookies and the last form's token, as a browser does. `text` is a page without its tags. */
 export const browserOf = ({app}, language = 'en') => {

@@ -12,6 +12,9 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+export const OLGA = 'olga@example.com';
+export const OTTO = 'otto@example.com';
+
 /** Friday 8 January 2027, 09:00 in São Paulo. */
 const START = '2027-01-08T12:00:00Z';
 
@@ -39,6 +42,7 @@ export const openWorld = async ({
   const settings = devSettings({
     DATABASE_URL: database.url,
     LOG_LEVEL: 'error',
+    OPERATOR_EMAILS: `${OLGA},${OTTO}`,
     ...env,
   });
   const server = buildStandInServer({settings, clock, mail, ...handed}, store);
@@ -139,16 +143,40 @@ export const openWorld = async ({
   };
 };
 
-/** One world for the file, emptied between tests. Spies on its parts are restored too. */
+let usualWorld;
+let holders = 0;
+
+/** Opening and warming up a world costs more than most files' tests, so it stays open while anyone holds it. */
+export const holdUsualWorld = () => {
+  beforeAll(async () => {
+    if (holders++ === 0) {
+      usualWorld = await openWorld();
+    }
+  });
+  afterAll(async () => {
+    if (--holders === 0) {
+      await usualWorld.close();
+    }
+  });
+};
+
+/**
+ * A world that is emptied between tests, with spies on its parts restored. Given options,
+ * even empty ones, it is the file's own, and the file may alter its tables.
+ */
 export const worldPerTest = (options?) => {
   const world = {} as Awaited<ReturnType<typeof openWorld>>;
+  if (options) {
+    afterAll(() => world.close());
+  } else {
+    holdUsualWorld();
+  }
   beforeAll(async () => {
-    Object.assign(world, await openWorld(options));
+    Object.assign(world, options ? await openWorld(options) : usualWorld);
   });
   afterEach(() => {
     jest.restoreAllMocks();
     return world.reset();
   });
-  afterAll(() => world.close());
   return world;
 };
