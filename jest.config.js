@@ -48,12 +48,7 @@ module.exports = {
       transform: {
         '\\.css$': `${appSupport}/css-transform.js`,
         '\\.svg$': `${appSupport}/svg-transform.js`,
-        // Screens load through import(), which jest's CommonJS runtime lacks.
-        '^(?!.*node_modules).*\\.tsx?$': [
-          'babel-jest',
-          {plugins: ['@babel/plugin-transform-dynamic-import']},
-        ],
-        '/node_modules/.*\\.(m?js|tsx?)$': `${appSupport}/library-transform.js`,
+        '\\.(m?js|tsx?)$': `${appSupport}/code-transform.js`,
       },
       transformIgnorePatterns: transformOnly([
         ...esmOnlyPackages,

@@ -52,8 +52,11 @@ test('10,000 messages mount no more rows than 100', async () => {
     await openChat(pageOf(size, {size}));
     await screen.findByText(`Fala ${size}`);
     // The list draws the rows around the visible ones a moment later.
-    await act(() => new Promise(resolve => setTimeout(resolve, 300)));
-    const rows = screen.getAllByTestId('message').length;
+    let rows = 0;
+    while (rows !== screen.getAllByTestId('message').length) {
+      rows = screen.getAllByTestId('message').length;
+      await act(() => new Promise(resolve => setTimeout(resolve, 300)));
+    }
     await screen.unmountAsync();
     return rows;
   };

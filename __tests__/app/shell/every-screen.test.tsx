@@ -1,11 +1,11 @@
 import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import {screen, waitFor} from '@testing-library/react-native';
-import axios from 'axios';
 import {t} from 'i18next';
 import Shimmer from '~/native/Shimmer';
 import {SEGMENT_SCREENS} from '~/screens/Home/segments';
 import {INNER_SCREENS} from '~/screens/lazy-screens';
+import {countCallsUnderWay} from '../../support/app/calls-under-way';
 import {renderApp} from '../../support/app/render-app';
 
 const GM_SCREENS = [
@@ -28,17 +28,10 @@ const textsOutsideText = () =>
 
 let server;
 let world;
-let callsUnderWay = 0;
 
 beforeAll(async () => {
   // Hermes has none, so i18next falls back on a rule of its own.
   delete Intl.PluralRules;
-
-  const {request} = axios;
-  axios.request = config => {
-    callsUnderWay++;
-    return request(config).finally(() => callsUnderWay--);
-  };
 
   server = fork(require.resolve('./played-world'), {
     execArgv: ['--import', 'tsx'],
@@ -69,7 +62,7 @@ test.each(Object.keys({...SEGMENT_SCREENS, ...INNER_SCREENS}))(
 
     await waitFor(() =>
       expect(
-        callsUnderWay +
+        countCallsUnderWay() +
           screen.queryAllByTestId('screen-to-come').length +
           screen.queryAllByLabelText(t('loading')).length,
       ).toBe(0),

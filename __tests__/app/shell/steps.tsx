@@ -1,3 +1,5 @@
+import {once} from 'node:events';
+import {createServer} from 'node:net';
 import {
   fireEventAsync,
   renderAsync,
@@ -5,7 +7,6 @@ import {
 } from '@testing-library/react-native';
 import App from '~/App';
 import {runtime} from '~/store/runtime';
-import {startStandInApi} from '../../support/app/stand-in-api';
 
 export const press = async (name: string | RegExp, role = 'button') =>
   fireEventAsync.press(await screen.findByRole(role, {name, disabled: false}));
@@ -19,10 +20,11 @@ export const restart = async (changes = {}) => {
   await renderAsync(<App {...runtime()} {...changes} />);
 };
 
+/** It hangs up on everyone. A port that was merely freed could go to another test's server. */
 export const stoppedServerUrl = async () => {
-  const {url, stop} = await startStandInApi({});
-  stop();
-  return url;
+  const server = createServer(caller => caller.destroy()).unref();
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return `http://127.0.0.1:${server.address().port}`;
 };
 
 export const callsTo = (calls, route: string) =>

@@ -11,7 +11,7 @@ module.exports = (request, options) =>
         ...options,
         conditions: ['node', 'require', 'default'],
       })
-    : resolveWorklets(request, {
+    : resolveWorklets(request.replace(/^~(?=\/)/, `${options.rootDir}/src`), {
         ...options,
         defaultResolver: (path, narrowed) =>
           resolveReactNative(path, {

@@ -36,8 +36,8 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => {
   };
 });
 
-// React takes a stack for each element and the time for each component, and jest would keep them all.
-Error.stackTraceLimit = 10;
+require('../../../../dev/skip-react-tracing').skipReactTracing();
+// React takes the time for each component, and jest's stand-in would keep every call.
 global.performance.now = () => Date.now();
 
 require('react-native-reanimated').setUpTests();
