@@ -7,8 +7,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   testMatch: process.env.SCREENS ? '*.screens.ts' : '*.{e2e,screens}.ts',
   fullyParallel: true,
-  // Each has a browser and a server. A third keeps two cores busy while the others wait.
-  workers: 3,
+  // Each has a browser and a server.
+  workers: 2,
   timeout: process.env.SCREENS ? 1_200_000 : 400_000,
   expect: {timeout: 20_000},
   reporter: 'list',

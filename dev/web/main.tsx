@@ -3,7 +3,6 @@ import {flushSync} from 'react-dom';
 import {createRoot} from 'react-dom/client';
 import {TextInput} from 'react-native';
 import App from '~/App';
-import {$runtime} from '~/store/runtime';
 import type {Routes} from '~/types/routes';
 import {browserDevice} from './device/browser-device';
 import {browserNotifier} from './device/browser-notifier';
@@ -12,7 +11,8 @@ import {remoteControl} from './remote-control';
 import './preview.css';
 
 // A stored address lets one build of the preview talk to any server.
-const apiUrl = localStorage.getItem('apiUrl') ?? import.meta.env.VITE_API_URL;
+const apiUrl = () =>
+  localStorage.getItem('apiUrl') ?? import.meta.env.VITE_API_URL;
 
 // Sheets ask for this name, and react-native-web has only the older one.
 Object.assign(TextInput.State, {
@@ -22,22 +22,19 @@ Object.assign(TextInput.State, {
 muteLibraryWarnings();
 
 const navigationRef = createNavigationContainerRef<Routes>();
-const runtime = {device: browserDevice, apiUrl, notifier: browserNotifier};
 const root = createRoot(document.getElementById('root')!);
 const start = () =>
-  root.render(<App {...runtime} navigationRef={navigationRef} />);
+  root.render(
+    <App
+      device={browserDevice}
+      apiUrl={apiUrl()}
+      notifier={browserNotifier}
+      navigationRef={navigationRef}
+    />,
+  );
 const stop = () => flushSync(() => root.render(null));
 
-const remote = remoteControl(navigationRef, {start, stop});
-Object.assign(window, {remote});
-
-// A test leaves an account here to start signed in.
-const account = localStorage.getItem('account');
-if (account) {
-  localStorage.removeItem('account');
-  $runtime.set(runtime);
-  remote.signIn(JSON.parse(account));
-}
+Object.assign(window, {remote: remoteControl(navigationRef, {start, stop})});
 start();
 
 // A phone holds every font and screen when it goes offline, so the preview must too.

@@ -3,6 +3,7 @@ import type {Me} from '@vairolar/core/api/accounts/accounts';
 import {$socket} from '~/api/socket';
 import {SEGMENT_SCREENS} from '~/screens/Home/segments';
 import {$me, $role, $token, type Role} from '~/store/account';
+import {$position} from '~/store/finding/position';
 import {chooseLanguage} from '~/store/language';
 import {removeSaved, savedKeys, VAULTS} from '~/store/vault';
 import type {Routes, Segment} from '~/types/routes';
@@ -17,6 +18,8 @@ export const remoteControl = (
   navigation: NavigationRef,
   app: {start: () => void; stop: () => void},
 ) => ({
+  ...app,
+
   chooseLanguage,
 
   scaleText: createTextSizeSetting(),
@@ -50,11 +53,15 @@ export const remoteControl = (
     });
   },
 
-  restartWithoutCache: () => {
-    app.stop();
+  clearCache: () =>
     VAULTS.forEach(vault =>
       savedKeys(vault, 'query:').forEach(key => removeSaved(vault, key)),
-    );
-    app.start();
+    ),
+
+  /** Leaves the stopped app as on a new phone. */
+  clearData: () => {
+    localStorage.clear();
+    $position.set(null);
+    document.querySelector('dialog')?.close();
   },
 });

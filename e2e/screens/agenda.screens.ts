@@ -1,5 +1,5 @@
 import {cutCalls} from '../support/browser/network';
-import {openScreen} from '../support/browser/phone';
+import {openScreen, restartApp} from '../support/browser/phone';
 import {untilLoaded} from '../support/browser/settle';
 import {shot, shotStates} from '../support/catalogue/shot';
 import {sees, tap} from '../support/hands';
@@ -50,7 +50,7 @@ test('my tables', async ({signIn, newUser, newTable, server}) => {
     await api.post('/memberships', {tableId: id});
   }
 
-  await page.reload();
+  await restartApp(page);
   await openScreen(page, 'MyTables');
   await shot(page, 'busy');
   await tap(page, 'Mais 11 sessões');

@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 import {untilLoaded} from '../support/browser/settle';
 import {shot, shotStates} from '../support/catalogue/shot';
-import {button, fill, hold, sees, tap} from '../support/hands';
+import {button, fill, lingering, sees, tap} from '../support/hands';
 import {topCard} from '../support/steps';
 import {test} from '../support/test';
 
@@ -54,11 +54,11 @@ test('discover', async ({signIn, newUser, newTable, system}) => {
 
   await expect(topCard(page)).toBeVisible();
   await shot(page, 'card');
-  await tap(page, 'Pedir vaga');
-  // A toast stays for as long as a finger drags it.
-  await hold(page.getByText('Pedido de vaga enviado'), 0, 24);
+  await lingering(page, async () => {
+    await tap(page, 'Pedir vaga');
+    await sees(page, 'Pedido de vaga enviado');
+  });
   await shot(page, 'toast', {toast: true});
-  await page.mouse.up();
   await shot(page, 'card-longest');
   await page.context().setOffline(true);
   await tap(page, 'Passar');

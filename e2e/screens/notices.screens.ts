@@ -1,4 +1,4 @@
-import {openScreen} from '../support/browser/phone';
+import {openScreen, restartApp} from '../support/browser/phone';
 import {shot, shotStates} from '../support/catalogue/shot';
 import {dateIn, pay, seat} from '../support/server/tables';
 import {test} from '../support/test';
@@ -26,7 +26,7 @@ test('inbox', async ({signIn, newUser, newTable, server}) => {
   const asker = await newUser({name: 'Maria Aparecida Wenceslau Melo'});
   await asker.api.post('/memberships', {tableId: own.id});
   // Clears the toasts away.
-  await page.reload();
+  await restartApp(page);
   await openScreen(page, 'Inbox');
   await shot(page, 'inbox');
 });

@@ -1,7 +1,7 @@
-import {choose, sees, tap} from '../support/hands';
+import {choose, lingering, sees, tap} from '../support/hands';
 import {expect} from '@playwright/test';
 import {TEST_CARDS} from '../../dev/server/provider/fake-provider';
-import {openScreen} from '../support/browser/phone';
+import {openScreen, restartApp} from '../support/browser/phone';
 import {shot, shotStates} from '../support/catalogue/shot';
 import {seat} from '../support/server/tables';
 import {test} from '../support/test';
@@ -54,23 +54,17 @@ test('checkout', async ({signIn, newUser, newTable, server}) => {
   await server.advanceClock({days: 1});
   await server.api.post('/dev/provider/pay', {paymentId: items[0].id});
   await sees(page, 'Acompanhar reembolso');
-  await page.reload();
+  await restartApp(page);
   await openScreen(page, 'Checkout', {tableId: table.id});
   await shot(page, 'lapsed-and-refunded');
 
   await seat(gm, player, table);
   await server.setProvider('approve');
   await openScreen(page, 'Checkout', {tableId: table.id});
-  // The celebration ends after about two seconds, so that timer is held up.
-  await page.evaluate(() => {
-    const wait = window.setTimeout;
-    Object.assign(window, {
-      setTimeout: (run: () => void, ms = 0, ...args: []) =>
-        wait(run, ms > 2000 && ms < 2500 ? 600_000 : ms, ...args),
-    });
+  await lingering(page, async () => {
+    await tap(page, /com PIX/);
+    await sees(page, 'Vaga garantida');
   });
-  await tap(page, /com PIX/);
-  await sees(page, 'Vaga garantida');
   await shot(page, 'approved');
 });
 

@@ -1,6 +1,6 @@
 import {writeFile} from 'node:fs/promises';
 import type {Page} from '@playwright/test';
-import {openScreen} from '../support/browser/phone';
+import {openScreen, restartApp} from '../support/browser/phone';
 import {shot} from '../support/catalogue/shot';
 import {tap} from '../support/hands';
 import {pickPhoto, portrait, shareCard} from '../support/steps';
@@ -87,7 +87,7 @@ test('cards at the limits', async ({signIn}) => {
   };
   for (const [name, profile] of Object.entries(profiles)) {
     await api.put('/me', {...me, ...profile});
-    await page.reload();
+    await restartApp(page);
     await openScreen(page, 'ProfileCard');
     await page
       .getByRole('img', {name: `Cartão de ${profile.displayName}`})

@@ -1,4 +1,5 @@
 import {expect, type Locator, type Page} from '@playwright/test';
+import {press} from './browser/presses';
 import {untilStill} from './browser/settle';
 
 type Area = Page | Locator;
@@ -13,16 +14,16 @@ export const field = (area: Area, name: Name) =>
 export const shown = (area: Area, text: Name) =>
   area.getByText(text).filter({visible: true});
 
-export const tap = (area: Area, name: Name) => button(area, name).click();
+export const tap = (area: Area, name: Name) => press(button(area, name));
 
 export const fill = (area: Area, name: Name, text: string) =>
   field(area, name).fill(text);
 
 export const tick = (area: Area, name: Name) =>
-  area.getByRole('checkbox', {name}).click();
+  press(area.getByRole('checkbox', {name}));
 
 export const choose = (area: Area, name: Name) =>
-  area.getByRole('radio', {name}).click();
+  press(area.getByRole('radio', {name}));
 
 export const sees = (area: Area, text: Name) =>
   expect(shown(area, text).first()).toBeVisible();
@@ -43,6 +44,8 @@ export const pick = async (page: Page, name: Name, value: string) => {
 /** Lets go only when the sheet that it opens is there. */
 export const longPress = async (target: Locator) => {
   const page = target.page();
+  await target.waitFor();
+  await untilStill(page);
   await target.hover();
   await page.mouse.down();
   await page.getByRole('dialog').waitFor();
@@ -64,4 +67,19 @@ export const hold = async (target: Locator, right: number, down = 0) => {
 export const drag = async (target: Locator, right: number, down = 0) => {
   await hold(target, right, down);
   await target.page().mouse.up();
+};
+
+/** What `steps` bring up for a few seconds, such as a toast, stays for as long as the test needs it. */
+export const lingering = async (page: Page, steps: () => Promise<unknown>) => {
+  const restore = await page.evaluateHandle(() => {
+    const wait = window.setTimeout;
+    window.setTimeout = (run, ms, ...given) =>
+      wait(run, ms > 2000 && ms <= 5000 ? 86_400_000 : ms, ...given);
+    return () => (window.setTimeout = wait);
+  });
+  await steps();
+  await untilStill(page);
+  await restore.evaluate(run => {
+    run();
+  });
 };

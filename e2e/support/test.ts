@@ -1,11 +1,19 @@
-import {test as base, type BrowserContext, type Page} from '@playwright/test';
-import {collectErrors} from './browser/console-errors';
-import {newPhone, startApp, type PhoneOptions} from './browser/phone';
+import {test as base, type Page} from '@playwright/test';
+import {installApp, type PhoneOptions} from './browser/phone';
+import {
+  phoneDrawer,
+  type Motion,
+  type PhoneDrawer,
+} from './browser/phone-drawer';
 import {startDevServer, type DevServer} from './server/dev-server';
 import {createTable} from './server/tables';
 import {createUser, type User, type UserOptions} from './server/users';
 
-type WorkerFixtures = {devServer: DevServer};
+type WorkerFixtures = {
+  devServer: DevServer;
+  heardErrors: string[];
+  phones: PhoneDrawer;
+};
 
 type Fixtures = {
   server: DevServer;
@@ -15,6 +23,8 @@ type Fixtures = {
   consoleErrors: string[];
   newUser: (options?: UserOptions) => Promise<User>;
   newTable: (gm: User, changes?: object) => Promise<any>;
+  /** Animations are off, unless a file about gestures asks for them. */
+  motion: Motion;
   openApp: (options?: PhoneOptions) => Promise<Page>;
   signIn: (
     options?: UserOptions & PhoneOptions,
@@ -22,10 +32,6 @@ type Fixtures = {
 };
 
 export const test = base.extend<Fixtures, WorkerFixtures>({
-  // The journeys run the animations. A picture needs only their end.
-  contextOptions: ({}, provide, {file}) =>
-    provide(file.endsWith('.screens.ts') ? {reducedMotion: 'reduce'} : {}),
-
   devServer: [
     async ({}, provide) => {
       const server = await startDevServer();
@@ -33,6 +39,14 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       await server.stop();
     },
     {scope: 'worker', timeout: 180_000},
+  ],
+
+  heardErrors: [({}, provide) => provide([]), {scope: 'worker'}],
+
+  phones: [
+    ({browser, heardErrors}, provide) =>
+      provide(phoneDrawer(browser, heardErrors)),
+    {scope: 'worker'},
   ],
 
   server: async ({devServer}, provide, info) => {
@@ -56,10 +70,9 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     );
   },
 
-  consoleErrors: async ({}, provide) => {
-    const errors: string[] = [];
-    await provide(errors);
-    base.expect(errors, 'errors in the browser').toEqual([]);
+  consoleErrors: async ({heardErrors}, provide) => {
+    await provide(heardErrors);
+    base.expect(heardErrors.splice(0), 'errors in the browser').toEqual([]);
   },
 
   newUser: ({server, system}, provide) => {
@@ -77,15 +90,22 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       createTable(server, gm, {systemId: system.id, ...changes}),
     ),
 
-  openApp: async ({browser, server, consoleErrors}, provide) => {
-    const phones: BrowserContext[] = [];
+  motion: ['reduce', {option: true}],
+
+  openApp: async (
+    {phones, motion, server, consoleErrors: _checked},
+    provide,
+  ) => {
+    const lent: Page[] = [];
     await provide(async (options = {}) => {
-      const phone = await newPhone(browser, server.url, options);
-      phones.push(phone);
-      collectErrors(phone, consoleErrors);
-      return startApp(phone, options);
+      const page = await phones.take(motion);
+      lent.unshift(page);
+      await installApp(page, server.url, options);
+      return page;
     });
-    await Promise.all(phones.map(phone => phone.close()));
+    for (const page of lent) {
+      await phones.putBack(page, motion);
+    }
   },
 
   signIn: ({newUser, openApp}, provide) =>

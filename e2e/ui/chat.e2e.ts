@@ -1,7 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import {layCable} from '../support/browser/cable';
 import {cutCalls} from '../support/browser/network';
-import {openScreen} from '../support/browser/phone';
+import {openScreen, restartApp} from '../support/browser/phone';
 import {untilLoaded} from '../support/browser/settle';
 import {button, field, fill, longPress, tap} from '../support/hands';
 import {say} from '../support/server/chat';
@@ -100,7 +100,7 @@ test('two people chat live, through a cut network, until a seat ends', async ({
   await test.step('the chat and a draft survive a restart with no server', async () => {
     await fill(page, 'Mensagem', 'Rascunho secreto');
     const reconnect = await cutCalls(page, /messages$/);
-    await page.reload();
+    await restartApp(page);
     await openScreen(page, 'Chat', {tableId: table.id});
     await expect(bubble(page, 'Três')).toBeVisible();
     await expect(field(page, 'Mensagem')).toHaveValue('Rascunho secreto');
@@ -112,7 +112,7 @@ test('two people chat live, through a cut network, until a seat ends', async ({
     await gm.api.post(`/memberships/${membership.id}/remove`);
     await expect(page.getByText('Você não está mais nesta mesa')).toBeVisible();
     await expect(page.getByTestId('message')).toHaveCount(0);
-    expect(await savedOn(page)).not.toMatch(/mellon|Rascunho/);
+    await expect.poll(() => savedOn(page)).not.toMatch(/mellon|Rascunho/);
   });
 });
 

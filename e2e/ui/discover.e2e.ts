@@ -1,5 +1,6 @@
 import {expect} from '@playwright/test';
 import {holdCalls} from '../support/browser/network';
+import {restartApp, setLanguage} from '../support/browser/phone';
 import {untilLoaded, untilStill} from '../support/browser/settle';
 import {button, drag, hold, tap} from '../support/hands';
 import {swipe, topCard} from '../support/steps';
@@ -7,6 +8,8 @@ import {test} from '../support/test';
 
 const EVENINGS = Array.from({length: 21}, (_, slot) => slot % 3 === 2);
 const NO_MORE = 'No more tables, widen your filters';
+
+test.use({motion: 'no-preference'});
 
 test('acceptance 2: an evening combat player sees 100 on an evening combat table', async ({
   signIn,
@@ -30,13 +33,14 @@ test('acceptance 3: swiping the only table left empties the deck for good', asyn
   newTable,
 }) => {
   await newTable(await newUser());
-  const {page, api} = await signIn({language: 'en'});
+  const {page, api} = await signIn();
+  await setLanguage(page, 'en');
 
   await swipe(page, 'left');
   await expect(page.getByText(NO_MORE, {exact: true})).toBeVisible();
   await expect.poll(async () => (await api.get('/deck')).items).toEqual([]);
 
-  await page.reload();
+  await restartApp(page);
   await expect(page.getByText(NO_MORE, {exact: true})).toBeVisible();
   await untilLoaded(page);
   await expect(topCard(page)).toHaveCount(0);
@@ -153,7 +157,7 @@ test('filters narrow the deck, outlast a restart and give way to a widening', as
   await tap(page, 'Ver mesas');
   await expect(page.getByText('Acabaram as mesas')).toBeVisible();
 
-  await page.reload();
+  await restartApp(page);
   await expect(button(page, 'Filtros, 2 ativos')).toBeVisible();
   await tap(page, /Qualquer preço\s*1 mesa/);
   await expect(topCard(page)).toContainText('Pela Internet');

@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import {cutCalls} from '../support/browser/network';
-import {openScreen} from '../support/browser/phone';
+import {openScreen, restartApp} from '../support/browser/phone';
 import {
   button,
   choose,
@@ -52,7 +52,7 @@ test('a GM opens an in-person campaign through errors, a lost connection and a r
   await tap(page, 'Abrir mesa');
   await sees(page, 'Você está offline');
   await reconnect();
-  await page.reload();
+  await restartApp(page);
   await tap(page, 'Nova mesa');
   await expect(field(page, 'Endereço')).toHaveValue('Sítio Exemplo, s/n');
   await tap(page, 'Abrir mesa');

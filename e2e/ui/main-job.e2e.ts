@@ -1,4 +1,5 @@
 import {expect, type Page} from '@playwright/test';
+import {restartApp} from '../support/browser/phone';
 import {
   button,
   choose,
@@ -9,10 +10,10 @@ import {
   tap,
   tick,
 } from '../support/hands';
+import {test} from '../support/operator';
 import type {DevServer} from '../support/server/dev-server';
 import {dateIn} from '../support/server/tables';
 import {payByPix} from '../support/steps';
-import {test} from '../support/test';
 
 const TITLE = 'O Covil do Dragão';
 const ADDRESS = 'Rua das Tavernas, 20';
@@ -46,13 +47,13 @@ const signUp = async (
 
 test('the main job: a player finds a table and pays by PIX, and the GM gets the money after the session', async ({
   openApp,
+  desk: devPage,
   server,
   system,
 }) => {
   const gm = await openApp();
   const player = await openApp();
-  const devPage = await gm.context().newPage();
-  await devPage.goto(`${server.url}/dev`);
+  await devPage.goto('/dev');
   const passTwoDays = async () => {
     const before = await devPage.locator('time').innerText();
     await tap(devPage, '+2 days');
@@ -89,7 +90,7 @@ test('the main job: a player finds a table and pays by PIX, and the GM gets the 
   });
 
   await test.step('the player finds it in the deck and asks for a seat', async () => {
-    await player.reload();
+    await restartApp(player);
     await tap(player, new RegExp(TITLE));
     await tap(player, 'Pagar e entrar');
     await fill(player, 'Recado para o mestre', 'Levo os dados!');

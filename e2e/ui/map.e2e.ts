@@ -10,6 +10,8 @@ const GOIANIA = {cityId: '5208707'};
 const expectCount = (page: Page, text: string) =>
   expect(page.getByRole('heading', {name: `${text} por aqui`})).toBeVisible();
 
+test.use({motion: 'no-preference'});
+
 test('acceptance 4: with location denied, the map centres on the profile city and asks for permission', async ({
   signIn,
 }) => {

@@ -1,7 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import {openScreen} from '../support/browser/phone';
 import {untilLoaded} from '../support/browser/settle';
-import {button, tap} from '../support/hands';
+import {button, lingering, sees, tap} from '../support/hands';
 import {dateIn, seat} from '../support/server/tables';
 import {test} from '../support/test';
 
@@ -41,7 +41,10 @@ test('notices arrive live, open their screens and drive the Notifier', async ({
   await test.step('a toast, a badge and the inbox', async () => {
     await expect(button(page, 'Avisos')).toBeVisible();
     await untilLoaded(page);
-    await seat(gm, player, table);
+    await lingering(page, async () => {
+      await seat(gm, player, table);
+      await sees(page, 'Pedido aceito!');
+    });
     await page.getByText('Pedido aceito!').click();
     await tap(page, 'Voltar');
 

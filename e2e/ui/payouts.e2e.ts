@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {openScreen} from '../support/browser/phone';
+import {openScreen, restartApp} from '../support/browser/phone';
 import {choose, sees, tap} from '../support/hands';
 import {earn} from '../support/server/tables';
 import {test} from '../support/test';
@@ -59,7 +59,7 @@ test('a GM withdraws by PIX, then in USDT, and shares the statement (acceptance 
     await tap(page, 'Salvar');
     await sees(page, 'Confirme que é você');
 
-    await page.reload();
+    await restartApp(page);
     await openScreen(page, 'Payouts');
     await tap(page, /PIX · Celular/);
     await page.getByRole('textbox').fill(await server.nextCode(gm.email));

@@ -16,7 +16,7 @@ export const locate: Device['locate'] = async ({prompt}) => {
         resolve({
           status: error.code === error.PERMISSION_DENIED ? 'denied' : 'no_fix',
         }),
-      {timeout: 10_000, maximumAge: 60_000},
+      {timeout: 10_000},
     ),
   );
 };

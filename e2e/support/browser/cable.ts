@@ -2,7 +2,7 @@ import {once} from 'node:events';
 import {connect, createServer, type AddressInfo, type Socket} from 'node:net';
 import type {Page} from '@playwright/test';
 import type {DevServer} from '../server/dev-server';
-import {untilLive} from './phone';
+import {restartApp, untilLive} from './phone';
 
 /** Restarts the app behind a relay that can be cut, open sockets and all. */
 export const layCable = async (page: Page, server: DevServer) => {
@@ -20,12 +20,11 @@ export const layCable = async (page: Page, server: DevServer) => {
     phone.pipe(api);
     api.on('data', bytes => losesReplies || phone.write(bytes));
   });
-  await once(relay.listen(0, '127.0.0.1'), 'listening');
-  page.on('close', () => relay.close());
+  await once(relay.listen(0, '127.0.0.1').unref(), 'listening');
 
   const url = `http://localhost:${(relay.address() as AddressInfo).port}`;
   await page.evaluate(apiUrl => localStorage.setItem('apiUrl', apiUrl), url);
-  await page.reload();
+  await restartApp(page);
   await untilLive(page);
 
   return {

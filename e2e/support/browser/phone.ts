@@ -1,9 +1,8 @@
-import type {Browser, BrowserContext, Page} from '@playwright/test';
+import type {Page} from '@playwright/test';
 import type {Language} from '@vairolar/core/language';
 import type {Point} from '@vairolar/core/rules/geo';
 import type {remoteControl} from '../../../dev/web/remote-control';
 import type {User} from '../server/users';
-import {watchCalls} from './network';
 
 declare const remote: ReturnType<typeof remoteControl>;
 
@@ -14,9 +13,6 @@ export type PhoneOptions = {
   role?: 'player' | 'gm';
   screen?: Screen;
   params?: object;
-  language?: Language;
-  theme?: 'light' | 'dark';
-  viewport?: {width: number; height: number};
   /** Without one, the phone refuses to give its location. */
   geolocation?: Point;
 };
@@ -39,6 +35,9 @@ export const openScreen = async (
     params,
   });
 };
+
+export const untilStarted = (page: Page) =>
+  page.waitForFunction(() => remote.screenNames().length > 0);
 
 /** From then on, the page hears of what others do. */
 export const untilLive = (page: Page) =>
@@ -98,76 +97,56 @@ export const dismissToast = async (page: Page) => {
   }
 };
 
-export const restartWithoutCache = (page: Page) =>
-  page.evaluate(() => remote.restartWithoutCache());
+export const stopApp = (page: Page) => page.evaluate(() => remote.stop());
 
-export const newPhone = (
-  browser: Browser,
-  apiUrl: string,
-  {
-    user,
-    role = 'player',
-    language,
-    theme = 'light',
-    viewport = SMALL_PHONE,
-    geolocation,
-  }: PhoneOptions,
-) => {
-  const {origin} = new URL(process.env.PREVIEW_URL!);
-  const localStorage = [{name: 'apiUrl', value: apiUrl}];
-  if (user) {
-    const {token, me} = user;
-    localStorage.push({
-      name: 'account',
-      value: JSON.stringify({token, me, role}),
-    });
+const startApp = async (page: Page) => {
+  await page.evaluate(() => remote.start());
+  await untilStarted(page);
+};
+
+/** The app reads all that it saved again. It costs a tenth of a reload, which also loads its code anew. */
+export const restartApp = async (page: Page, {keepCache = true} = {}) => {
+  await stopApp(page);
+  if (!keepCache) {
+    await page.evaluate(() => remote.clearCache());
   }
-  return browser.newContext({
-    baseURL: origin,
-    viewport,
-    colorScheme: theme,
-    locale: language === 'en' ? 'en-US' : 'pt-BR',
-    timezoneId: 'America/Sao_Paulo',
-    permissions: [
-      'clipboard-read',
-      'clipboard-write',
-      ...(geolocation ? ['geolocation'] : []),
-    ],
-    geolocation: geolocation && {
+  await startApp(page);
+};
+
+/** Starts the stopped app as on a new phone. */
+export const installApp = async (
+  page: Page,
+  apiUrl: string,
+  {user, role = 'player', screen, params, geolocation}: PhoneOptions,
+) => {
+  const phone = page.context();
+  lastOpened.delete(page);
+  await phone.grantPermissions([
+    'clipboard-read',
+    'clipboard-write',
+    ...(geolocation ? ['geolocation'] : []),
+  ]);
+  if (geolocation) {
+    await phone.setGeolocation({
       latitude: geolocation.lat,
       longitude: geolocation.lng,
+    });
+  }
+  await page.evaluate(
+    given => {
+      remote.clearData();
+      localStorage.setItem('apiUrl', given.apiUrl);
+      if (given.account) {
+        remote.signIn(given.account);
+      }
     },
-    storageState: {
-      cookies: [],
-      origins: [{origin, localStorage}],
-    },
-  });
-};
-
-/** React takes a stack trace of each element, for a debugger that nobody opens. Its warnings stay. */
-const skipReactTracing = () => {
-  Object.assign(console, {createTask: undefined, timeStamp: undefined});
-  const trace = Error('react-stack-top-frame');
-  window.Error = new Proxy(Error, {
-    apply: (make, _, given) =>
-      given[0] === trace.message ? trace : make(...given),
-  });
-};
-
-export const startApp = async (
-  phone: BrowserContext,
-  {user, screen, params}: PhoneOptions,
-) => {
-  const page = await phone.newPage();
-  watchCalls(page);
-  await page.addInitScript(skipReactTracing);
-  await page.goto('/');
-  await page.waitForFunction(() => remote.screenNames().length > 0);
+    {apiUrl, account: user && {token: user.token, me: user.me, role}},
+  );
+  await startApp(page);
   if (screen) {
     await openScreen(page, screen, params);
   }
   if (user) {
     await untilLive(page);
   }
-  return page;
 };

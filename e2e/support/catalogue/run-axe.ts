@@ -1,32 +1,31 @@
 import type Axe from 'axe-core';
 
-declare const axe: typeof Axe & {passedLooks?: Set<string>};
+declare const axe: typeof Axe;
+
+type Job = {contrastOnly: boolean; passedLooks: string};
 
 /**
  * Runs inside the page. Contrast costs more than all other rules together, so a text is
- * let off once another has passed on this page in the same colours, type and nesting.
+ * let off once another has passed in the same type, on the same grounds.
  */
-export const runAxe = async (contrastOnly: boolean) => {
-  const looks = new Map<Element, string>();
-  const lookOf = (element: Element): string => {
-    if (!looks.has(element)) {
-      const {color, background, opacity, fontSize, fontWeight} =
+export const runAxe = async ({contrastOnly, passedLooks}: Job) => {
+  const grounds = new Map<Element | null, string>([[null, '']]);
+  const groundOf = (element: Element): string => {
+    if (!grounds.has(element)) {
+      const {backgroundColor, backgroundImage, opacity} =
         getComputedStyle(element);
-      const around = element.parentElement && lookOf(element.parentElement);
-      looks.set(
-        element,
-        [
-          element.classList,
-          color,
-          background,
-          opacity,
-          fontSize,
-          fontWeight,
-          around,
-        ].join(),
-      );
+      const paint = [backgroundColor, backgroundImage, opacity].join();
+      const own =
+        paint === 'rgba(0, 0, 0, 0),none,1'
+          ? ''
+          : `${paint} ${element.classList};`;
+      grounds.set(element, own + groundOf(element.parentElement!));
     }
-    return looks.get(element)!;
+    return grounds.get(element)!;
+  };
+  const lookOf = (text: Element) => {
+    const {color, fontSize, fontWeight} = getComputedStyle(text);
+    return [text.classList, color, fontSize, fontWeight, groundOf(text)].join();
   };
   const showsText = (element: Element) =>
     element.matches('input, textarea, select') ||
@@ -34,7 +33,7 @@ export const runAxe = async (contrastOnly: boolean) => {
       node => node instanceof Text && node.data.trim(),
     );
 
-  const passed = (axe.passedLooks ??= new Set());
+  const passed = new Set(passedLooks.split('\n'));
   // Axe cannot tell the contrast of what lies under a sheet, and lets off what is disabled.
   const front = [
     ...document.querySelectorAll('[aria-modal]:not([aria-hidden=true] *)'),
@@ -53,7 +52,7 @@ export const runAxe = async (contrastOnly: boolean) => {
       !passed.has(lookOf(element)),
   );
   if (contrastOnly && newTexts.length === 0) {
-    return [];
+    return {violations: [], newLooks: []};
   }
 
   newTexts.forEach(text => text.toggleAttribute('data-new-look', true));
@@ -67,8 +66,9 @@ export const runAxe = async (contrastOnly: boolean) => {
   });
   newTexts.forEach(text => text.removeAttribute('data-new-look'));
 
-  results.passes
-    .find(({id}) => id === 'color-contrast')
-    ?.nodes.forEach(({element}) => passed.add(lookOf(element!)));
-  return results.violations;
+  const contrast = results.passes.find(({id}) => id === 'color-contrast');
+  return {
+    violations: results.violations,
+    newLooks: contrast?.nodes.map(({element}) => lookOf(element!)) ?? [],
+  };
 };

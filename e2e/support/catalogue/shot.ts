@@ -6,15 +6,17 @@ import {
   dismissToast,
   LARGE_PHONE,
   reopenScreen,
-  restartWithoutCache,
+  restartApp,
   setLanguage,
   setTextScale,
   setTheme,
   SMALL_PHONE,
   themeOf,
 } from '../browser/phone';
+import {press} from '../browser/presses';
 import {untilLoaded, untilStill} from '../browser/settle';
-import {accessFaults} from './access-faults';
+import {button} from '../hands';
+import {checkAccess} from './check-access';
 import {layoutFaults} from './layout-faults';
 
 const TALLEST = 4000;
@@ -27,22 +29,20 @@ const checkLargeText = async (page: Page, name: string) => {
 };
 
 // Only colours change with the theme, so the other one is checked for nothing else.
-const check = async (page: Page, name: string) => {
-  const theme = await themeOf(page);
-  expect
-    .soft(
-      [...(await accessFaults(page)), ...(await layoutFaults(page))],
-      `${name}, ${theme}`,
-    )
-    .toEqual([]);
-
-  const other = theme === 'dark' ? 'light' : 'dark';
+const checkOtherTheme = async (page: Page, name: string) => {
+  const other = (await themeOf(page)) === 'dark' ? 'light' : 'dark';
   await setTheme(page, other);
   await untilStill(page);
-  expect
-    .soft(await accessFaults(page, {contrastOnly: true}), `${name}, ${other}`)
-    .toEqual([]);
+  const {faults} = await checkAccess(page, {contrastOnly: true});
+  expect.soft(faults, `${name}, ${other}`).toEqual([]);
+};
 
+const check = async (page: Page, name: string) => {
+  const {faults, hasNewLooks} = await checkAccess(page);
+  expect.soft([...faults, ...(await layoutFaults(page))], name).toEqual([]);
+  if (hasNewLooks) {
+    await checkOtherTheme(page, name);
+  }
   await checkLargeText(page, name);
 };
 
@@ -159,7 +159,7 @@ export const shotStates = async (
   // The newest interception goes first: the call waits, and then fails.
   const stopFailing = await failCalls(page, call);
   const release = await holdCalls(page, call);
-  await restartWithoutCache(page);
+  await restartApp(page, {keepCache: false});
   await open();
   await shot(page, `${name}-loading`, {loading: true});
 
@@ -168,8 +168,7 @@ export const shotStates = async (
   stopFailing();
 
   const reconnect = await cutCalls(page, call);
-  await restartWithoutCache(page);
-  await open();
+  await press(button(page, 'Tentar de novo').first());
   await untilLoaded(page);
   await page.context().setOffline(true);
   await shot(page, `${name}-offline`);

@@ -7,13 +7,19 @@ const AXE = readFileSync(
   'utf8',
 );
 
+const passedLooks = new Set<string>();
+
 /** Serious and critical faults, by all of axe's rules or only that of contrast. */
-export const accessFaults = async (page: Page, {contrastOnly = false} = {}) => {
+export const checkAccess = async (page: Page, {contrastOnly = false} = {}) => {
   if (!(await page.evaluate(() => 'axe' in window))) {
     await page.evaluate(`${AXE}; null`);
   }
-  const violations = await page.evaluate(runAxe, contrastOnly);
-  return violations
+  const {violations, newLooks} = await page.evaluate(runAxe, {
+    contrastOnly,
+    passedLooks: [...passedLooks].join('\n'),
+  });
+  newLooks.forEach(look => passedLooks.add(look));
+  const faults = violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .flatMap(({id, nodes}) =>
       nodes.map(
@@ -21,4 +27,5 @@ export const accessFaults = async (page: Page, {contrastOnly = false} = {}) => {
           `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')} ${failureSummary}`,
       ),
     );
+  return {faults, hasNewLooks: newLooks.length > 0};
 };
