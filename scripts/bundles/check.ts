@@ -122,14 +122,19 @@ const checkBytecode = async (platform: string, bundle: string) => {
     return [];
   }
   const hermesc = `node_modules/hermes-compiler/hermesc/${folder}/hermesc`;
+  // The bundles are nearly the same, and optimizing takes six times as long as compiling.
+  const isWeighed = platform === 'android';
   await run(hermesc, [
     '-w',
-    '-O',
     '-emit-binary',
-    '-output-source-map',
+    ...(isWeighed ? ['-O', '-output-source-map'] : ['-O0']),
     `-out=${bundle}.hbc`,
     bundle,
   ]);
+  if (!isWeighed) {
+    console.log(`${script}, which compiles to bytecode`);
+    return [];
+  }
   const {size} = await stat(`${bundle}.hbc`);
   console.log(`${script}, ${megabytes(size)} of bytecode`);
   return size > MAX_BYTECODE_BYTES
