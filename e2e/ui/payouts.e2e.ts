@@ -38,8 +38,6 @@ test('a GM withdraws by PIX, then in USDT, and shares the statement (acceptance 
       {times: 1},
     );
     await tap(page, 'Confirmar saque');
-    await sees(page, 'Você está offline');
-    await tap(page, 'Confirmar saque');
     await expect(page.getByRole('textbox')).toBeHidden();
     await sees(page, /^Enviado$/);
     expect(await gm.api.get('/wallet')).toMatchObject({

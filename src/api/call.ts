@@ -52,6 +52,7 @@ export const call = async <E extends Endpoint>(
   const {body}: Parts = request as object;
   const token = endpoint.access === 'public' ? null : $token.get();
   const writes = endpoint.method !== 'GET';
+  const refreshes = writes && !quiet;
   const response = await axios
     .request({
       baseURL: runtime().apiUrl,
@@ -70,6 +71,10 @@ export const call = async <E extends Endpoint>(
     })
     .catch(() => {
       $online.set(false);
+      // It may have gone through all the same.
+      if (refreshes) {
+        refreshQueries();
+      }
       throw new ApiError('offline');
     });
 
@@ -85,7 +90,7 @@ export const call = async <E extends Endpoint>(
     forgetAccount();
   }
   // A conflict means that the screen offered something that no longer holds.
-  if (writes && !quiet && (!error || response.status === 409)) {
+  if (refreshes && (!error || response.status === 409)) {
     refreshQueries();
   }
   if (error) {

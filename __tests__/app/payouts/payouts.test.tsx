@@ -1,6 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {renderApp} from '../../support/app/render-app';
-import {press} from '../shell/steps';
+import {LOST_REPLY} from '../../support/app/stand-in-api';
+import {bodiesOf, press, type} from '../shell/steps';
 
 const wallet = {
   heldCents: 4500,
@@ -43,7 +44,7 @@ const open = (name, routes = {}) =>
   });
 
 test('Payouts shows when held money comes and why a payout failed, and withdraws everything', async () => {
-  const {calls} = await open('Payouts', {'POST /payouts': {}});
+  const {calls} = await open('Payouts', {'POST /payouts': ({body}) => body});
   await screen.findByText(/45,00 previstos para dom\., 17 de jan às 22:00/);
   await screen.findByText('Conta encerrada');
   await press('Sacar');
@@ -53,6 +54,30 @@ test('Payouts shows when held money comes and why a payout failed, and withdraws
   expect(calls.filter(({route}) => route === 'POST /payouts')).toMatchObject([
     {body: {id: expect.any(String), amountCents: 120_050}},
   ]);
+});
+
+test('a withdrawal whose reply is lost keeps its id until the history shows it, and no longer', async () => {
+  const {calls, routes} = await open('Payouts', {'POST /payouts': LOST_REPLY});
+  const withdraw = async () => {
+    await press('Sacar');
+    await type('Valor', '50');
+    await press('Confirmar saque');
+  };
+  await withdraw();
+  await screen.findAllByText('Você está offline');
+
+  routes['POST /payouts'] = ({body}) => {
+    routes['GET /payouts'] = {items: [{...failed, ...body}], next: null};
+    return LOST_REPLY;
+  };
+  await press('Confirmar saque');
+  await screen.findByText(/50,00 solicitado/);
+  await withdraw();
+
+  await waitFor(() => expect(bodiesOf(calls, 'POST /payouts')).toHaveLength(3));
+  const [first, again, another] = bodiesOf(calls, 'POST /payouts');
+  expect(again.id).toBe(first.id);
+  expect(another.id).not.toBe(first.id);
 });
 
 test('acceptance 10: saving the USDT address 0x123 shows a validation error', async () => {

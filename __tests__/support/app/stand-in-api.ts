@@ -8,6 +8,9 @@ type Call = {route: string; query: Record<string, string>; body: any};
 /** Keys read `GET /deck`. A value is the reply, a `Response`, or a function for either. */
 export type Routes = Record<string, object | null | ((call: Call) => unknown)>;
 
+/** As a reply, it has the server hang up. */
+export const LOST_REPLY = Response.error();
+
 const asResponse = (reply: unknown) => {
   if (reply instanceof Response) {
     return reply.clone();
@@ -41,6 +44,9 @@ export const startStandInApi = async (routes: Routes) => {
     };
     calls.push(call);
     const reply = await answer(call);
+    if (reply.type === 'error') {
+      return response.destroy();
+    }
     response.writeHead(reply.status, {
       'Content-Type': 'application/json',
       // After a long render, an idle connection would time out just as the next call takes it.

@@ -6,14 +6,18 @@ import {useSocketEvent} from '~/api/socket';
 import {usePagedQuery} from '~/api/use-paged-query';
 import {useQuery} from '~/api/use-query';
 import {$me, $token, $unreadNotices} from '~/store/account';
+import {refreshQueries} from '~/store/connection';
 import {hasRungFor, scheduleOnly} from '~/store/messages/reminders';
 import {runtime} from '~/store/runtime';
 
 export const useInbox = () =>
   usePagedQuery(notices.listNotices, {query: {}}, {cache: 'secret'});
 
+/** A refresh makes the inbox try again, so a failure must cause none. */
 export const markNoticesRead = (upToId: string) =>
-  call(notices.markNoticesRead, {body: {upToId}});
+  call(notices.markNoticesRead, {body: {upToId}}, {quiet: true}).then(
+    refreshQueries,
+  );
 
 export const useCountUnreadNotices = () => {
   const {data} = useQuery(notices.listNotices, {query: {}});

@@ -55,7 +55,11 @@ const Payouts = () => {
           text={t('history.emptyText')}
         />
       }
-      action={wallet && <WithdrawAction wallet={wallet} />}
+      action={
+        wallet && (
+          <WithdrawAction wallet={wallet} history={history.data?.items} />
+        )
+      }
     />
   );
 };

@@ -1,6 +1,7 @@
 import HandCoins from '@phosphor-icons/core/assets/regular/hand-coins.svg';
 import Plus from '@phosphor-icons/core/assets/regular/plus.svg';
 import {useNavigation} from '@react-navigation/native';
+import type {Payout} from '@vairolar/core/api/money/payouts';
 import type {Wallet} from '@vairolar/core/api/money/wallet';
 import {MIN_PAYOUT_CENTS} from '@vairolar/core/rules/payouts';
 import {useState} from 'react';
@@ -10,10 +11,10 @@ import WithdrawSheet from '~/screens/Payouts/WithdrawSheet';
 import type {Navigation} from '~/types/routes';
 import {formatMoney} from '~/utils/labels';
 
-type Props = {wallet: Wallet};
+type Props = {wallet: Wallet; history?: Payout[]};
 
 /** Withdraws, or says what must come first. */
-const WithdrawAction = ({wallet}: Props) => {
+const WithdrawAction = ({wallet, history}: Props) => {
   const {t} = useTranslation('payouts');
   const navigation = useNavigation<Navigation>();
   const [open, setOpen] = useState(false);
@@ -40,6 +41,7 @@ const WithdrawAction = ({wallet}: Props) => {
       />
       <WithdrawSheet
         wallet={wallet}
+        history={history}
         open={open}
         onClose={() => setOpen(false)}
       />

@@ -1,5 +1,5 @@
 import ArrowsLeftRight from '@phosphor-icons/core/assets/regular/arrows-left-right.svg';
-import {payoutCents} from '@vairolar/core/api/money/payouts';
+import {payoutCents, type Payout} from '@vairolar/core/api/money/payouts';
 import type {Wallet} from '@vairolar/core/api/money/wallet';
 import {typedAmount} from '@vairolar/core/fields/money';
 import {MIN_PAYOUT_CENTS} from '@vairolar/core/rules/payouts';
@@ -22,23 +22,25 @@ import {toast} from '~/utils/toast';
 
 const withdrawal = v.object({amountCents: v.pipe(typedAmount, payoutCents)});
 
-type Props = {wallet: Wallet; open: boolean; onClose: () => void};
+type Props = {
+  wallet: Wallet;
+  history?: Payout[];
+  open: boolean;
+  onClose: () => void;
+};
 
-const WithdrawSheet = ({wallet, open, onClose}: Props) => {
+const WithdrawSheet = ({wallet, history, open, onClose}: Props) => {
   const {t} = useTranslation('payouts');
-  const withdraw = useWithdraw();
+  const withdraw = useWithdraw(history, ({amountCents}): void => {
+    haptic('success');
+    toast(t('withdraw.done', {amount: formatMoney(amountCents)}));
+    form.reset();
+    onClose();
+  });
   const form = useForm(
     withdrawal,
     {amountCents: ''},
-    {
-      onSubmit: async ({amountCents}): Promise<void> => {
-        await withdraw(amountCents);
-        haptic('success');
-        toast(t('withdraw.done', {amount: formatMoney(amountCents)}));
-        form.reset();
-        onClose();
-      },
-    },
+    {onSubmit: ({amountCents}) => withdraw(amountCents)},
   );
   return (
     <Sheet open={open} onClose={onClose} title={t('withdraw.title')}>
