@@ -20,6 +20,8 @@ type Options<Values, Clean> = {
   toInput?: (values: Values) => unknown;
   /** Keeps what was typed under this name until it is submitted. */
   draft?: string;
+  /** For a form in a sheet: a refusal that comes after it has closed is toasted. */
+  open?: boolean;
 };
 
 export type Form<Values extends Record<string, unknown>> = ReturnType<
@@ -32,7 +34,12 @@ export const useForm = <
 >(
   schema: Schema,
   initial: Values,
-  {onSubmit, toInput, draft}: Options<Values, v.InferOutput<Schema>>,
+  {
+    onSubmit,
+    toInput,
+    draft,
+    open = true,
+  }: Options<Values, v.InferOutput<Schema>>,
 ) => {
   const [values, setValues] = useState<Values>(() => ({
     ...initial,
@@ -46,11 +53,11 @@ export const useForm = <
 
   const isShown = useRef(false);
   useEffect(() => {
-    isShown.current = true;
+    isShown.current = open;
     return () => {
       isShown.current = false;
     };
-  }, []);
+  }, [open]);
 
   const checkAll = () =>
     checkInput(

@@ -54,21 +54,27 @@ test("a refused save shows the server's words and keeps the draft", async () => 
   expect(renderForm(jest.fn()).current.values.schedule.time).toBe('19:00');
 });
 
-test('a refusal is toasted when the field it would stand under is gone', async () => {
-  const refused = new ApiError({code: 'invalid', message: 'Too late.'}, 409);
-  const {result, unmount} = renderHook(() =>
-    useForm(
-      v.object({title: line(3, 60)}),
-      {title: 'Mesa'},
-      {onSubmit: () => Promise.reject(refused)},
-    ),
-  );
-  let saving;
-  act(() => {
-    saving = result.current.submit();
-  });
-  unmount();
-  await saving;
+test.each([
+  ['gone', form => form.unmount()],
+  ['in a closed sheet', form => form.rerender(false)],
+])(
+  'a refusal is toasted when the field it would stand under is %s',
+  async (_, hide) => {
+    const refused = new ApiError({code: 'invalid', message: 'Too late.'}, 409);
+    const form = renderHook(open =>
+      useForm(
+        v.object({title: line(3, 60)}),
+        {title: 'Mesa'},
+        {open, onSubmit: () => Promise.reject(refused)},
+      ),
+    );
+    let saving;
+    act(() => {
+      saving = form.result.current.submit();
+    });
+    hide(form);
+    await saving;
 
-  expect($toast.get().title).toBe('Too late.');
-});
+    expect($toast.get().title).toBe('Too late.');
+  },
+);

@@ -40,7 +40,7 @@ const WithdrawSheet = ({wallet, history, open, onClose}: Props) => {
   const form = useForm(
     withdrawal,
     {amountCents: ''},
-    {onSubmit: ({amountCents}) => withdraw(amountCents)},
+    {open, onSubmit: ({amountCents}) => withdraw(amountCents)},
   );
   return (
     <Sheet open={open} onClose={onClose} title={t('withdraw.title')}>

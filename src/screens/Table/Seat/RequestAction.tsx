@@ -27,6 +27,7 @@ const RequestAction = ({table, refresh}: Props) => {
     seats.requestSeat.body,
     {message: ''},
     {
+      open: asking,
       draft: `request:${table.id}`,
       toInput: values => ({...values, tableId: table.id}),
       onSubmit: async ({message}) => {

@@ -18,6 +18,7 @@ const AskSheet = ({tableId, open, onClose}: Props) => {
     askQuestion.body,
     {body: ''},
     {
+      open,
       draft: `question:${tableId}`,
       onSubmit: async ({body}): Promise<void> => {
         await ask(body);
