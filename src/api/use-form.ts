@@ -4,7 +4,7 @@ import {useEffect, useRef, useState} from 'react';
 import type * as v from 'valibot';
 import {ApiError} from '~/api/api-error';
 import {useAction} from '~/api/use-action';
-import {readDraft, removeDraft, saveDraft} from '~/store/drafts';
+import {readDraft, removeDraft, saveChanges} from '~/store/drafts';
 import {$language} from '~/store/language';
 import {
   valueAt,
@@ -80,7 +80,7 @@ export const useForm = <
     setValues(typed.current);
     setErrors(problemsIn(Object.keys(errors)));
     if (draft) {
-      saveDraft(draft, typed.current);
+      saveChanges(draft, initial, typed.current);
     }
   };
 

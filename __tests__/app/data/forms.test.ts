@@ -14,8 +14,8 @@ const schema = v.object({
 });
 const initial = {title: 'Mesa', schedule: {time: ''}};
 
-const renderForm = onSubmit =>
-  renderHook(() => useForm(schema, initial, {onSubmit, draft: 'table'})).result;
+const renderForm = (onSubmit, values = initial) =>
+  renderHook(() => useForm(schema, values, {onSubmit, draft: 'table'})).result;
 
 beforeEach(() => startDataLayer());
 
@@ -52,6 +52,18 @@ test("a refused save shows the server's words and keeps the draft", async () => 
   expect(form.current.errors).toEqual({title: 'Taken.'});
   expect($toast.get().title).toBe('Not saved.');
   expect(renderForm(jest.fn()).current.values.schedule.time).toBe('19:00');
+});
+
+test('a draft does not undo what was changed elsewhere since', () => {
+  const form = renderForm(jest.fn());
+  act(() => form.current.field('schedule.time').onChange('19:00'));
+
+  const later = renderForm(jest.fn(), {...initial, title: 'Outra'});
+
+  expect(later.current.values).toEqual({
+    title: 'Outra',
+    schedule: {time: '19:00'},
+  });
 });
 
 test.each([
