@@ -166,6 +166,28 @@ test('after a cold start offline, the address is there, also in a table never op
   expect(screen.getByText(ADDRESS)).toBeVisible();
 });
 
+test('offline, a table saved before it moved shows the new address', async () => {
+  const {routes} = await open(
+    {tables: [seatedAt()]},
+    {[`GET /tables/${TABLE_ID}`]: detail({place, description: 'Como era'})},
+  );
+  await press(/A Maldição do Farol/);
+  await screen.findByText('Como era');
+  routes['GET /agenda'] = agenda({
+    tables: [seatedAt({place: {address: 'Beco do Dragão, 7'}})],
+  });
+  await restart();
+  await waitFor(() => expect(contentsOf('secret')).toContain('Beco do Dragão'));
+
+  await restart({apiUrl: await stoppedServerUrl()});
+  await press('My tables', 'tab');
+  await press(/A Maldição do Farol/);
+
+  await screen.findByText('Como era');
+  expect(screen.getByText(/^Beco do Dragão, 7/)).toBeVisible();
+  expect(screen.queryByText(ADDRESS)).toBeNull();
+});
+
 test('a seat that ended while the app was closed is forgotten from any screen', async () => {
   const kept = seatedAt({
     id: 'kept',

@@ -38,12 +38,24 @@ const findListed = (tableId: string) =>
     })
     .find(({data}) => data);
 
+/** The agenda is kept fresh from any screen, so it may know of a move that a saved table does not. */
+const withLatestPlace = (table: TableDetail, savedAt = 0): TableDetail => {
+  const agenda = readCached<Agenda>('secret', getAgenda.path);
+  const seated = agenda?.data.tables.find(({id}) => id === table.id);
+  if (!agenda || !seated || agenda.savedAt <= savedAt) {
+    return table;
+  }
+  const {format, venue, city, district, place, linkNote} = seated;
+  return {...table, format, venue, city, district, place, linkNote};
+};
+
 /** Until the table's own reply comes, it answers what a list on this phone knew of it. */
 export const useKnownTable = (id: string): Query<KnownTable> => {
   const query = useQuery(getTable, {params: {id}}, {cache: 'secret'});
-  return query.data || query.error?.status === 404
-    ? query
-    : {...query, ...findListed(id)};
+  if (query.data) {
+    return {...query, data: withLatestPlace(query.data, query.savedAt)};
+  }
+  return query.error?.status === 404 ? query : {...query, ...findListed(id)};
 };
 
 export const shareTable = ({id, title}: Pick<TableCard, 'id' | 'title'>) =>
