@@ -104,6 +104,22 @@ test('leaving reopens a full table, and refunds only sessions a day or more away
   expect(await seenBy(gm)).toMatchObject({status: 'open', openSeats: 1});
 });
 
+test('a request can be withdrawn, but withdrawing never ends a seat', async () => {
+  const {table, player, seenBy} = await campaign(world);
+  const asker = await world.signUp();
+  const withdraw = (user, {id}) => user.post(`/memberships/${id}/withdraw`);
+
+  expect(await withdraw(asker, await ask(asker, table))).toMatchObject({
+    status: 'left',
+    reason: 'withdrawn',
+  });
+  await expect(withdraw(player, player.membership)).rejects.toMatchObject({
+    status: 409,
+    code: 'already_accepted',
+  });
+  expect((await seenBy(player)).membership.status).toBe('accepted');
+});
+
 test('a late leaver is refunded when that session then moves', async () => {
   const {gm, player, sessions} = await campaign(world, {
     priceCents: 5000,

@@ -6,9 +6,8 @@ import {usePreview} from '~/api/use-preview';
 export const requestSeat = (tableId: string, message?: string | null) =>
   call(seats.requestSeat, {body: {tableId, message}});
 
-/** Also withdraws a request. */
-export const leaveTable = (id: string) =>
-  call(seats.leaveTable, {params: {id}});
+export const withdrawRequest = (id: string) =>
+  call(seats.withdrawRequest, {params: {id}});
 
 export const joinWaitlist = (id: string) =>
   call(seats.joinWaitlist, {params: {id}});
@@ -30,7 +29,7 @@ const WAYS_OUT = {
   },
   leave: {
     preview: (id: string) => call(seats.previewUnseating, {params: {id}}),
-    take: leaveTable,
+    take: (id: string) => call(seats.leaveTable, {params: {id}}),
   },
 };
 

@@ -82,6 +82,10 @@ export const leaveTable = membershipAction(
   'leave',
   'Leave a table or withdraw a request',
 );
+export const withdrawRequest = membershipAction(
+  'withdraw',
+  'Withdraw a request, unless it has been accepted',
+);
 
 export const previewUnseating = endpoint({
   method: 'GET',

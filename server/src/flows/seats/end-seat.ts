@@ -10,7 +10,23 @@ const NOT_SEATED = reason(
   'This player has no seat yet. Decline the request instead.',
 );
 
+const ALREADY_ACCEPTED = reason(
+  409,
+  'already_accepted',
+  'O mestre já aceitou seu pedido. Para desistir, saia da mesa.',
+  'The GM has already accepted your request. To give up the seat, leave the table.',
+);
+
 export const leaveTable = membershipFlow('player', backOut);
+
+// Leaving can cost money, so it is never done in a withdrawal's name.
+export const withdrawRequest = membershipFlow(
+  'player',
+  (work, state, membership) => {
+    refuseIf(membership.status === 'accepted' && ALREADY_ACCEPTED);
+    return backOut(work, state, membership);
+  },
+);
 
 export const removePlayer = membershipFlow(
   'gm',

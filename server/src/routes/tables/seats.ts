@@ -1,7 +1,11 @@
 import type {FastifyInstance} from 'fastify';
 import * as api from '@vairolar/core/api/tables/seats';
 import {acceptRequest, declineRequest} from '../../flows/seats/answer-request';
-import {leaveTable, removePlayer} from '../../flows/seats/end-seat';
+import {
+  leaveTable,
+  removePlayer,
+  withdrawRequest,
+} from '../../flows/seats/end-seat';
 import {requestSeat} from '../../flows/seats/request-seat';
 import {swipe, undoPass} from '../../flows/seats/swipe';
 import {joinWaitlist, leaveWaitlist} from '../../flows/seats/waitlist';
@@ -32,6 +36,9 @@ export const seatRoutes = async (app: FastifyInstance) => {
   );
   serve(app, api.leaveTable, ({ctx, viewer, params}) =>
     leaveTable(ctx, viewer.id, params.id),
+  );
+  serve(app, api.withdrawRequest, ({ctx, viewer, params}) =>
+    withdrawRequest(ctx, viewer.id, params.id),
   );
   serve(app, api.previewUnseating, ({ctx, viewer, params}) =>
     previewUnseating(ctx, viewer.id, params.id),

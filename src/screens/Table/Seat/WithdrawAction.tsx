@@ -1,6 +1,6 @@
 import type {Membership} from '@vairolar/core/api/tables/seats';
 import {useTranslation} from 'react-i18next';
-import {leaveTable} from '~/api/tables/seats-api';
+import {withdrawRequest} from '~/api/tables/seats-api';
 import {useConfirmation} from '~/api/use-confirmation';
 import FloatingAction from '~/component/Button/FloatingAction';
 import ConfirmSheet from '~/component/Sheets/ConfirmSheet';
@@ -10,7 +10,7 @@ type Props = {request: Membership; refresh: () => Promise<void>};
 const WithdrawAction = ({request, refresh}: Props) => {
   const {t} = useTranslation('table');
   const withdrawal = useConfirmation(
-    () => leaveTable(request.id).then(refresh),
+    () => withdrawRequest(request.id).then(refresh),
     t('withdraw.done'),
   );
 
