@@ -7,6 +7,8 @@ import {readSaved, savedKeys} from '~/store/vault';
 import {renderApp} from '../../support/app/render-app';
 import {serverEmits} from '../../support/app/server-event';
 import {testUser} from '../../support/app/test-user';
+import {heldReply} from '../data/start-data-layer';
+import {press} from '../shell/steps';
 import {messageAt, pageOf, TABLE_ID} from './messages';
 
 const HISTORY = `GET /tables/${TABLE_ID}/messages`;
@@ -97,6 +99,23 @@ test('a refused message shows why, and is resent under the same id', async () =>
   expect(await screen.findAllByLabelText('Você: Bora?, 12:00')).toHaveLength(1);
   expect(screen.queryByLabelText('Reenviar')).toBeNull();
   expect(emit.mock.calls[1]).toEqual(emit.mock.calls[0]);
+});
+
+test('a message that fails after its writer has left the chat is toasted', async () => {
+  await openChat(pageOf(0));
+  const acknowledgement = heldReply();
+  jest
+    .spyOn($socket.get(), 'emitWithAck')
+    .mockImplementation(acknowledgement.route);
+
+  type('Não vou poder ir');
+  await press('Enviar');
+  await press('Voltar');
+  acknowledgement.answer(Promise.reject(new Error('timed out')));
+
+  expect(
+    await screen.findByText('Sua mensagem não foi enviada'),
+  ).toBeOnTheScreen();
 });
 
 test('the counter counts emoji as one, and text past the limit is kept but not sent', async () => {

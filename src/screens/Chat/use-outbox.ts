@@ -1,4 +1,5 @@
 import {useStore} from '@nanostores/react';
+import {useNavigation} from '@react-navigation/native';
 import type {Message} from '@vairolar/core/api/messages/chat';
 import {t} from 'i18next';
 import {useCallback, useMemo} from 'react';
@@ -20,6 +21,7 @@ import {toast} from '~/utils/toast';
 
 /** A table's messages that the server has yet to take, and the ways to send one. */
 export const useOutbox = (tableId: string, onSent: (sent: Message) => void) => {
+  const chat = useNavigation();
   const me = useStore($me);
   const outbox = useStore($outbox);
   const sending = useStore($sending);
@@ -44,13 +46,19 @@ export const useOutbox = (tableId: string, onSent: (sent: Message) => void) => {
         removeFromOutbox([message]);
       } catch (thrown) {
         const error = toApiError(thrown);
-        // The bubble says that it failed. Only a refusal has more to tell.
+        const isUnsent = $outbox.get().some(({id}) => id === message.id);
+        // In the chat, the bubble says that it failed, and only a refusal has more to tell.
         if (error.kind === 'refused') {
           toast(error.message, {tone: 'warn'});
+        } else if (isUnsent && !chat.isFocused()) {
+          toast(t('chat:leftUnsent'), {
+            tone: 'warn',
+            detail: t('chat:leftUnsentHint'),
+          });
         }
       }
     },
-    [onSent],
+    [onSent, chat],
   );
 
   const send = (body: string) => {
