@@ -3,6 +3,11 @@ import {toApiError} from '~/api/api-error';
 import {toast} from '~/utils/toast';
 import {useLatest} from '~/utils/use-latest';
 
+export const toastFailure = (thrown: unknown) => {
+  const {kind, message} = toApiError(thrown);
+  toast(message, {tone: kind === 'offline' ? 'warn' : 'bad'});
+};
+
 /** `run` ignores presses while busy, toasts a failure, and answers whether it worked. */
 export const useAction = <Args extends unknown[]>(
   action: (...args: Args) => unknown,
@@ -22,8 +27,7 @@ export const useAction = <Args extends unknown[]>(
         await latest.current(...args);
         return true;
       } catch (thrown) {
-        const {kind, message} = toApiError(thrown);
-        toast(message, {tone: kind === 'offline' ? 'warn' : 'bad'});
+        toastFailure(thrown);
         return false;
       } finally {
         running.current = false;

@@ -1,5 +1,6 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {renderApp} from '../../support/app/render-app';
+import {heldReply} from '../data/start-data-layer';
 import {bodiesOf, press} from '../shell/steps';
 import {listOf, player, sessionOf, tableOf} from './fixtures';
 
@@ -15,6 +16,24 @@ const openTable = (table, routes = {}) =>
       'GET /gm/tables/t1': table,
       'GET /tables/t1/requests': noRequests,
       'GET /tables/t1/settled-sessions': listOf([]),
+      ...routes,
+    },
+  });
+
+const openSession = (session, attendees, routes) =>
+  renderApp({
+    screen: 'ManageSession',
+    role: 'gm',
+    language: 'en',
+    params: {tableId: 't1', sessionId: 's1'},
+    routes: {
+      'GET /tables/t1/requests': noRequests,
+      'GET /sessions/s1/attendance': {
+        table: tableOf(),
+        session: sessionOf(1, session),
+        following: 1,
+        attendees,
+      },
       ...routes,
     },
   });
@@ -94,40 +113,25 @@ test('a table cannot be closed until its refund has been read', async () => {
 
 test('a session offers only what the server lists, and a second press takes a mark off', async () => {
   const payment = {id: 'p1', amountCents: 5000, status: 'held', disputed: true};
-  const {calls} = await renderApp({
-    screen: 'ManageSession',
-    role: 'gm',
-    language: 'en',
-    params: {tableId: 't1', sessionId: 's1'},
-    routes: {
-      'GET /tables/t1/requests': noRequests,
-      'PUT /sessions/s1/attendance/ana': null,
-      'GET /sessions/s1/attendance': {
-        table: tableOf(),
-        session: sessionOf(1, {
-          started: true,
-          status: 'disputed',
-          actions: ['confirm'],
-        }),
-        following: 1,
-        attendees: [
-          {
-            player: player('Ana'),
-            status: 'absent',
-            seated: true,
-            payment,
-            actions: ['mark_attendance'],
-          },
-          {
-            player: player('Beto'),
-            status: 'unpaid',
-            unpaidAtStart: true,
-            actions: [],
-          },
-        ],
+  const {calls} = await openSession(
+    {started: true, status: 'disputed', actions: ['confirm']},
+    [
+      {
+        player: player('Ana'),
+        status: 'absent',
+        seated: true,
+        payment,
+        actions: ['mark_attendance'],
       },
-    },
-  });
+      {
+        player: player('Beto'),
+        status: 'unpaid',
+        unpaidAtStart: true,
+        actions: [],
+      },
+    ],
+    {'PUT /sessions/s1/attendance/ana': null},
+  );
 
   expect(await screen.findByText('Unpaid at the start')).toBeOnTheScreen();
   expect(screen.getByText('No longer at the table')).toBeOnTheScreen();
@@ -149,4 +153,31 @@ test('a session offers only what the server lists, and a second press takes a ma
   expect(
     await screen.findByText(/45\.00 stays held until the dispute/),
   ).toBeOnTheScreen();
+});
+
+test('marking the rest present spares an absence that is still being saved', async () => {
+  const {calls} = await openSession(
+    {started: true},
+    ['Ana', 'Beto', 'Caio'].map(name => ({
+      player: player(name),
+      status: 'paid',
+      actions: ['mark_attendance'],
+    })),
+    {'PUT /sessions/s1/attendance/ana': heldReply().route},
+  );
+  const [anaAbsent] = await screen.findAllByRole('checkbox', {name: 'Absent'});
+
+  await fireEventAsync.press(anaAbsent);
+  expect(anaAbsent).toBeChecked();
+  await press(/^Mark .*2/);
+
+  const marksOf = name =>
+    bodiesOf(calls, `PUT /sessions/s1/attendance/${name}`);
+  await waitFor(() =>
+    expect(['ana', 'beto', 'caio'].flatMap(marksOf)).toEqual([
+      {status: 'absent'},
+      {status: 'present'},
+      {status: 'present'},
+    ]),
+  );
 });

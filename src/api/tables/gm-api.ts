@@ -102,10 +102,12 @@ export const cancelSession = (sessionId: string, scope: sessions.Scope) =>
 export const runAnyway = (sessionId: string) =>
   call(sessions.runAnyway, byId(sessionId));
 
+export type Mark = 'expected' | 'present' | 'absent';
+
 export const markAttendance = (
   sessionId: string,
   userId: string,
-  status: 'expected' | 'present' | 'absent',
+  status: Mark,
 ) =>
   call(sessions.markAttendance, {
     params: {id: sessionId, userId},

@@ -28,7 +28,11 @@ const ManageSession = ({route}: ScreenProps<'ManageSession'>) => {
             <SessionHeading table={table} session={session} />
             <SessionOutlook session={session} />
             <QuorumCard table={table} session={session} />
-            <Attendees session={session} attendees={attendees} />
+            <Attendees
+              session={session}
+              attendees={attendees}
+              refresh={query.refresh}
+            />
             {session.status === 'scheduled' && !session.started && (
               <Requests table={table} query={requests} />
             )}

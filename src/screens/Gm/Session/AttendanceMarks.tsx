@@ -1,34 +1,28 @@
-import type {Attendee} from '@vairolar/core/api/tables/gm';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {markAttendance} from '~/api/tables/gm-api';
-import {useAction} from '~/api/use-action';
+import type {Mark} from '~/api/tables/gm-api';
 import Chip from '~/component/Chip';
 import {STATUS_TONES} from '~/screens/Gm/Session/status-tones';
-import {personName} from '~/utils/labels';
 
 const MARKS = ['present', 'absent'] as const;
 
-type Props = {sessionId: string; attendee: Attendee};
+type Props = {name: string; value: Mark; onChange: (mark: Mark) => void};
 
 /** Pressing the mark that is on takes it off. */
-const AttendanceMarks = ({sessionId, attendee: {player, status}}: Props) => {
+const AttendanceMarks = ({name, value, onChange}: Props) => {
   const {t} = useTranslation('gm');
-  const {run} = useAction(markAttendance);
   return (
     <View
       role="group"
-      aria-label={t('attendance.markName', {name: personName(player)})}
+      aria-label={t('attendance.markName', {name})}
       className="flex-row flex-wrap gap-2">
       {MARKS.map(mark => (
         <Chip
           key={mark}
           label={t(`attendance.statuses.${mark}`)}
           tone={STATUS_TONES[mark]}
-          selected={status === mark}
-          onPress={() =>
-            run(sessionId, player.id, status === mark ? 'expected' : mark)
-          }
+          selected={value === mark}
+          onPress={() => onChange(value === mark ? 'expected' : mark)}
         />
       ))}
     </View>

@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {Attendee, GmSession} from '@vairolar/core/api/tables/gm';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import type {Mark} from '~/api/tables/gm-api';
 import Button from '~/component/Button/Button';
 import Chip from '~/component/Chip';
 import {useLargeText} from '~/component/large-text';
@@ -14,9 +15,14 @@ import PersonLink from '~/screens/Trust/Person/PersonLink';
 import {formatInstant} from '~/utils/dates';
 import {personName} from '~/utils/labels';
 
-type Props = {session: GmSession; attendee: Attendee};
+type Props = {
+  session: GmSession;
+  attendee: Attendee;
+  mark: Mark;
+  onMark: (mark: Mark) => void;
+};
 
-const AttendeeRow = ({session, attendee}: Props) => {
+const AttendeeRow = ({session, attendee, mark, onMark}: Props) => {
   const {t} = useTranslation('gm');
   const navigation = useNavigation();
   const largeText = useLargeText();
@@ -64,7 +70,11 @@ const AttendeeRow = ({session, attendee}: Props) => {
             />
           )}
           {canMark && (
-            <AttendanceMarks sessionId={session.id} attendee={attendee} />
+            <AttendanceMarks
+              name={personName(player)}
+              value={mark}
+              onChange={onMark}
+            />
           )}
           {payment?.disputed && (
             <Button

@@ -2,31 +2,30 @@ import BeerStein from '@phosphor-icons/core/assets/regular/beer-stein.svg';
 import Checks from '@phosphor-icons/core/assets/regular/checks.svg';
 import type {Attendee, GmSession} from '@vairolar/core/api/tables/gm';
 import {useTranslation} from 'react-i18next';
-import {markAttendance} from '~/api/tables/gm-api';
-import {useAction} from '~/api/use-action';
 import Button from '~/component/Button/Button';
 import Section from '~/component/Layout/Section';
 import RowGroup from '~/component/Rows/RowGroup';
 import EmptyState from '~/component/States/EmptyState';
 import AttendeeRow from '~/screens/Gm/Session/AttendeeRow';
+import {useMarks} from '~/screens/Gm/Session/use-marks';
 
-type Props = {session: GmSession; attendees: Attendee[]};
+type Props = {
+  session: GmSession;
+  attendees: Attendee[];
+  refresh: () => Promise<void>;
+};
 
-const isUnmarked = ({status, actions}: Attendee) =>
+const isExpected = ({status, actions}: Attendee) =>
   actions.includes('mark_attendance') &&
   (status === 'paid' || status === 'accepted');
 
-const Attendees = ({session, attendees}: Props) => {
+const Attendees = ({session, attendees, refresh}: Props) => {
   const {t} = useTranslation('gm');
   const {started} = session;
   const isCancelled = session.status === 'cancelled';
-  const unmarked = attendees.filter(isUnmarked);
-  const markRest = useAction(() =>
-    Promise.all(
-      unmarked.map(({player}) =>
-        markAttendance(session.id, player.id, 'present'),
-      ),
-    ),
+  const {markOf, setMark} = useMarks(session.id, refresh);
+  const unmarked = attendees.filter(
+    attendee => isExpected(attendee) && markOf(attendee) === 'expected',
   );
 
   if (attendees.length === 0) {
@@ -52,8 +51,9 @@ const Attendees = ({session, attendees}: Props) => {
           variant="tonal"
           icon={Checks}
           label={t('attendance.markRest', {total: unmarked.length})}
-          busy={markRest.busy}
-          onPress={markRest.run}
+          onPress={() =>
+            unmarked.forEach(attendee => setMark(attendee, 'present'))
+          }
         />
       )}
       <RowGroup>
@@ -62,6 +62,8 @@ const Attendees = ({session, attendees}: Props) => {
             key={attendee.player.id}
             session={session}
             attendee={attendee}
+            mark={markOf(attendee)}
+            onMark={mark => setMark(attendee, mark)}
           />
         ))}
       </RowGroup>
