@@ -55,7 +55,8 @@ const SeatFields = ({form, edited}: FieldsProps) => {
       />
       {edited && taken > 0 && cents !== null && cents !== edited.priceCents && (
         <Banner
-          announce
+          // A field that was cleared is on its way to another price.
+          announce={price !== ''}
           tone="warn"
           text={t(`seats.${priceChange(edited.priceCents, cents)}`)}
         />
