@@ -3,6 +3,7 @@ import type {Me} from '@vairolar/core/api/accounts/accounts';
 import {$socket} from '~/api/socket';
 import {SEGMENT_SCREENS} from '~/screens/Home/segments';
 import {$me, $role, $token, type Role} from '~/store/account';
+import {$online} from '~/store/connection';
 import {$position} from '~/store/finding/position';
 import {chooseLanguage} from '~/store/language';
 import {removeSaved, savedKeys, VAULTS} from '~/store/vault';
@@ -61,7 +62,9 @@ export const remoteControl = (
   /** Leaves the stopped app as on a new phone. */
   clearData: () => {
     localStorage.clear();
+    $online.set(true);
     $position.set(null);
+    $toast.set(null);
     document.querySelector('dialog')?.close();
   },
 });

@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 import {untilLoaded} from '../support/browser/settle';
 import {shot, shotStates} from '../support/catalogue/shot';
-import {button, fill, lingering, sees, tap} from '../support/hands';
+import {button, fill, lingering, openTab, sees, tap} from '../support/hands';
 import {topCard} from '../support/steps';
 import {test} from '../support/test';
 
@@ -68,7 +68,7 @@ test('discover', async ({signIn, newUser, newTable, system}) => {
   await untilLoaded(page);
 
   await tap(page, 'Filtros');
-  await page.getByRole('tab', {name: 'Presencial'}).click();
+  await openTab(page, 'Presencial');
   await fill(page, 'Preço máximo', '40');
   await shot(page, 'filters');
   await tap(page, 'Ver mesas');

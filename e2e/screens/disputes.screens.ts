@@ -1,5 +1,6 @@
 import {openScreen} from '../support/browser/phone';
 import {shot, shotStates} from '../support/catalogue/shot';
+import {choose, tap} from '../support/hands';
 import {signOperatorIn, test} from '../support/operator';
 import {pay, seat} from '../support/server/tables';
 
@@ -52,7 +53,7 @@ test('reports', async ({signIn}) => {
 
   await openScreen(page, 'FileReport', {subject: 'question', subjectId: id});
   await shot(page, 'report');
-  await page.getByRole('radio', {name: 'Outro motivo'}).click();
-  await page.getByRole('button', {name: 'Enviar denúncia'}).click();
+  await choose(page, 'Outro motivo');
+  await tap(page, 'Enviar denúncia');
   await shot(page, 'report-refused');
 });

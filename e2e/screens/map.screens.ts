@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 import {movedBy} from '@vairolar/core/rules/geo';
 import {shot, shotStates} from '../support/catalogue/shot';
-import {button, drag, tap} from '../support/hands';
+import {button, drag, openTab, tap} from '../support/hands';
 import {test} from '../support/test';
 
 const BELO_HORIZONTE = '3106200';
@@ -53,7 +53,7 @@ test('map', async ({signIn, newUser, newTable}) => {
   await shot(page, 'panned');
 
   await shotStates(page, 'map', '/tables/map', async () => {
-    await page.getByRole('tab', {name: 'Mapa'}).click();
+    await openTab(page, 'Mapa');
     await page.getByTestId('map-circle').waitFor();
   });
 });

@@ -1,5 +1,6 @@
 import {openScreen, restartApp} from '../support/browser/phone';
 import {shot, shotStates} from '../support/catalogue/shot';
+import {tap} from '../support/hands';
 import {dateIn, pay, seat} from '../support/server/tables';
 import {test} from '../support/test';
 
@@ -34,7 +35,7 @@ test('inbox', async ({signIn, newUser, newTable, server}) => {
 test('calendar feed', async ({signIn}) => {
   const {page} = await signIn({screen: 'CalendarFeed'});
   await shot(page, 'calendar');
-  await page.getByRole('button', {name: 'Gerar novo link'}).click();
+  await tap(page, 'Gerar novo link');
   await shot(page, 'calendar-reset');
   await shotStates(page, 'calendar', '/me/calendar');
 });

@@ -2,7 +2,7 @@ import {writeFile} from 'node:fs/promises';
 import type {Page} from '@playwright/test';
 import {openScreen, restartApp} from '../support/browser/phone';
 import {shot} from '../support/catalogue/shot';
-import {tap} from '../support/hands';
+import {openTab, tap} from '../support/hands';
 import {pickPhoto, portrait, shareCard} from '../support/steps';
 import {test} from '../support/test';
 
@@ -92,7 +92,7 @@ test('cards at the limits', async ({signIn}) => {
     await page
       .getByRole('img', {name: `Cartão de ${profile.displayName}`})
       .waitFor();
-    await page.getByRole('tab', {name: 'Stories'}).click();
+    await openTab(page, 'Stories');
     await shotCard(page, `card-${name}`);
   }
 });

@@ -1,6 +1,6 @@
 import {openScreen} from '../support/browser/phone';
 import {shot, shotStates} from '../support/catalogue/shot';
-import {tap} from '../support/hands';
+import {choose, tap} from '../support/hands';
 import {pay, seat} from '../support/server/tables';
 import {test} from '../support/test';
 
@@ -29,7 +29,7 @@ test('settings and deletion', async ({openApp, newUser, newTable, server}) => {
   const app = await openApp({user: gm, screen: 'DeleteAccount'});
   await shot(app, 'deletion-needs-destination');
   await tap(app, 'Cadastrar onde receber');
-  await app.getByRole('radio', {name: 'Celular'}).click();
+  await choose(app, 'Celular');
   await app.getByRole('textbox').fill('11 90000-0001');
   await tap(app, 'Salvar');
   await app.getByRole('button', {name: 'Excluir minha conta'}).waitFor();

@@ -1,4 +1,5 @@
 import {openScreen} from '../support/browser/phone';
+import {press} from '../support/browser/presses';
 import {shot, shotStates} from '../support/catalogue/shot';
 import {button, confirmSheet, tap} from '../support/hands';
 import {pay, seat} from '../support/server/tables';
@@ -87,7 +88,7 @@ test('a table, to its group', async ({openApp, newUser, newTable, server}) => {
   await pay(player, table.sessions[0]);
   await open(table);
   await shot(page, 'member');
-  await button(page, 'Pular').first().click();
+  await press(button(page, 'Pular').first());
   await shot(page, 'skip');
 
   await server.advanceTo(table.sessions[0].startsAt, {hours: -5});

@@ -1,4 +1,5 @@
 import {openScreen} from '../support/browser/phone';
+import {press} from '../support/browser/presses';
 import {shot, shotStates} from '../support/catalogue/shot';
 import {button, choose, confirmSheet, sees, tap} from '../support/hands';
 import {pay, seat} from '../support/server/tables';
@@ -47,7 +48,7 @@ test('profile and reviews', async ({newUser, newTable, openApp, server}) => {
   await openScreen(page, 'TableDetail', params);
   await shot(page, 'table');
   await openScreen(page, 'RateGm', params);
-  await page.getByRole('radio', {name: '4 estrelas'}).click();
+  await choose(page, '4 estrelas');
   await shot(page, 'rate');
   await ana.api.post(`/tables/${table.id}/review`, {
     stars: 4,
@@ -84,9 +85,7 @@ test('questions', async ({newUser, newTable, openApp}) => {
   await tap(page, 'Responder');
   await shot(page, 'answer');
   await confirmSheet(page, 'Agora não');
-  await button(page, /^Denunciar ou bloquear/)
-    .first()
-    .click();
+  await press(button(page, /^Denunciar ou bloquear/).first());
   await shot(page, 'safety-menu');
   await tap(page, /^Denunciar o que/);
   await choose(page, 'Spam');

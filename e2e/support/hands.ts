@@ -25,6 +25,12 @@ export const tick = (area: Area, name: Name) =>
 export const choose = (area: Area, name: Name) =>
   press(area.getByRole('radio', {name}));
 
+export const openTab = (area: Area, name: Name) =>
+  press(area.getByRole('tab', {name}));
+
+export const toggle = (area: Area, name?: Name) =>
+  press(area.getByRole('switch', {name}));
+
 export const sees = (area: Area, text: Name) =>
   expect(shown(area, text).first()).toBeVisible();
 

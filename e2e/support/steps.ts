@@ -1,7 +1,7 @@
 import {writeFile} from 'node:fs/promises';
 import {expect, test, type Page} from '@playwright/test';
 import sharp from 'sharp';
-import {button, drag, fill, tap} from './hands';
+import {button, drag, fill, openTab, tap} from './hands';
 
 /** The cards under it and on their way out are hidden from screen readers. */
 export const topCard = (page: Page) => button(page, /Match (de|score) \d+/);
@@ -24,12 +24,15 @@ export const sessionRow = (page: Page, {startsAt}: {startsAt: string}) => {
   return page.getByRole('group', {name: new RegExp(`^.{3}, ${day}`)});
 };
 
-/** From Checkout to My tables. */
-export const payByPix = async (page: Page) => {
-  await tap(page, /^Pagar .* com PIX$/);
-  await expect(
+/** An approved payment leads to My tables. */
+export const expectApproval = (page: Page) =>
+  expect(
     page.getByRole('tab', {name: 'Minhas mesas', selected: true}),
   ).toBeVisible({timeout: 30_000});
+
+export const payByPix = async (page: Page) => {
+  await tap(page, /^Pagar .* com PIX$/);
+  await expectApproval(page);
 };
 
 const WIZARD = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="600" viewBox="0 0 60 60">
@@ -50,7 +53,7 @@ export const pickPhoto = async (page: Page, buffer: Buffer) => {
 
 /** Shares the profile card, and answers the PNG that reached the share sheet. */
 export const shareCard = async (page: Page, shape: 'Feed' | 'Stories') => {
-  await page.getByRole('tab', {name: shape}).click();
+  await openTab(page, shape);
   await tap(page, 'Compartilhar');
   const sheet = page.getByRole('dialog', {name: 'Compartilhar'});
   const address = await sheet.locator('img').getAttribute('src');

@@ -2,7 +2,7 @@ import {expect} from '@playwright/test';
 import {holdCalls} from '../support/browser/network';
 import {restartApp, setLanguage} from '../support/browser/phone';
 import {untilLoaded, untilStill} from '../support/browser/settle';
-import {button, drag, hold, tap} from '../support/hands';
+import {button, drag, hold, openTab, tap} from '../support/hands';
 import {swipe, topCard} from '../support/steps';
 import {test} from '../support/test';
 
@@ -93,7 +93,7 @@ test('a player drags, passes, takes it back, requests and opens a table', async 
     await card.click();
     await expect(button(page, 'Voltar')).toBeVisible();
     await tap(page, 'Pedir vaga');
-    await page.getByRole('dialog').getByRole('button', {name: /pedi/i}).click();
+    await tap(page.getByRole('dialog'), /pedi/i);
     await expect(page.getByRole('dialog')).toBeHidden();
     await tap(page, 'Voltar');
     await expect(card).toContainText('Terceira');
@@ -144,7 +144,7 @@ test('filters narrow the deck, outlast a restart and give way to a widening', as
   await expect(topCard(page)).toContainText(/No Sítio.*São Paulo3[34]\skm/);
 
   await tap(page, 'Filtros');
-  await page.getByRole('tab', {name: /^10\skm/}).click();
+  await openTab(page, /^10\skm/);
   await tap(page, 'Ver mesas');
   await expect(topCard(page)).toContainText('Pela Internet');
 
@@ -157,7 +157,7 @@ test('filters narrow the deck, outlast a restart and give way to a widening', as
   await tap(page, 'Ver mesas');
   await expect(page.getByText('Acabaram as mesas')).toBeVisible();
 
-  await restartApp(page);
+  await page.reload();
   await expect(button(page, 'Filtros, 2 ativos')).toBeVisible();
   await tap(page, /Qualquer preço\s*1 mesa/);
   await expect(topCard(page)).toContainText('Pela Internet');

@@ -14,7 +14,7 @@ test('a GM opens a table where the grid shows players, and one who saved an aler
   server,
 }) => {
   const player = await signIn(freeAt(17));
-  await player.page.getByRole('button', {name: 'Me avise'}).click();
+  await tap(player.page, 'Me avise quando abrir');
   await player.page.getByRole('button', {name: 'Alerta ativo'}).waitFor();
   const [other] = await Promise.all(
     [17, 17, 17, 17, 17, 17, 2, 2].map(slot => newUser(freeAt(slot))),
@@ -25,13 +25,13 @@ test('a GM opens a table where the grid shows players, and one who saved an aler
   await fill(gm.page, 'Nome da mesa', 'O Sino Rachado');
   await fill(gm.page, /link/i, 'https://example.com/sala');
   await expect(cell('Segunda à noite: menos de 5')).toBeVisible();
-  await cell('Sábado à noite: 7 jogadores').click();
-  await gm.page.getByRole('button', {name: 'Abrir mesa'}).click();
+  await choose(gm.page, 'Sábado à noite: 7 jogadores');
+  await tap(gm.page, 'Abrir mesa');
   const deck = async () => (await other.api.get('/deck')).items;
   await expect.poll(deck).toMatchObject([{score: 100, slots: [17]}]);
 
   await server.advanceClock({minutes: 1});
-  await player.page.getByRole('button', {name: 'Avisos, 1 não lido'}).click();
+  await tap(player.page, 'Avisos, 1 não lido');
   await player.page
     .getByRole('button', {name: /O Sino Rachado/})
     .first()

@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import {cutCalls} from '../support/browser/network';
-import {openScreen, restartApp} from '../support/browser/phone';
+import {openScreen} from '../support/browser/phone';
 import {
   button,
   choose,
@@ -11,6 +11,7 @@ import {
   sees,
   shown,
   tap,
+  tick,
 } from '../support/hands';
 import {dateIn, pay, seat} from '../support/server/tables';
 import {test} from '../support/test';
@@ -52,7 +53,7 @@ test('a GM opens an in-person campaign through errors, a lost connection and a r
   await tap(page, 'Abrir mesa');
   await sees(page, 'Você está offline');
   await reconnect();
-  await restartApp(page);
+  await page.reload();
   await tap(page, 'Nova mesa');
   await expect(field(page, 'Endereço')).toHaveValue('Sítio Exemplo, s/n');
   await tap(page, 'Abrir mesa');
@@ -72,7 +73,7 @@ test('a GM opens an in-person campaign through errors, a lost connection and a r
     'href',
     `${server.url}/t/${id}`,
   );
-  await page.getByRole('dialog').getByRole('button', {name: 'Fechar'}).click();
+  await tap(page.getByRole('dialog'), 'Fechar');
 
   await tap(page, 'Adicionar sessões');
   await tap(page, 'Marcar 4 sessões');
@@ -146,7 +147,7 @@ test('a GM runs a paid campaign from its first request to its close', async ({
   const marks = page.getByRole('group', {name: 'Presença de Beto'});
   const chosenMark = marks.getByRole('checkbox', {checked: true});
   await expect(chosenMark).toHaveText('Presente');
-  await marks.getByRole('checkbox', {name: 'Faltou'}).click();
+  await tick(marks, 'Faltou');
   await expect(chosenMark).toHaveText('Faltou');
   await tap(page, 'Reembolsar Beto');
   await confirmSheet(page, /Reembolsar R\$\s50,00/);

@@ -5,6 +5,7 @@ import {
   choose,
   confirmSheet,
   fill,
+  openTab,
   pick,
   sees,
   tap,
@@ -76,7 +77,7 @@ test('the main job: a player finds a table and pays by PIX, and the GM gets the 
 
   await test.step('the GM switches role and opens a paid table', async () => {
     await tap(gm, 'Menu');
-    await gm.getByRole('tab', {name: 'Mestre'}).click();
+    await openTab(gm, 'Mestre');
     await tap(gm, 'Nova mesa');
     await fill(gm, 'Nome da mesa', TITLE);
     await choose(gm, 'Presencial');

@@ -1,7 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import {movedBy} from '@vairolar/core/rules/geo';
 import {untilStill} from '../support/browser/settle';
-import {button, drag, tap} from '../support/hands';
+import {button, drag, openTab, tap} from '../support/hands';
 import {test} from '../support/test';
 
 const CURITIBA = {cityId: '4106902'};
@@ -17,7 +17,7 @@ test('acceptance 4: with location denied, the map centres on the profile city an
 }) => {
   const {page, me} = await signIn({profile: CURITIBA});
   const asked = page.waitForRequest(/\/tables\/map/);
-  await page.getByRole('tab', {name: 'Mapa'}).click();
+  await openTab(page, 'Mapa');
 
   await expect(page.getByText('Libere sua localização')).toBeVisible();
   expect((await asked).url()).toContain(

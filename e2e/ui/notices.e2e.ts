@@ -84,7 +84,7 @@ test('the calendar link is copied, works, and stops working when reset', async (
   const {page} = gm;
   const table = await newTable(gm);
   const copyLink = async () => {
-    await page.getByRole('button', {name: 'Copiar link'}).click();
+    await tap(page, 'Copiar link');
     return page.evaluate(() => navigator.clipboard.readText());
   };
   await openScreen(page, 'CalendarFeed');
@@ -92,8 +92,8 @@ test('the calendar link is copied, works, and stops working when reset', async (
   const link = await copyLink();
   expect(await (await fetch(link)).text()).toContain(table.sessions[0].id);
 
-  await page.getByRole('button', {name: 'Gerar novo link'}).click();
-  await page.getByRole('button', {name: 'Trocar o link'}).click();
+  await tap(page, 'Gerar novo link');
+  await tap(page, 'Trocar o link');
   await expect(page.getByText('Link novo pronto')).toBeVisible();
 
   expect((await fetch(link)).status).toBe(404);

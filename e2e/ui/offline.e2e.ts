@@ -2,7 +2,7 @@ import {expect, type Page} from '@playwright/test';
 import {cutCalls} from '../support/browser/network';
 import {openScreen} from '../support/browser/phone';
 import {untilLoaded} from '../support/browser/settle';
-import {button} from '../support/hands';
+import {button, openTab} from '../support/hands';
 import {seat} from '../support/server/tables';
 import {swipe, topCard} from '../support/steps';
 import {test} from '../support/test';
@@ -39,7 +39,7 @@ test('swipes made offline outlast a restart and go out once, in order, past a re
   const answered = watchAnsweredSwipes(page);
   const mapRow = button(page, /Última Vaga.*km/);
   await expect(mapRow).toBeVisible();
-  await page.getByRole('tab', {name: 'Descobrir'}).click();
+  await openTab(page, 'Descobrir');
   await expect(topCard(page)).toContainText('Última Vaga');
   await untilLoaded(page);
 
@@ -59,7 +59,7 @@ test('swipes made offline outlast a restart and go out once, in order, past a re
   await expect(
     page.getByText(/Última atualização há.*3 escolhas na fila/),
   ).toBeVisible();
-  await page.getByRole('tab', {name: 'Mapa'}).click();
+  await openTab(page, 'Mapa');
   await expect(mapRow).toBeVisible();
   await expect(page.getByText(/Última atualização há/)).toBeVisible();
 

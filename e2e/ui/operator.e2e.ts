@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {choose} from '../support/hands';
+import {choose, tap} from '../support/hands';
 import {signOperatorIn, test} from '../support/operator';
 import {pay, seat} from '../support/server/tables';
 
@@ -27,12 +27,12 @@ test('a dispute is settled each way', async ({
   const phone = await openApp({user: ana, screen: 'ReportProblem', params});
   await choose(phone, 'Acabou muito antes');
   await phone.getByLabel('Conte o que aconteceu').fill('Caí aos dez minutos');
-  await phone.getByRole('button', {name: 'Contestar pagamento'}).click();
+  await tap(phone, 'Contestar pagamento');
   await expect(phone.getByText('Congelado', {exact: true})).toBeVisible();
 
   const gmPhone = await openApp({user: gm, screen: 'DisputeCase', params});
   await gmPhone.getByLabel('Sua versão').fill('A sala travou para ela');
-  await gmPhone.getByRole('button', {name: 'Enviar resposta'}).click();
+  await tap(gmPhone, 'Enviar resposta');
   await expect(phone.getByText('A sala travou para ela')).toBeVisible();
 
   await signOperatorIn(desk, server);
@@ -72,7 +72,7 @@ test("a report leads to the operator's action", async ({
     params: {subject: 'table', subjectId: table.id},
   });
   await choose(page, 'Golpe');
-  await page.getByRole('button', {name: 'Enviar denúncia'}).click();
+  await tap(page, 'Enviar denúncia');
   await expect(page.getByText('Denúncia enviada')).toBeVisible();
 
   await signOperatorIn(desk, server);

@@ -3,6 +3,7 @@ import {TEST_CARDS} from '../../dev/server/provider/fake-provider';
 import {openScreen, restartApp} from '../support/browser/phone';
 import {choose, tap} from '../support/hands';
 import {seat} from '../support/server/tables';
+import {expectApproval} from '../support/steps';
 import {test} from '../support/test';
 
 const copyPixCode = async (page: Page) => {
@@ -10,11 +11,6 @@ const copyPixCode = async (page: Page) => {
   await tap(page, 'Copiar código PIX');
   return page.evaluate(() => navigator.clipboard.readText());
 };
-
-const expectApproval = (page: Page) =>
-  expect(
-    page.getByRole('tab', {name: 'Minhas mesas', selected: true}),
-  ).toBeVisible();
 
 test('a PIX is resumed after a restart, expires, and is paid at the second try', async ({
   signIn,

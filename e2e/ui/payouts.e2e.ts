@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
-import {openScreen, restartApp} from '../support/browser/phone';
-import {choose, sees, tap} from '../support/hands';
+import {openScreen} from '../support/browser/phone';
+import {choose, sees, tap, toggle} from '../support/hands';
 import {earn} from '../support/server/tables';
 import {test} from '../support/test';
 
@@ -57,7 +57,7 @@ test('a GM withdraws by PIX, then in USDT, and shares the statement (acceptance 
     await tap(page, 'Salvar');
     await sees(page, 'Confirme que é você');
 
-    await restartApp(page);
+    await page.reload();
     await openScreen(page, 'Payouts');
     await tap(page, /PIX · Celular/);
     await page.getByRole('textbox').fill(await server.nextCode(gm.email));
@@ -70,7 +70,7 @@ test('a GM withdraws by PIX, then in USDT, and shares the statement (acceptance 
     await sees(page, 'Na fila');
     await server.advanceClock({hours: 24});
     await sees(page, /10,953406 USDT, a R\$\s5,4321 cada/);
-    await page.getByRole('switch').click();
+    await toggle(page);
     await expect(page.getByRole('switch')).toBeChecked();
   });
 

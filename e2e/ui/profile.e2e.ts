@@ -1,7 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import sharp from 'sharp';
 import {openScreen} from '../support/browser/phone';
-import {choose, sees, tap, tick} from '../support/hands';
+import {choose, openTab, sees, tap, tick, toggle} from '../support/hands';
 import {pay, seat} from '../support/server/tables';
 import {pickPhoto, portrait, shareCard} from '../support/steps';
 import {test} from '../support/test';
@@ -131,13 +131,13 @@ test('settings are saved, data is exported, and a blocked deletion goes through 
   const membership = await seat(gm, player, table);
   await pay(player, table.sessions[0]);
 
-  await page.getByRole('switch', {name: /^Lembretes/}).click();
-  await page.getByRole('tab', {name: 'English'}).click();
+  await toggle(page, /^Lembretes/);
+  await openTab(page, 'English');
   await sees(page, 'Privacy and help');
   await expect
     .poll(() => api.get('/me'))
     .toMatchObject({language: 'en', mutedTopics: ['reminders']});
-  await page.getByRole('tab', {name: 'Português'}).click();
+  await openTab(page, 'Português');
 
   await tap(page, /^Exportar meus dados/);
   const file = JSON.parse((await page.locator('dialog pre').textContent())!);
@@ -145,7 +145,7 @@ test('settings are saved, data is exported, and a blocked deletion goes through 
     account: {email: player.email},
     payments: [{amountCents: 3000}],
   });
-  await page.locator('dialog').getByRole('button', {name: 'Fechar'}).click();
+  await tap(page.locator('dialog'), 'Fechar');
 
   await tap(page, 'Excluir conta');
   await sees(page, 'Ainda não dá para excluir');

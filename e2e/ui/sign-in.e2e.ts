@@ -1,5 +1,4 @@
 import {expect} from '@playwright/test';
-import {restartApp} from '../support/browser/phone';
 import {button, choose, field, fill, tap, tick} from '../support/hands';
 import {test} from '../support/test';
 
@@ -16,7 +15,7 @@ test('a newcomer signs in by code and fills in a profile, across restarts', asyn
   await field(page, 'Código').waitFor();
   const code = await server.nextCode(email);
 
-  await restartApp(page);
+  await page.reload();
   await fill(page, 'Código', code === '000000' ? '111111' : '000000');
   await expect(page.getByRole('alert')).toContainText(/código/i);
   await fill(page, 'Código', code);

@@ -8,6 +8,7 @@ import {
   longPress,
   sees,
   tap,
+  toggle,
 } from '../support/hands';
 import {say} from '../support/server/chat';
 import {pay, seat} from '../support/server/tables';
@@ -34,7 +35,7 @@ test('a question goes from Table detail to the dashboard, and its answer to the 
   await tap(gm.page, /^1 pergunta sem resposta/);
   await tap(gm.page, 'Responder');
   await gm.page.getByLabel('Sua resposta').fill('Não, eu levo as fichas.');
-  await gm.page.getByRole('switch', {name: /^Publicar para todos/}).click();
+  await toggle(gm.page, /^Publicar para todos/);
   await confirmSheet(gm.page, 'Responder e publicar');
 
   await sees(page, 'Não, eu levo as fichas.');

@@ -1,6 +1,6 @@
 import {en} from '~/data/texts/en';
 import {pt} from '~/data/texts/pt';
-import {chooseLanguage} from '~/store/language';
+import {$language, chooseLanguage} from '~/store/language';
 import {
   formatDuration,
   formatInstant,
@@ -24,6 +24,24 @@ const keysOf = (texts: object, prefix = ''): string[] =>
 test('every text exists in both languages, with the same values in it', () => {
   expect(keysOf(en).sort()).toEqual(keysOf(pt).sort());
 });
+
+test.each([
+  ['en-GB', 'en'],
+  ['pt-BR', 'pt'],
+  ['es-AR', 'pt'],
+])(
+  'until a language is chosen, a phone in %s gets %s',
+  async (locale, language) => {
+    await startDataLayer();
+    jest
+      .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
+      .mockReturnValueOnce({locale});
+
+    chooseLanguage(null);
+
+    expect($language.get()).toBe(language);
+  },
+);
 
 describe('in Portuguese', () => {
   const start = '2027-01-16T01:00:00Z';

@@ -104,7 +104,7 @@ const startApp = async (page: Page) => {
   await untilStarted(page);
 };
 
-/** The app reads all that it saved again. It costs a tenth of a reload, which also loads its code anew. */
+/** Far cheaper than a reload, but modules keep their state, so it cannot prove that an atom is saved. */
 export const restartApp = async (page: Page, {keepCache = true} = {}) => {
   await stopApp(page);
   if (!keepCache) {

@@ -8,7 +8,9 @@ export const watchPresses = (page: Page) =>
       addEventListener(name, event => heed(event.target as Element), true);
 
     listen('pointerdown', target => {
-      window.unfinishedPress = target.closest('[role]');
+      window.unfinishedPress = target.closest(
+        '[role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]',
+      );
     });
     listen('click', target => {
       if (window.unfinishedPress?.contains(target)) {

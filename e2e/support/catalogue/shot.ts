@@ -165,9 +165,9 @@ export const shotStates = async (
 
   release();
   await shot(page, `${name}-error`);
-  stopFailing();
 
   const reconnect = await cutCalls(page, call);
+  stopFailing();
   await press(button(page, 'Tentar de novo').first());
   await untilLoaded(page);
   await page.context().setOffline(true);
