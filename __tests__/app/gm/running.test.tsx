@@ -1,6 +1,5 @@
 import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {renderApp} from '../../support/app/render-app';
-import {heldReply} from '../data/start-data-layer';
 import {bodiesOf, press} from '../shell/steps';
 import {listOf, player, sessionOf, tableOf} from './fixtures';
 
@@ -155,7 +154,7 @@ test('a session offers only what the server lists, and a second press takes a ma
   ).toBeOnTheScreen();
 });
 
-test('marking the rest present spares an absence that is still being saved', async () => {
+test('marking the rest present spares an absence that the list does not show yet', async () => {
   const {calls} = await openSession(
     {started: true},
     ['Ana', 'Beto', 'Caio'].map(name => ({
@@ -163,7 +162,7 @@ test('marking the rest present spares an absence that is still being saved', asy
       status: 'paid',
       actions: ['mark_attendance'],
     })),
-    {'PUT /sessions/s1/attendance/ana': heldReply().route},
+    {'PUT /sessions/s1/attendance/ana': null},
   );
   const [anaAbsent] = await screen.findAllByRole('checkbox', {name: 'Absent'});
 
@@ -179,5 +178,9 @@ test('marking the rest present spares an absence that is still being saved', asy
       {status: 'present'},
       {status: 'present'},
     ]),
+  );
+  // The other two are refused, and their marks go.
+  await waitFor(() =>
+    expect(screen.getAllByRole('checkbox', {checked: true})).toHaveLength(1),
   );
 });

@@ -28,11 +28,7 @@ const ManageSession = ({route}: ScreenProps<'ManageSession'>) => {
             <SessionHeading table={table} session={session} />
             <SessionOutlook session={session} />
             <QuorumCard table={table} session={session} />
-            <Attendees
-              session={session}
-              attendees={attendees}
-              refresh={query.refresh}
-            />
+            <Attendees session={session} attendees={attendees} />
             {session.status === 'scheduled' && !session.started && (
               <Requests table={table} query={requests} />
             )}

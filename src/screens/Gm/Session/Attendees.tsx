@@ -9,21 +9,17 @@ import EmptyState from '~/component/States/EmptyState';
 import AttendeeRow from '~/screens/Gm/Session/AttendeeRow';
 import {useMarks} from '~/screens/Gm/Session/use-marks';
 
-type Props = {
-  session: GmSession;
-  attendees: Attendee[];
-  refresh: () => Promise<void>;
-};
+type Props = {session: GmSession; attendees: Attendee[]};
 
 const isExpected = ({status, actions}: Attendee) =>
   actions.includes('mark_attendance') &&
   (status === 'paid' || status === 'accepted');
 
-const Attendees = ({session, attendees, refresh}: Props) => {
+const Attendees = ({session, attendees}: Props) => {
   const {t} = useTranslation('gm');
   const {started} = session;
   const isCancelled = session.status === 'cancelled';
-  const {markOf, setMark} = useMarks(session.id, refresh);
+  const {markOf, setMark} = useMarks(session.id);
   const unmarked = attendees.filter(
     attendee => isExpected(attendee) && markOf(attendee) === 'expected',
   );
