@@ -89,8 +89,11 @@ export const call = async <E extends Endpoint>(
   if (token && response.status === 401) {
     forgetAccount();
   }
-  // A conflict means that the screen offered something that no longer holds.
-  if (refreshes && (!error || response.status === 409)) {
+  // A conflict means that the screen is out of date, and a server's error may come after the write.
+  if (
+    refreshes &&
+    (!error || response.status === 409 || response.status >= 500)
+  ) {
     refreshQueries();
   }
   if (error) {

@@ -68,7 +68,7 @@ test('a withdrawal whose reply is lost keeps its id until the history shows it, 
 
   routes['POST /payouts'] = ({body}) => {
     routes['GET /payouts'] = {items: [{...failed, ...body}], next: null};
-    return LOST_REPLY;
+    return new Response('Bad gateway', {status: 502});
   };
   await press('Confirmar saque');
   await screen.findByText(/50,00 solicitado/);

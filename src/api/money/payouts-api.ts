@@ -26,16 +26,15 @@ export const saveWallet = (body: Partial<wallet.WalletChange>) =>
 export const requestDestinationCode = () =>
   call(wallet.requestDestinationCode, {}, {quiet: true});
 
-/** `onDone` also runs when the reply was lost and the history shows the payout. */
 export const useWithdraw = (
   history: payouts.Payout[] | undefined,
   onDone: (payout: payouts.Payout) => void,
 ) => {
   const send = useSendOnce(
     (body: payouts.Withdrawal) => call(payouts.withdraw, {body}),
-    {among: history, onFound: onDone},
+    {stored: history, onDone},
   );
-  return (amountCents: number) => send({amountCents}).then(onDone);
+  return (amountCents: number) => send({amountCents});
 };
 
 export const shareStatement = async (month: string) => {

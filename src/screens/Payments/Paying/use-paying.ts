@@ -21,7 +21,7 @@ export const usePaying = ({tableId, sessionId}: Routes['Checkout']) => {
   const payment = useWatchedPayment(charge);
   const now = useNow(5000);
 
-  const pay = useSendOnce(startPayment, {among: charge && [charge]});
+  const pay = useSendOnce(startPayment, {stored: charge && [charge]});
   const start = useAction(async (order: PaymentOrder) => {
     setCharge(await pay(order));
     setSwitching(false);
