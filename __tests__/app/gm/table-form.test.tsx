@@ -131,6 +131,7 @@ test('a move shows where the following sessions land', async () => {
   await press('Remarcar 2 sessões');
 
   expect(await sent(calls, 'POST /sessions/s1/move')).toEqual({
+    fromDate: '2099-01-09',
     date: '2099-01-11',
     time: '19:00',
     durationMin: 180,

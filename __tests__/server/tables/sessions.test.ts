@@ -157,3 +157,21 @@ test('cancelling refunds everyone in full, for one session or all that follow', 
     Array(4).fill('cancelled'),
   );
 });
+
+test('those that follow are not shifted from a date that the session has left', async () => {
+  const {gm, sessions} = await campaign(world, {
+    schedule: {firstDate: '2027-01-15'},
+  });
+  const move = scope =>
+    gm.post(`/sessions/${sessions[0].id}/move`, {
+      fromDate: '2027-01-15',
+      date: '2027-01-16',
+      time: '19:00',
+      scope,
+    });
+  await move('one');
+
+  await expect(move('following')).rejects.toMatchObject({
+    code: 'already_moved',
+  });
+});

@@ -95,6 +95,8 @@ export const moveSession = endpoint({
     time: clockTime,
     durationMin: v.optional(durationMin),
     scope,
+    /** The session's date as the GM saw it, from which those that follow are shifted. */
+    fromDate: v.optional(calendarDate),
   }),
 });
 export type Move = v.InferOutput<typeof moveSession.body>;

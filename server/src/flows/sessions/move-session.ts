@@ -6,7 +6,7 @@ import {anyOf} from '../../db/any-of';
 import type {Work} from '../../db/transaction';
 import {aboutSession, tell} from '../../notices/tell';
 import {sessionsInScope} from '../../rules/money/refunds';
-import {refuseIf} from '../../rules/refusal';
+import {reason, refuseIf} from '../../rules/refusal';
 import {TIME_TAKEN} from '../../rules/tables/session-reasons';
 import {
   endOf,
@@ -20,6 +20,13 @@ import {allowFreeSkip} from '../../steps/payments/allow-free-skip';
 import {actOnSession} from '../../steps/sessions/act-on-session';
 import {requireSchedulable} from '../../steps/sessions/schedule-sessions';
 import {logSessionChanges} from '../../steps/sessions/update-session';
+
+const ALREADY_MOVED = reason(
+  409,
+  'already_moved',
+  'Esta sessão já foi remarcada. Volte e confira as datas.',
+  'This session has already been moved. Go back and check the dates.',
+);
 
 type Shift = {session: Session; startsAt: Date; durationMin: number};
 
@@ -102,6 +109,12 @@ export const moveSession = (
     {action: 'move', userId, sessionId},
     async (work, state, session) => {
       const {timeZone} = state.table;
+      const date = dateIn(session.startsAt, timeZone);
+      refuseIf(
+        move.scope === 'following' &&
+          (move.fromDate ?? date) !== date &&
+          ALREADY_MOVED,
+      );
       requireSchedulable(
         instantAt(move.date, move.time, timeZone),
         work.now,

@@ -25,8 +25,10 @@ type Props = {table: TableDetail; session: sessions.Session};
 const MoveSessionForm = ({table, session}: Props) => {
   const {t} = useTranslation('tableForm');
   const finish = useFinish();
+  const start = wallClockOf(session);
   const old: Required<sessions.Move> = {
-    ...wallClockOf(session),
+    ...start,
+    fromDate: start.date,
     durationMin: session.durationMin,
     scope: 'one',
   };
