@@ -27,12 +27,15 @@ test("a dispute freezes the session's money for as long as it is open", async ()
   });
 });
 
-test('repeating a dispute makes one, and tells the GM once', async () => {
+test('repeating a dispute makes one and tells the GM once, and other words are refused', async () => {
   const {gm, player} = await endedSession(world);
 
   const [first, second] = await Promise.all([dispute(player), dispute(player)]);
 
   expect(second.id).toBe(first.id);
+  await expect(
+    dispute(player, 'E ainda começou atrasada.'),
+  ).rejects.toMatchObject({code: 'already_disputed'});
   expect(await gm.notices('dispute_opened')).toMatchObject([
     {screen: 'dispute', paymentId: player.payment.id},
   ]);
