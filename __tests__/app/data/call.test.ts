@@ -86,6 +86,15 @@ test("signing out, even offline, wipes the account's data and keeps the phone's"
   expect($languageChoice.get()).toBe('en');
 });
 
+test('a sign-out that ends late spares the next account', async () => {
+  await startDataLayer();
+  const leaving = signOut();
+  $token.set('second-token');
+  await leaving;
+
+  expect($token.get()).toBe('second-token');
+});
+
 test('the cache drops its oldest replies, and nothing else', async () => {
   const {device} = await startDataLayer();
   for (let id = 0; id < 100; id++) {

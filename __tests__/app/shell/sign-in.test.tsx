@@ -45,6 +45,19 @@ test('a bad address and a wrong code are each explained under their field', asyn
   expect(await screen.findByRole('alert')).toHaveTextContent('Código errado.');
 });
 
+test('after too many codes, the last one can still be typed', async () => {
+  const tooMany = Response.json(
+    {code: 'too_many_codes', message: 'Use o último.'},
+    {status: 429},
+  );
+  await renderApp({me: null, routes: {...routes, 'POST /auth/code': tooMany}});
+  await askForCode();
+  expect(screen.getByText('Use o último.')).toBeOnTheScreen();
+  await type('Código', '012345');
+
+  expect(await screen.findByRole('tab', {name: 'Descobrir'})).toBeSelected();
+});
+
 test('an app killed while its user reads the mail reopens on the code screen', async () => {
   await renderApp({me: null, routes});
   await askForCode();

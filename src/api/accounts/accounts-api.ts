@@ -9,8 +9,11 @@ import {refreshQueries} from '~/store/connection';
 import {runtime} from '~/store/runtime';
 import type {PickedImage} from '~/types/device';
 
-export const sendCode = async (email: string) => {
-  await call(accounts.requestCode, {body: {email}});
+export const sendCode = async (
+  email: string,
+  onFailure?: (error: unknown) => void,
+) => {
+  await call(accounts.requestCode, {body: {email}}).catch(onFailure);
   $signIn.set({email, codeSentAt: serverNow()});
 };
 
@@ -27,6 +30,7 @@ const wasOvertaken = (error: unknown) =>
 
 /** Leaving this phone works offline too. Leaving every phone needs the server. */
 export const signOut = async ({everywhere = false} = {}) => {
+  const token = $token.get();
   try {
     await call(accounts.signOut, {body: {everywhere}}, {quiet: true});
   } catch (error) {
@@ -34,7 +38,10 @@ export const signOut = async ({everywhere = false} = {}) => {
       throw error;
     }
   }
-  forgetAccount();
+  // Someone else may be signing in by the time a lost call gives up.
+  if ($token.get() === token) {
+    forgetAccount();
+  }
 };
 
 export const saveProfile = async (body: accounts.ProfileForm) =>

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sendCode} from '~/api/accounts/accounts-api';
+import {goOnWithLastCode} from '~/api/accounts/go-on-with-last-code';
 import {useForm} from '~/api/use-form';
 import FloatingAction from '~/component/Button/FloatingAction';
 import TextField from '~/component/Inputs/TextField';
@@ -23,7 +24,7 @@ const SignIn = () => {
   const form = useForm(
     requestCode.body,
     {email: $signIn.get().email},
-    {onSubmit: ({email}) => sendCode(email)},
+    {onSubmit: ({email}) => sendCode(email, goOnWithLastCode)},
   );
 
   return (

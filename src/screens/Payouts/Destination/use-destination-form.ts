@@ -1,4 +1,5 @@
 import {walletChange, type Wallet} from '@vairolar/core/api/money/wallet';
+import {goOnWithLastCode} from '~/api/accounts/go-on-with-last-code';
 import {ApiError} from '~/api/api-error';
 import {requestDestinationCode, saveWallet} from '~/api/money/payouts-api';
 import {useForm} from '~/api/use-form';
@@ -31,7 +32,7 @@ export const useDestinationForm = (wallet: Wallet, onSaved: () => void) =>
           if (!(error instanceof ApiError && error.code === 'code_needed')) {
             throw error;
           }
-          await requestDestinationCode();
+          await requestDestinationCode().catch(goOnWithLastCode);
           $pendingChange.set(change);
         }
       },
