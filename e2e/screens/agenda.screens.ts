@@ -1,7 +1,8 @@
 import {cutCalls} from '../support/browser/network';
 import {openScreen, restartApp} from '../support/browser/phone';
 import {untilLoaded} from '../support/browser/settle';
-import {shot, shotStates} from '../support/catalogue/shot';
+import {shot} from '../support/catalogue/shot';
+import {shotStates} from '../support/catalogue/states';
 import {sees, tap} from '../support/hands';
 import {dateIn, pay, seat} from '../support/server/tables';
 import {test} from '../support/test';

@@ -1,7 +1,8 @@
 import {expect} from '@playwright/test';
 import {layCable} from '../support/browser/cable';
 import {openScreen} from '../support/browser/phone';
-import {shot, shotStates} from '../support/catalogue/shot';
+import {shot} from '../support/catalogue/shot';
+import {shotStates} from '../support/catalogue/states';
 import {confirmSheet, tap} from '../support/hands';
 import {say} from '../support/server/chat';
 import {seat} from '../support/server/tables';

@@ -1,6 +1,7 @@
 import {expect} from '@playwright/test';
 import {untilLoaded} from '../support/browser/settle';
-import {shot, shotStates} from '../support/catalogue/shot';
+import {shot} from '../support/catalogue/shot';
+import {shotStates} from '../support/catalogue/states';
 import {button, fill, lingering, openTab, sees, tap} from '../support/hands';
 import {topCard} from '../support/steps';
 import {test} from '../support/test';

@@ -1,5 +1,6 @@
 import {openScreen} from '../support/browser/phone';
-import {shot, shotStates} from '../support/catalogue/shot';
+import {shot} from '../support/catalogue/shot';
+import {shotUsualStates} from '../support/catalogue/states';
 import {choose, tap} from '../support/hands';
 import {signOperatorIn, test} from '../support/operator';
 import {pay, seat} from '../support/server/tables';
@@ -41,7 +42,7 @@ test('a dispute, from both sides', async ({desk, server, signIn, newTable}) => {
     .fill('Os dois concordam que a sessão mal começou.');
   await desk.getByRole('button', {name: 'Não aconteceu'}).click();
   await payer.page.getByText('Reembolso aprovado').waitFor();
-  await shotStates(payer.page, 'case', /\/dispute$/);
+  await shotUsualStates(payer.page, 'case', /\/dispute$/);
   await openScreen(payer.page, 'DisputeCase', params);
   await shot(payer.page, 'case-decided');
 });

@@ -1,5 +1,6 @@
 import {openScreen} from '../support/browser/phone';
-import {shot, shotStates} from '../support/catalogue/shot';
+import {shot} from '../support/catalogue/shot';
+import {shotUsualStates} from '../support/catalogue/states';
 import {button, tap} from '../support/hands';
 import {test} from '../support/test';
 
@@ -35,5 +36,5 @@ test('saved alerts', async ({signIn, newUser, newTable}) => {
   });
   await openScreen(page, 'SavedAlerts');
   await shot(page, 'alerts');
-  await shotStates(page, 'alerts', '/alerts');
+  await shotUsualStates(page, 'alerts', '/alerts');
 });

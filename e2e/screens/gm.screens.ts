@@ -1,5 +1,6 @@
 import {openScreen} from '../support/browser/phone';
-import {shot, shotStates} from '../support/catalogue/shot';
+import {shot} from '../support/catalogue/shot';
+import {shotStates, shotUsualStates} from '../support/catalogue/states';
 import {confirmSheet, tap} from '../support/hands';
 import {dateIn, pay, seat} from '../support/server/tables';
 import {test} from '../support/test';
@@ -17,10 +18,10 @@ test('a first visit', async ({signIn, newTable}) => {
   const {id: tableId, sessions} = await newTable(gm, {unlisted: true});
   await openScreen(page, 'ManageSession', {tableId, sessionId: sessions[0].id});
   await shot(page, 'session-empty');
-  await shotStates(page, 'session', /attendance/);
+  await shotUsualStates(page, 'session', /attendance/);
   await openScreen(page, 'ManageTable', {tableId});
   await shot(page, 'table-empty');
-  await shotStates(page, 'table', `/gm/tables/${tableId}`);
+  await shotUsualStates(page, 'table', `/gm/tables/${tableId}`);
 });
 
 test('a busy week', async ({openApp, newUser, newTable, server}) => {

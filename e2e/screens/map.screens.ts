@@ -1,6 +1,7 @@
 import {expect} from '@playwright/test';
 import {movedBy} from '@vairolar/core/rules/geo';
-import {shot, shotStates} from '../support/catalogue/shot';
+import {shot} from '../support/catalogue/shot';
+import {shotStates} from '../support/catalogue/states';
 import {button, drag, openTab, tap} from '../support/hands';
 import {test} from '../support/test';
 

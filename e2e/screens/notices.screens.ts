@@ -1,5 +1,6 @@
 import {openScreen, restartApp} from '../support/browser/phone';
-import {shot, shotStates} from '../support/catalogue/shot';
+import {shot} from '../support/catalogue/shot';
+import {shotUsualStates} from '../support/catalogue/states';
 import {tap} from '../support/hands';
 import {dateIn, pay, seat} from '../support/server/tables';
 import {test} from '../support/test';
@@ -8,7 +9,7 @@ test('inbox', async ({signIn, newUser, newTable, server}) => {
   const player = await signIn({screen: 'Inbox'});
   const {page} = player;
   await shot(page, 'inbox-empty');
-  await shotStates(page, 'inbox', '/notices');
+  await shotUsualStates(page, 'inbox', '/notices');
 
   await openScreen(page, 'Home');
   const gm = await newUser();
@@ -37,5 +38,5 @@ test('calendar feed', async ({signIn}) => {
   await shot(page, 'calendar');
   await tap(page, 'Gerar novo link');
   await shot(page, 'calendar-reset');
-  await shotStates(page, 'calendar', '/me/calendar');
+  await shotUsualStates(page, 'calendar', '/me/calendar');
 });

@@ -2,7 +2,8 @@ import {choose, lingering, sees, tap} from '../support/hands';
 import {expect} from '@playwright/test';
 import {TEST_CARDS} from '../../dev/server/provider/fake-provider';
 import {openScreen, restartApp} from '../support/browser/phone';
-import {shot, shotStates} from '../support/catalogue/shot';
+import {shot} from '../support/catalogue/shot';
+import {shotStates, shotUsualStates} from '../support/catalogue/states';
 import {seat} from '../support/server/tables';
 import {test} from '../support/test';
 
@@ -148,7 +149,8 @@ test('payment history', async ({signIn, newUser, newTable, server}) => {
   await server.api.post('/dev/provider', {outcome: 'silent', refunds: 'done'});
   await charge(skipped);
 
-  await shotStates(page, 'history', '/payments');
+  await openScreen(page, 'PaymentHistory');
+  await shotUsualStates(page, 'history', '/payments');
   await sees(page, 'Continuar pagamento');
   await shot(page, 'history');
 });

@@ -1,5 +1,6 @@
 import {openScreen} from '../support/browser/phone';
-import {shot, shotStates} from '../support/catalogue/shot';
+import {shot} from '../support/catalogue/shot';
+import {shotStates, shotUsualStates} from '../support/catalogue/states';
 import {choose, fill, tap} from '../support/hands';
 import {earn, pay} from '../support/server/tables';
 import {test} from '../support/test';
@@ -13,10 +14,10 @@ test('a new GM', async ({signIn}) => {
   await shotStates(page, 'payouts', '/wallet');
   await openScreen(page, 'PayoutDestination');
   await shot(page, 'destination-pix');
-  await shotStates(page, 'destination', '/wallet');
+  await shotUsualStates(page, 'destination', '/wallet');
   await openScreen(page, 'Statement');
   await shot(page, 'statement-empty');
-  await shotStates(page, 'statement', '/statement');
+  await shotUsualStates(page, 'statement', '/statement');
 });
 
 test('a GM with earnings', async ({newUser, newTable, openApp, server}) => {

@@ -1,5 +1,6 @@
 import {openScreen} from '../support/browser/phone';
-import {shot, shotStates} from '../support/catalogue/shot';
+import {shot} from '../support/catalogue/shot';
+import {shotUsualStates} from '../support/catalogue/states';
 import {choose, tap} from '../support/hands';
 import {pay, seat} from '../support/server/tables';
 import {test} from '../support/test';
@@ -22,7 +23,7 @@ test('settings and deletion', async ({openApp, newUser, newTable, server}) => {
 
   await openScreen(page, 'DeleteAccount');
   await shot(page, 'deletion-blocked');
-  await shotStates(page, 'deletion', '/me/deletion');
+  await shotUsualStates(page, 'deletion', '/me/deletion');
 
   await server.advanceTo(session.startsAt, {hours: 4});
   await player.api.post(`/sessions/${session.id}/confirm`);

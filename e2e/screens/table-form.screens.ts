@@ -1,6 +1,7 @@
 import {failCalls} from '../support/browser/network';
 import {openScreen} from '../support/browser/phone';
-import {shot, shotStates} from '../support/catalogue/shot';
+import {shot} from '../support/catalogue/shot';
+import {shotUsualStates} from '../support/catalogue/states';
 import {choose, fill, pick, sees, tap} from '../support/hands';
 import {dateIn, seat} from '../support/server/tables';
 import {test} from '../support/test';
@@ -60,7 +61,7 @@ test('changes to a table', async ({signIn, newUser, newTable}) => {
 
   await openScreen(page, 'AddSessions', {tableId});
   await shot(page, 'add-sessions');
-  await shotStates(page, 'add-sessions', `/tables/${tableId}`);
+  await shotUsualStates(page, 'add-sessions', `/tables/${tableId}`);
 
   const sessionId = table.sessions[0].id;
   await gm.api.post(`/sessions/${sessionId}/cancel`);

@@ -1,6 +1,7 @@
 import {openScreen} from '../support/browser/phone';
 import {press} from '../support/browser/presses';
-import {shot, shotStates} from '../support/catalogue/shot';
+import {shot} from '../support/catalogue/shot';
+import {shotStates} from '../support/catalogue/states';
 import {button, confirmSheet, tap} from '../support/hands';
 import {pay, seat} from '../support/server/tables';
 import {test} from '../support/test';

@@ -1,6 +1,7 @@
 import {openScreen} from '../support/browser/phone';
 import {press} from '../support/browser/presses';
-import {shot, shotStates} from '../support/catalogue/shot';
+import {shot} from '../support/catalogue/shot';
+import {shotUsualStates} from '../support/catalogue/states';
 import {button, choose, confirmSheet, sees, tap} from '../support/hands';
 import {pay, seat} from '../support/server/tables';
 import {test} from '../support/test';
@@ -57,9 +58,9 @@ test('profile and reviews', async ({newUser, newTable, openApp, server}) => {
   await openScreen(page, 'MyTables');
   await openScreen(page, 'RateGm', params);
   await shot(page, 'rated');
-  await shotStates(page, 'rate', /\/review$/);
+  await shotUsualStates(page, 'rate', /\/review$/);
   await openScreen(page, 'PersonProfile', {userId: gm.id});
-  await shotStates(page, 'profile', /\/users\//);
+  await shotUsualStates(page, 'profile', /\/users\//);
 });
 
 test('questions', async ({newUser, newTable, openApp}) => {
@@ -98,7 +99,7 @@ test('questions', async ({newUser, newTable, openApp}) => {
   await shot(page, 'questions-empty');
   await tap(page, 'Perguntar ao mestre');
   await shot(page, 'ask');
-  await shotStates(page, 'questions', /\/questions$/);
+  await shotUsualStates(page, 'questions', /\/questions$/);
 });
 
 test('blocks', async ({newUser, newTable, openApp}) => {
@@ -125,5 +126,5 @@ test('blocks', async ({newUser, newTable, openApp}) => {
   await shot(page, 'blocked');
   await tap(page, `Desbloquear ${LONG_NAME}`);
   await shot(page, 'unblock');
-  await shotStates(page, 'blocked', '/me/blocks');
+  await shotUsualStates(page, 'blocked', '/me/blocks');
 });

@@ -1,21 +1,16 @@
 import path from 'node:path';
 import {expect, test, type Page} from '@playwright/test';
 import type {Language} from '@vairolar/core/language';
-import {cutCalls, failCalls, holdCalls, type ApiPath} from '../browser/network';
 import {
   dismissToast,
   LARGE_PHONE,
-  reopenScreen,
-  restartApp,
   setLanguage,
   setTextScale,
   setTheme,
   SMALL_PHONE,
   themeOf,
 } from '../browser/phone';
-import {press} from '../browser/presses';
 import {untilLoaded, untilStill} from '../browser/settle';
-import {button} from '../hands';
 import {checkAccess} from './check-access';
 import {layoutFaults} from './layout-faults';
 
@@ -115,7 +110,7 @@ const saveVariants = async (
 };
 
 /**
- * Adds what is on screen to the catalogue: checked under `npm test`, saved under
+ * Adds what is on screen to the catalogue: always checked, and saved under
  * `npm run screens`. It leaves the page small and in Portuguese. A page that a reload
  * cannot show in another language passes `showIn`.
  */
@@ -138,41 +133,8 @@ export const shot = async (
   }
   await untilStill(page);
 
-  if (process.env.SCREENS !== 'all') {
-    await check(page, name);
-  }
+  await check(page, name);
   if (process.env.SCREENS) {
     await saveVariants(page, name, showIn);
   }
-};
-
-/**
- * Shoots a screen while `call` is loading, has failed and finds no network. It
- * restarts the app for that; `open` leads from there to the screen.
- */
-export const shotStates = async (
-  page: Page,
-  name: string,
-  call: ApiPath,
-  open: () => Promise<unknown> = () => reopenScreen(page),
-) => {
-  // The newest interception goes first: the call waits, and then fails.
-  const stopFailing = await failCalls(page, call);
-  const release = await holdCalls(page, call);
-  await restartApp(page, {keepCache: false});
-  await open();
-  await shot(page, `${name}-loading`, {loading: true});
-
-  release();
-  await shot(page, `${name}-error`);
-
-  const reconnect = await cutCalls(page, call);
-  stopFailing();
-  await press(button(page, 'Tentar de novo').first());
-  await untilLoaded(page);
-  await page.context().setOffline(true);
-  await shot(page, `${name}-offline`);
-
-  reconnect();
-  await page.context().setOffline(false);
 };
