@@ -9,7 +9,7 @@ const {join} = require('node:path');
 exports.transform = async (config, root, file, data, options) => {
   const compile = () =>
     require(config.upstreamPath).transform(config, root, file, data, options);
-  if (options.type === 'asset' || data.includes('Platform')) {
+  if (options.type === 'asset' || /\bPlatform\b/.test(data)) {
     return compile();
   }
   const kept = join(
