@@ -10,7 +10,7 @@ import Haptics from 'react-native-haptic-feedback';
 import App from '~/App';
 import {refreshQueries} from '~/store/connection';
 import {runtime} from '~/store/runtime';
-import {countCallsUnderWay} from '../../support/app/calls-under-way';
+import {countReadsUnderWay} from '../../support/app/reads-under-way';
 import {testUser} from '../../support/app/test-user';
 import {callsTo, press, restart, stoppedServerUrl} from '../shell/steps';
 import {cardOf, pageOf} from './cards';
@@ -27,7 +27,7 @@ const refetch = async calls => {
   await waitFor(() =>
     expect(callsTo(calls, 'GET /deck').length).toBeGreaterThan(before),
   );
-  await waitFor(() => expect(countCallsUnderWay()).toBe(0));
+  await waitFor(() => expect(countReadsUnderWay()).toBe(0));
   await act(() => new Promise(resolve => setTimeout(resolve, 200)));
 };
 

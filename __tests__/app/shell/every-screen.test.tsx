@@ -5,7 +5,7 @@ import {t} from 'i18next';
 import Shimmer from '~/native/Shimmer';
 import {SEGMENT_SCREENS} from '~/screens/Home/segments';
 import {INNER_SCREENS} from '~/screens/lazy-screens';
-import {countCallsUnderWay} from '../../support/app/calls-under-way';
+import {countReadsUnderWay} from '../../support/app/reads-under-way';
 import {renderApp} from '../../support/app/render-app';
 
 const GM_SCREENS = [
@@ -62,7 +62,7 @@ test.each(Object.keys({...SEGMENT_SCREENS, ...INNER_SCREENS}))(
 
     await waitFor(() =>
       expect(
-        countCallsUnderWay() +
+        countReadsUnderWay() +
           screen.queryAllByTestId('screen-to-come').length +
           screen.queryAllByLabelText(t('loading')).length,
       ).toBe(0),

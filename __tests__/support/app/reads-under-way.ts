@@ -4,8 +4,11 @@ let count = 0;
 
 const {request} = axios;
 axios.request = config => {
+  if (config.method !== 'GET') {
+    return request(config);
+  }
   count++;
   return request(config).finally(() => count--);
 };
 
-export const countCallsUnderWay = () => count;
+export const countReadsUnderWay = () => count;
