@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
 import {State} from 'react-native-gesture-handler';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
@@ -23,7 +23,8 @@ export const findCard = (title: string) =>
 
 /** Puts a finger on the top card. Unlike `fireGestureHandler`, it can stay there. */
 export const touchCard = async () => {
-  const {handlerTag} = getByGestureTestId('top-card');
+  // The gesture is attached a moment after the card is drawn.
+  const {handlerTag} = await waitFor(() => getByGestureTestId('top-card'));
   const emit = (name: string, event: object) =>
     act(async () => {
       DeviceEventEmitter.emit(name, {handlerTag, translationY: 0, ...event});
