@@ -1,5 +1,6 @@
 import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {renderApp} from '../../support/app/render-app';
+import {LOST_REPLY} from '../../support/app/stand-in-api';
 import {bodiesOf, press} from '../shell/steps';
 import {listOf, player, sessionOf, tableOf} from './fixtures';
 
@@ -182,5 +183,27 @@ test('marking the rest present spares an absence that the list does not show yet
   // The other two are refused, and their marks go.
   await waitFor(() =>
     expect(screen.getAllByRole('checkbox', {checked: true})).toHaveLength(1),
+  );
+});
+
+test('a changed mark whose reply is lost shows as the server stored it', async () => {
+  const ana = {
+    player: player('Ana'),
+    status: 'paid',
+    actions: ['mark_attendance'],
+  };
+  await openSession({started: true}, [ana], {
+    'PUT /sessions/s1/attendance/ana': ({body}) => {
+      ana.status = body.status;
+      return body.status === 'absent' ? LOST_REPLY : null;
+    },
+  });
+
+  await press('Present', 'checkbox');
+  await press('Absent', 'checkbox');
+
+  await screen.findAllByText(/offline/);
+  await waitFor(() =>
+    expect(screen.getByRole('checkbox', {name: 'Absent'})).toBeChecked(),
   );
 });

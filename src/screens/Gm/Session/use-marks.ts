@@ -19,7 +19,13 @@ export const useMarks = (sessionId: string) => {
       .then(() => markAttendance(sessionId, userId, mark))
       .catch(error => {
         toastFailure(error);
-        setMade(all => all.filter(other => other !== latest));
+        // It may have been stored all the same, so the earlier ones give way to the server's too.
+        setMade(all =>
+          all.filter(
+            (other, index) =>
+              other.userId !== userId || index < all.indexOf(latest),
+          ),
+        );
       });
   };
 
