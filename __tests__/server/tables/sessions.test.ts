@@ -158,20 +158,26 @@ test('cancelling refunds everyone in full, for one session or all that follow', 
   );
 });
 
-test('those that follow are not shifted from a date that the session has left', async () => {
-  const {gm, sessions} = await campaign(world, {
-    schedule: {firstDate: '2027-01-15'},
-  });
-  const move = scope =>
-    gm.post(`/sessions/${sessions[0].id}/move`, {
-      fromDate: '2027-01-15',
-      date: '2027-01-16',
-      time: '19:00',
-      scope,
+test.each([
+  ['one', 'following'],
+  ['following', 'one'],
+])(
+  'a session is not moved from a date that it has left: %s, then %s',
+  async (first, second) => {
+    const {gm, sessions} = await campaign(world, {
+      schedule: {firstDate: '2027-01-15'},
     });
-  await move('one');
+    const move = scope =>
+      gm.post(`/sessions/${sessions[0].id}/move`, {
+        fromDate: '2027-01-15',
+        date: '2027-01-16',
+        time: '19:00',
+        scope,
+      });
+    await move(first);
 
-  await expect(move('following')).rejects.toMatchObject({
-    code: 'already_moved',
-  });
-});
+    await expect(move(second)).rejects.toMatchObject({
+      code: 'already_moved',
+    });
+  },
+);

@@ -95,7 +95,7 @@ export const moveSession = endpoint({
     time: clockTime,
     durationMin: v.optional(durationMin),
     scope,
-    /** The session's date as the GM saw it, from which those that follow are shifted. */
+    /** The session's date as the GM saw it. The move is refused if it has changed since. */
     fromDate: v.optional(calendarDate),
   }),
 });

@@ -110,11 +110,7 @@ export const moveSession = (
     async (work, state, session) => {
       const {timeZone} = state.table;
       const date = dateIn(session.startsAt, timeZone);
-      refuseIf(
-        move.scope === 'following' &&
-          (move.fromDate ?? date) !== date &&
-          ALREADY_MOVED,
-      );
+      refuseIf((move.fromDate ?? date) !== date && ALREADY_MOVED);
       requireSchedulable(
         instantAt(move.date, move.time, timeZone),
         work.now,
