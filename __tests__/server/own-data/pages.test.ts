@@ -61,6 +61,19 @@ test('only someone who reads the mailbox learns whether it has an account', asyn
   );
 });
 
+test('after too many codes, the last can still be typed', async () => {
+  const {email} = await world.signUp();
+  let page;
+  for (let asked = 0; asked < 6; asked++) {
+    page = await submit('', {email});
+  }
+  expect(page).toContain('Use the latest');
+  expect(page).toContain('name="code"');
+  expect(await submit('/code', {email, code: world.codeFor(email)})).toContain(
+    'name="pass"',
+  );
+});
+
 test('a pass deletes only its own account, and only for half an hour', async () => {
   const [user, other] = [await world.signUp(), await world.signUp()];
   const {pass} = await review(user);

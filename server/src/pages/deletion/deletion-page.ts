@@ -12,6 +12,7 @@ import {saveWallet} from '../../flows/payouts/save-wallet';
 import {deletionBlocked} from '../../notices/deletion-blocked';
 import {formatInstant} from '../../notices/format-instant';
 import {cleanInput} from '../../routes/http/serve';
+import {TOO_MANY_CODES} from '../../rules/accounts/code-reasons';
 import {readDeletionPreview} from '../../views/accounts/deletion-preview';
 import {refusedForm} from '../shared/refused-form';
 import {showPage} from '../shared/show-page';
@@ -61,9 +62,11 @@ const showReview = async (
 /** Sets no cookie, so another site has nothing to forge a request with. */
 export const deletionPage = async (app: FastifyInstance) => {
   const {ctx} = app;
-  app.setErrorHandler((error, _, reply) =>
-    show(reply, 'identify', refusedForm(reply, error)),
-  );
+  app.setErrorHandler((error, _, reply) => {
+    const refused = refusedForm(reply, error);
+    const asksCode = refused.refusal.code === TOO_MANY_CODES.code;
+    return show(reply, 'identify', {...refused, asksCode});
+  });
 
   app.get('/delete-account', PUBLIC, (_, reply) => show(reply, 'identify'));
 
