@@ -1,4 +1,10 @@
-import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import {$online} from '~/store/connection';
 import {renderApp} from '../../support/app/render-app';
 import {LOST_REPLY} from '../../support/app/stand-in-api';
 import {bodiesOf, press} from '../shell/steps';
@@ -58,6 +64,22 @@ test('the dashboard shows tasks, balance and tables, and outlives a failed part'
   routes['GET /wallet'] = wallet;
   await press('Tentar de novo');
   expect(await screen.findByText(/90,00/)).toBeOnTheScreen();
+});
+
+test('the dashboard says "offline" once, also with its closed tables unfolded', async () => {
+  await renderApp({
+    role: 'gm',
+    routes: {
+      'GET /gm/tables': listOf([], {closedCount: 1}),
+      'GET /gm/closed-tables': listOf([tableOf()]),
+    },
+  });
+  await press('Mesas encerradas (1)');
+  await screen.findByText('A Mina Perdida');
+
+  act(() => $online.set(false));
+
+  expect(screen.getAllByText('Você está offline')).toHaveLength(1);
 });
 
 test('a full table shows a request but cannot accept it, and shares its link', async () => {

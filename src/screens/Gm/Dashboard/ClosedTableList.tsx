@@ -1,17 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
 import {useClosedTables} from '~/api/tables/gm-api';
 import SystemEmblem from '~/component/Icons/SystemEmblem';
 import LinkRow from '~/component/Rows/LinkRow';
 import RowGroup from '~/component/Rows/RowGroup';
 import RowsSkeleton from '~/component/Skeletons/RowsSkeleton';
-import QueryView from '~/component/States/QueryView';
 import ShowMore from '~/screens/Gm/Parts/ShowMore';
+import SidePart from '~/screens/Gm/Parts/SidePart';
 
 const ClosedTableList = () => {
+  const {t} = useTranslation('gm');
   const navigation = useNavigation();
   const tables = useClosedTables();
   return (
-    <QueryView query={tables} skeleton={<RowsSkeleton count={1} />}>
+    <SidePart
+      query={tables}
+      failure={t('dashboard.closedFailed')}
+      skeleton={<RowsSkeleton count={1} />}>
       {({items}) => (
         <>
           <RowGroup>
@@ -28,7 +33,7 @@ const ClosedTableList = () => {
           <ShowMore query={tables} />
         </>
       )}
-    </QueryView>
+    </SidePart>
   );
 };
 
