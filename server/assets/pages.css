@@ -88,6 +88,10 @@ form,
   flex-direction: column;
   gap: 12px;
 }
+.email {
+  display: inline-block;
+  max-width: 100%;
+}
 .row {
   display: flex;
   flex-wrap: wrap;

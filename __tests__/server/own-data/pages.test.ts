@@ -52,7 +52,9 @@ test('only someone who reads the mailbox learns whether it has an account', asyn
         email,
         code: world.codeFor(email) === '000000' ? '111111' : '000000',
       }))
-    ).replaceAll(email, '');
+    )
+      .replaceAll('<wbr>', '')
+      .replaceAll(email, '');
   const answer = await answerTo(user.email);
   expect(answer).toContain('Wrong code');
   expect(await answerTo('nobody@example.com')).toBe(answer);
@@ -72,6 +74,12 @@ test('after too many codes, the last can still be typed', async () => {
   expect(await submit('/code', {email, code: world.codeFor(email)})).toContain(
     'name="pass"',
   );
+});
+
+test('an address may break before its @ and dots, and stays text', async () => {
+  const html = await submit('/code', {email: '<i>.ana@example.com', code: ''});
+  expect(html).toContain('We sent a six-digit code to <span');
+  expect(html).toContain('&lt;i&gt;<wbr>.ana<wbr>@example<wbr>.com.</span>');
 });
 
 test('a pass deletes only its own account, and only for half an hour', async () => {
