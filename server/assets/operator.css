@@ -41,20 +41,20 @@ hgroup,
 
 nav {
   display: flex;
-  overflow-x: auto;
-  scroll-padding-inline: 48px;
+  /* In one scrolling row, the edge would cut 128 down to 12. */
+  flex-wrap: wrap;
   padding: 4px;
   border-radius: 12px;
   background: var(--well);
 }
 nav a {
   display: flex;
-  flex: none;
+  flex: auto;
   align-items: center;
-  justify-content: space-between;
+  justify-content: center;
   gap: 6px;
   min-height: 44px;
-  padding: 0 12px;
+  padding: 0 8px;
   border-radius: 8px;
   color: var(--muted);
   /* Any larger, the longest tab and its count would not fit a phone. */
@@ -68,7 +68,6 @@ nav a:hover {
 nav a[aria-current='true'] {
   background: var(--raised);
   color: var(--ink);
-  scroll-initial-target: nearest;
 }
 .count {
   flex: none;
@@ -179,7 +178,11 @@ textarea {
   nav {
     position: sticky;
     top: 16px;
-    flex-direction: column;
+    flex-flow: column;
+  }
+  nav a {
+    justify-content: space-between;
+    padding: 0 12px;
   }
 }
 @media (min-width: 64rem) {
