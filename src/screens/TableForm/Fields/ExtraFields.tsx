@@ -11,6 +11,14 @@ import SwitchRow from '~/component/Rows/SwitchRow';
 import FoldRow from '~/screens/Gm/Parts/FoldRow';
 import type {FieldsProps} from '~/screens/TableForm/table-values';
 
+// One line of text, but too long to be read back without wrapping.
+const NOTE = {
+  limit: 140,
+  multiline: true,
+  minLines: 2,
+  submitBehavior: 'blurAndSubmit',
+} as const;
+
 /** What a table can do without, folded away so that a first one is quick to open. */
 const ExtraFields = ({form}: FieldsProps) => {
   const {t} = useTranslation('tableForm');
@@ -65,9 +73,9 @@ const ExtraFields = ({form}: FieldsProps) => {
           )}
           <TextField
             {...form.field('contentNotes')}
+            {...NOTE}
             label={t('extras.contentNotes')}
             placeholder={t('extras.contentExample')}
-            limit={140}
           />
           <CheckList
             {...form.field('safetyTools')}
@@ -80,9 +88,9 @@ const ExtraFields = ({form}: FieldsProps) => {
           />
           <TextField
             {...form.field('bring')}
+            {...NOTE}
             label={t('extras.bring')}
             placeholder={t('extras.bringExample')}
-            limit={140}
           />
         </>
       )}
