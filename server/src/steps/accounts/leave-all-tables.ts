@@ -4,8 +4,8 @@ import type {TableState} from '../../rules/tables/table-state';
 import {backOut} from '../seats/end-membership';
 import {withTable} from '../tables/change-table';
 
-/** Locks every table that a user runs, sits at, has asked to join or waits for. */
-export const lockTablesOf = ({db}: Work, userId: string) =>
+/** Every table that a user runs, sits at, has asked to join or waits for, in the order of locking. */
+const tablesInvolving = ({db}: Work, userId: string) =>
   db
     .selectFrom('gameTables')
     .select('id')
@@ -31,9 +31,10 @@ export const lockTablesOf = ({db}: Work, userId: string) =>
             .where('userId', '=', userId),
         ),
     )
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+    .orderBy('id');
+
+export const lockTablesOf = (work: Work, userId: string) =>
+  tablesInvolving(work, userId).forNoKeyUpdate().execute();
 
 /** There may be hundreds, and ending them makes nothing due. An offer is left, since it passes to the next in line. */
 const endRequestsAndWaits = async ({db, now}: Work, userId: string) => {
@@ -53,9 +54,10 @@ export const leaveAllTables = async (
   userId: string,
   atOwnTable: (work: Work, state: TableState) => Promise<void>,
 ) => {
+  // Even if the caller has: a request may have come in before it locked the user.
   await lockTablesOf(work, userId);
   await endRequestsAndWaits(work, userId);
-  for (const {id} of await lockTablesOf(work, userId)) {
+  for (const {id} of await tablesInvolving(work, userId).execute()) {
     await withTable(work, id, async (_, state) => {
       if (state.table.gmId === userId) {
         return atOwnTable(work, state);
