@@ -1,13 +1,10 @@
 import {View} from 'react-native';
 import Chip from '~/component/Chip';
-import Field, {type FieldProps} from '~/component/Inputs/Field';
+import type {ChoiceProps} from '~/component/Inputs/ChoiceList';
+import Field from '~/component/Inputs/Field';
 import {haptic} from '~/utils/haptics';
 
-type Props<Value> = FieldProps & {
-  choices: {value: Value; label: string}[];
-  value: Value;
-  onChange: (value: Value) => void;
-};
+type Props<Value> = ChoiceProps<Value, {value: Value; label: string}>;
 
 /** A choice among short words, where rows would push what it governs out of view. */
 const ChoiceChips = <const Value extends string>({

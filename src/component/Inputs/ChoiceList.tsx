@@ -2,8 +2,8 @@ import Field, {type FieldProps} from '~/component/Inputs/Field';
 import ChoiceRow, {type Choice} from '~/component/Rows/ChoiceRow';
 import RowGroup from '~/component/Rows/RowGroup';
 
-type Props<Value> = FieldProps & {
-  choices: Choice<Value>[];
+export type ChoiceProps<Value, Option = Choice<Value>> = FieldProps & {
+  choices: Option[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
 };
@@ -13,7 +13,7 @@ const ChoiceList = <const Value,>({
   value: chosen,
   onChange,
   ...field
-}: Props<Value>) => (
+}: ChoiceProps<Value>) => (
   <Field {...field}>
     <RowGroup role="radiogroup" aria-label={field.label}>
       {choices.map(({value, ...row}) => (
