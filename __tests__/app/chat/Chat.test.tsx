@@ -101,7 +101,7 @@ test('a refused message shows why, and is resent under the same id', async () =>
   expect(emit.mock.calls[1]).toEqual(emit.mock.calls[0]);
 });
 
-test('a message that fails after its writer has left the chat is toasted', async () => {
+test('a message that fails after its writer has left is toasted, with a way back to it', async () => {
   await openChat(pageOf(0));
   const acknowledgement = heldReply();
   jest
@@ -113,9 +113,9 @@ test('a message that fails after its writer has left the chat is toasted', async
   await press('Voltar');
   acknowledgement.answer(Promise.reject(new Error('timed out')));
 
-  expect(
-    await screen.findByText('Sua mensagem não foi enviada'),
-  ).toBeOnTheScreen();
+  fireEvent.press(await screen.findByText('Sua mensagem não foi enviada'));
+
+  expect(await screen.findByLabelText('Reenviar')).toBeOnTheScreen();
 });
 
 test('the counter counts emoji as one, and text past the limit is kept but not sent', async () => {

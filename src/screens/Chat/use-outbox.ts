@@ -1,8 +1,11 @@
 import {useStore} from '@nanostores/react';
-import {useNavigation} from '@react-navigation/native';
+import {
+  NavigationContainerRefContext,
+  useNavigation,
+} from '@react-navigation/native';
 import type {Message} from '@vairolar/core/api/messages/chat';
 import {t} from 'i18next';
-import {useCallback, useMemo} from 'react';
+import {useCallback, useContext, useMemo} from 'react';
 import {toApiError} from '~/api/api-error';
 import {sendMessage} from '~/api/messages/chat-api';
 import type {ShownMessage} from '~/screens/Chat/chat-rows';
@@ -22,6 +25,8 @@ import {toast} from '~/utils/toast';
 /** A table's messages that the server has yet to take, and the ways to send one. */
 export const useOutbox = (tableId: string, onSent: (sent: Message) => void) => {
   const chat = useNavigation();
+  // A screen that has closed can no longer navigate.
+  const app = useContext(NavigationContainerRefContext);
   const me = useStore($me);
   const outbox = useStore($outbox);
   const sending = useStore($sending);
@@ -47,18 +52,20 @@ export const useOutbox = (tableId: string, onSent: (sent: Message) => void) => {
       } catch (thrown) {
         const error = toApiError(thrown);
         const isUnsent = $outbox.get().some(({id}) => id === message.id);
+        const refusal = error.kind === 'refused' ? error.message : undefined;
         // In the chat, the bubble says that it failed, and only a refusal has more to tell.
-        if (error.kind === 'refused') {
-          toast(error.message, {tone: 'warn'});
-        } else if (isUnsent && !chat.isFocused()) {
+        if (isUnsent && !chat.isFocused()) {
           toast(t('chat:leftUnsent'), {
             tone: 'warn',
-            detail: t('chat:leftUnsentHint'),
+            detail: refusal ?? t('chat:leftUnsentHint'),
+            onPress: () => app?.navigate('Chat', {tableId}),
           });
+        } else if (refusal) {
+          toast(refusal, {tone: 'warn'});
         }
       }
     },
-    [onSent, chat],
+    [onSent, chat, app, tableId],
   );
 
   const send = (body: string) => {
