@@ -22,6 +22,8 @@ type Options<Values, Clean> = {
   draft?: string;
   /** For a form in a sheet: a refusal that comes after it has closed is toasted. */
   open?: boolean;
+  /** Heads that toast, since a reason alone does not say what was refused. */
+  failure?: string;
 };
 
 export type Form<Values extends Record<string, unknown>> = ReturnType<
@@ -39,6 +41,7 @@ export const useForm = <
     toInput,
     draft,
     open = true,
+    failure,
   }: Options<Values, v.InferOutput<Schema>>,
 ) => {
   const [values, setValues] = useState<Values>(() => ({
@@ -104,6 +107,9 @@ export const useForm = <
           });
         }
         setErrors(error.fields);
+        if (failure && !isShown.current) {
+          return toast(failure, {tone: 'bad', detail: error.message});
+        }
       }
       throw error;
     }

@@ -77,7 +77,7 @@ test.each([
       useForm(
         v.object({title: line(3, 60)}),
         {title: 'Mesa'},
-        {open, onSubmit: () => Promise.reject(refused)},
+        {open, failure: 'Not sent', onSubmit: () => Promise.reject(refused)},
       ),
     );
     let saving;
@@ -87,6 +87,9 @@ test.each([
     hide(form);
     await saving;
 
-    expect($toast.get().title).toBe('Too late.');
+    expect($toast.get()).toMatchObject({
+      title: 'Not sent',
+      detail: 'Too late.',
+    });
   },
 );

@@ -40,7 +40,11 @@ const WithdrawSheet = ({wallet, history, open, onClose}: Props) => {
   const form = useForm(
     withdrawal,
     {amountCents: ''},
-    {open, onSubmit: ({amountCents}) => withdraw(amountCents)},
+    {
+      open,
+      failure: t('withdraw.failed'),
+      onSubmit: ({amountCents}) => withdraw(amountCents),
+    },
   );
   return (
     <Sheet open={open} onClose={onClose} title={t('withdraw.title')}>

@@ -19,6 +19,7 @@ const AskSheet = ({tableId, open, onClose}: Props) => {
     {body: ''},
     {
       open,
+      failure: t('ask.notSent'),
       draft: `question:${tableId}`,
       onSubmit: async ({body}): Promise<void> => {
         await ask(body);
