@@ -25,6 +25,13 @@ export class ApiError extends Error {
   }
 }
 
+/** A write that left the phone and got no answer, so it may have gone through. */
+export class LostReply extends ApiError {
+  constructor() {
+    super('offline');
+  }
+}
+
 export const toApiError = (thrown: unknown) => {
   if (thrown instanceof ApiError) {
     return thrown;

@@ -2,7 +2,7 @@ import {refusalBody} from '@vairolar/core/api/refusal';
 import type {Endpoint, ReplyOf, RequestOf} from '@vairolar/core/endpoint';
 import axios, {type AxiosResponse} from 'axios';
 import * as v from 'valibot';
-import {ApiError} from '~/api/api-error';
+import {ApiError, LostReply} from '~/api/api-error';
 import {$token, forgetAccount} from '~/store/account';
 import {followServerClock} from '~/store/clock';
 import {$online, refreshQueries} from '~/store/connection';
@@ -53,6 +53,7 @@ export const call = async <E extends Endpoint>(
   const token = endpoint.access === 'public' ? null : $token.get();
   const writes = endpoint.method !== 'GET';
   const refreshes = writes && !quiet;
+  const wasOnline = $online.get();
   const response = await axios
     .request({
       baseURL: runtime().apiUrl,
@@ -75,7 +76,10 @@ export const call = async <E extends Endpoint>(
       if (refreshes) {
         refreshQueries();
       }
-      throw new ApiError('offline');
+      // A sign-in leaves nothing for the user to check.
+      throw token && refreshes && wasOnline
+        ? new LostReply()
+        : new ApiError('offline');
     });
 
   if (token && token !== $token.get()) {

@@ -1,11 +1,15 @@
+import {t} from 'i18next';
 import {useCallback, useRef, useState} from 'react';
-import {toApiError} from '~/api/api-error';
+import {LostReply, toApiError} from '~/api/api-error';
 import {toast} from '~/utils/toast';
 import {useLatest} from '~/utils/use-latest';
 
 export const toastFailure = (thrown: unknown) => {
   const {kind, message} = toApiError(thrown);
-  toast(message, {tone: kind === 'offline' ? 'warn' : 'bad'});
+  toast(message, {
+    tone: kind === 'offline' ? 'warn' : 'bad',
+    detail: thrown instanceof LostReply ? t('problems.lostReply') : undefined,
+  });
 };
 
 /** `run` ignores presses while busy, toasts a failure, and answers whether it worked. */

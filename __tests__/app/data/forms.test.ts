@@ -1,11 +1,14 @@
 import {act, renderHook} from '@testing-library/react-native';
+import {addSystem} from '@vairolar/core/api/finding/catalog';
 import {clockTime} from '@vairolar/core/fields/calendar';
 import {line} from '@vairolar/core/fields/text';
 import * as v from 'valibot';
 import {ApiError} from '~/api/api-error';
+import {call} from '~/api/call';
 import {useAction} from '~/api/use-action';
 import {useForm} from '~/api/use-form';
 import {$toast} from '~/utils/toast';
+import {LOST_REPLY} from '../../support/app/stand-in-api';
 import {startDataLayer} from './start-data-layer';
 
 const schema = v.object({
@@ -25,6 +28,22 @@ test('an action pressed twice runs once', async () => {
 
   expect(await act(() => Promise.all([run(), run()]))).toEqual([true, false]);
   expect(action).toHaveBeenCalledTimes(1);
+});
+
+test('an unanswered write may have gone through, unless the phone was offline already', async () => {
+  await startDataLayer({'POST /systems': LOST_REPLY});
+  const {run} = renderHook(() =>
+    useAction(() => call(addSystem, {body: {name: 'Kult'}})),
+  ).result.current;
+
+  await act(run);
+  expect($toast.get().detail).toMatch(/may have gone through/);
+
+  await act(run);
+  expect($toast.get()).toMatchObject({
+    title: "You're offline",
+    detail: undefined,
+  });
 });
 
 test('a problem in a nested field stands under it until it is fixed', async () => {
