@@ -49,6 +49,7 @@ test('a GM with earnings', async ({newUser, newTable, openApp, server}) => {
   await tap(page, 'Salvar');
   await shot(page, 'destination-refused');
   await choose(page, /PIX/);
+  await choose(page, 'CPF');
   await page.getByRole('textbox').fill('12345678909');
   await tap(page, 'Salvar');
   await shot(page, 'destination-code');

@@ -89,6 +89,28 @@ test('acceptance 10: saving the USDT address 0x123 shows a validation error', as
   expect(calls.map(({route}) => route)).not.toContain('PUT /wallet');
 });
 
+test('a first key is not saved until the GM says which kind it is', async () => {
+  const {calls} = await open('PayoutDestination', {
+    'GET /wallet': {
+      ...wallet,
+      payoutMethod: null,
+      pixKeyKind: null,
+      pixKey: null,
+    },
+    'PUT /wallet': wallet,
+  });
+  await type('Chave PIX', '11987654374');
+  await press('Salvar');
+  await screen.findByText('Escolha o tipo da chave PIX.');
+  await press('Celular', 'radio');
+  await press('Salvar');
+  await waitFor(() =>
+    expect(bodiesOf(calls, 'PUT /wallet')).toMatchObject([
+      {pixKeyKind: 'phone', pixKey: '+5511987654374'},
+    ]),
+  );
+});
+
 test('Statement steps back a month and shares it with one byte order mark', async () => {
   const totals = {
     grossCents: 5000,

@@ -10,9 +10,11 @@ describe('a PIX key', () => {
   test.each([
     ['cpf', '123.456.789-09', '12345678909'],
     ['cpf', ' 12345678909 ', '12345678909'],
+    ['cpf', '119.876.543-74', '11987654374'],
     ['cnpj', '11.222.333/0001-81', '11222333000181'],
     ['cnpj', '12.abc.345/01de-35', '12ABC34501DE35'],
     ['phone', '(11) 90000-0001', '+5511900000001'],
+    ['phone', '(11) 98765-4374', '+5511987654374'],
     ['phone', '+55 11 900000001', '+5511900000001'],
     ['phone', '+55 (011) 9 0000-0001', '+5511900000001'],
     ['phone', '5511900000001', '+5511900000001'],
@@ -33,8 +35,12 @@ describe('a PIX key', () => {
   test.each([
     ['cpf', '123.456.789-00', /verificadores/, /check digits/],
     ['cpf', '333.333.333-33', /repetidos/, /repeated/],
+    ['cpf', '(11) 98765-4374', /parece um celular/, /like a mobile/],
+    ['cpf', '11 987654374', /parece um celular/, /like a mobile/],
     ['cpf', undefined, /11 dígitos/, /11 digits/],
     ['cnpj', '11222333000182', /verificadores/, /check digits/],
+    ['phone', '119.876.543-74', /parece um CPF/, /like a CPF/],
+    ['phone', '(11) 61234-5678', /não existe/, /not a mobile/],
     ['phone', '900000001', /DDD/, /area code/],
     ['phone', '+55 900000001', /DDD/, /area code/],
     ['phone', '(20) 90000-0001', /DDD/, /area code/],
@@ -72,6 +78,10 @@ describe('a USDT address', () => {
     [TRON.slice(0, -1), /34 characters/],
     ['0xF34D8F12Ef3853C8d1E9eb458Fcf1c55D7629eBf', /checksum/],
     ['0x123', /40 characters/],
+    ['TR7NHqjeKQxGTCi8q8ZY4pL8otSzgjLj6t', /not a wallet/],
+    ['T9yD14Nj9j7xAB4dbGeiX9h8unkKHxuWwb', /not a wallet/],
+    ['0xdac17f958d2ee523a2206206994597c13d831ec7', /not a wallet/],
+    [`0x${'0'.repeat(40)}`, /not a wallet/],
     ['bc1qexample', /starts with/],
   ])('typed as %j is refused', (typed, cause) => {
     expect(problemsOf(usdtAddress, typed)).toEqual({

@@ -25,7 +25,19 @@ const wrongCheckDigits = problem(
   'The check digits do not match. Check the number.',
 );
 
+/** Eleven digits can be both a CPF and a mobile, and then only their grouping shows a wrong kind. */
+const notGroupedAs = (groupings: string[]) => (typed: string) =>
+  !groupings.includes(String(typed.match(/\d+/g)?.map(group => group.length)));
+
 const cpf = v.pipe(
+  v.string(),
+  v.check(
+    notGroupedAs(['2,5,4', '2,1,4,4', '2,1,8', '2,9', '7,4']),
+    problem(
+      'Isso parece um celular. Troque o tipo de chave ou confira o CPF.',
+      'This looks like a mobile number. Change the key type or check the CPF.',
+    ),
+  ),
   unpunctuated,
   v.regex(
     /^\d{11}$/,
@@ -58,6 +70,14 @@ const cnpj = v.pipe(
 const DIALLING_PREFIX = /^(?:\+550?|(?:(?:00)?550?|0\d\d|0)(?=\d{11}$))/;
 
 const phone = v.pipe(
+  v.string(),
+  v.check(
+    notGroupedAs(['3,3,3,2', '9,2']),
+    problem(
+      'Isso parece um CPF. Troque o tipo de chave ou confira o celular.',
+      'This looks like a CPF. Change the key type or check the number.',
+    ),
+  ),
   unpunctuated,
   v.transform(number => number.replace(DIALLING_PREFIX, '')),
   v.check(
@@ -75,7 +95,7 @@ const phone = v.pipe(
     ),
   ),
   v.check(
-    number => isValidMobilePhone(number),
+    number => isValidMobilePhone(number, {version: 2}),
     problem(
       'Esse celular não existe. Confira o DDD e o número.',
       'That is not a mobile number. Check it and its area code.',

@@ -9,6 +9,14 @@ import {tidy} from './text';
 
 const TRON_VERSION_BYTE = 0x41;
 
+/** USDT's contract, which wallets show beside the user's own address, and each network's zero address. */
+const NOT_WALLETS = [
+  'TR7NHqjeKQxGTCi8q8ZY4pL8otSzgjLj6t',
+  'T9yD14Nj9j7xAB4dbGeiX9h8unkKHxuWwb',
+  '0xdAC17F958D2ee523a2206206994597C13D831ec7',
+  '0x0000000000000000000000000000000000000000',
+];
+
 const isTron = (address: string) => networkOf(address) === 'trc20';
 
 const passesBase58check = (address: string) => {
@@ -67,5 +75,12 @@ export const usdtAddress = v.pipe(
   ),
   v.transform(address =>
     isTron(address) ? address : withChecksumCase(address),
+  ),
+  v.check(
+    address => !NOT_WALLETS.includes(address),
+    problem(
+      'Este endereço não é de uma carteira, e o dinheiro se perderia. Copie o que aparece em “Receber”.',
+      'This is not a wallet, and the money would be lost. Copy the address under “Receive”.',
+    ),
   ),
 );

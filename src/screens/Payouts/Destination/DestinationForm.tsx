@@ -36,6 +36,7 @@ const DestinationForm = ({wallet, onSaved}: Props) => {
   const form = useDestinationForm(wallet, onSaved);
   // So that the whole address can be checked at a glance.
   const addressLines = useLargeText() ? 3 : 2;
+  const kind = form.values.pixKeyKind;
   const network = networkOf(form.values.usdtAddress.trim());
   return (
     <Page
@@ -70,8 +71,10 @@ const DestinationForm = ({wallet, onSaved}: Props) => {
           <TextField
             {...form.field('pixKey')}
             {...VERBATIM}
-            {...KEY_INPUTS[form.values.pixKeyKind]}
-            label={`${t('destination.key')} · ${t(`keyKinds.${form.values.pixKeyKind}`)}`}
+            {...(kind && KEY_INPUTS[kind])}
+            label={
+              t('destination.key') + (kind ? ` · ${t(`keyKinds.${kind}`)}` : '')
+            }
             hint={t('destination.keyHint')}
             onSubmitEditing={form.submit}
           />

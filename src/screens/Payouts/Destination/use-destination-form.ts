@@ -11,7 +11,7 @@ export const useDestinationForm = (wallet: Wallet, onSaved: () => void) =>
     walletChange,
     {
       payoutMethod: wallet.payoutMethod ?? 'pix',
-      pixKeyKind: wallet.pixKeyKind ?? 'cpf',
+      pixKeyKind: wallet.pixKeyKind,
       pixKey:
         wallet.pixKeyKind && wallet.pixKey
           ? formatPixKey(wallet.pixKeyKind, wallet.pixKey)
