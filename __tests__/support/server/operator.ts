@@ -55,21 +55,24 @@ export const signInOperator = async (world, email = OLGA, language?) => {
   const act = (path, action, id, form?) =>
     browser.submit(path, {action, id, reason: 'I read both sides', ...form});
 
+  /** The version of a session's case that its page now sends with a decision. */
+  const readCase = async sessionId =>
+    /name="seen" value="([^"]*)"/.exec(
+      (await browser.open(`/sessions/${sessionId}`)).html,
+    )?.[1];
+  const actOnCase = async (sessionId, action, id, form?) =>
+    act(`/sessions/${sessionId}`, action, id, {
+      seen: await readCase(sessionId),
+      ...form,
+    });
+
   return {
     ...browser,
     act,
-    decide: (payment, outcome, form?) =>
-      act(
-        `/sessions/${payment.sessionId}`,
-        `${outcome}_payment`,
-        payment.id,
-        form,
-      ),
-    /** `disputed` are the payments that the page showed as disputed. */
-    rule: ({id}, action, disputed = []) =>
-      act(`/sessions/${id}`, action, id, {
-        seen: disputed.map(payment => payment.id).join(),
-      }),
+    readCase,
+    decide: ({sessionId, id}, outcome, form?) =>
+      actOnCase(sessionId, `${outcome}_payment`, id, form),
+    rule: ({id}, action, form?) => actOnCase(id, action, id, form),
     manage: ({id}, action) => act(`/users/${id}`, action, id),
     /** With no measures it dismisses. */
     judge: ({id}, measures = [], form?) =>

@@ -34,7 +34,7 @@ const paymentsFor = (db: Db, sessionId: Id) =>
     .selectFrom('payments as p')
     .leftJoin('disputes as d', 'd.paymentId', 'p.id')
     .selectAll('p')
-    .select('d.status as disputeStatus')
+    .select(['d.status as disputeStatus', 'd.answeredAt as disputeAnsweredAt'])
     .where('p.sessionId', '=', sessionId)
     .where(eb => eb('p.status', '=', 'pending').or('p.heldAt', 'is not', null))
     .orderBy('p.number');

@@ -2,10 +2,14 @@ import type {Context} from '../../context';
 import {paymentById} from '../../db/find';
 import {aboutPayment} from '../../notices/tell';
 import {reason, Refusal, refuseIf} from '../../rules/refusal';
+import {caseVersion} from '../../rules/tables/case-version';
 import {settleDispute, type Ruling} from '../../steps/disputes/settle-dispute';
 import {partiesTo, refuseIfParty} from '../../steps/operator/impartiality';
 import {logAction, type Warrant} from '../../steps/operator/log-action';
-import {ALREADY_DECIDED} from '../../steps/operator/stale-reasons';
+import {
+  ALREADY_DECIDED,
+  CASE_CHANGED,
+} from '../../steps/operator/stale-reasons';
 import {changeSession} from '../../steps/sessions/act-on-session';
 
 const CHARGED_BACK = reason(
@@ -21,6 +25,7 @@ export const decideDispute = async (
   warrant: Warrant,
   paymentId: string,
   ruling: Ruling,
+  seen?: string,
 ) => {
   const {sessionId} = await paymentById(ctx.db, paymentId);
   await changeSession(ctx, sessionId, async (work, state, session) => {
@@ -29,6 +34,9 @@ export const decideDispute = async (
     if (payment?.disputeStatus !== 'open') {
       throw new Refusal(ALREADY_DECIDED);
     }
+    refuseIf(
+      seen !== undefined && seen !== caseVersion(session) && CASE_CHANGED,
+    );
     refuseIf(ruling === 'release' && payment.status !== 'held' && CHARGED_BACK);
     await settleDispute(work, payment, ruling, warrant.reason);
     await logAction(work, warrant, `${ruling}_payment`, {

@@ -3,6 +3,7 @@ import type {Work} from '../../db/transaction';
 import {aboutSession, tell} from '../../notices/tell';
 import {totalOf} from '../../rules/money/amounts';
 import {refuseIf} from '../../rules/refusal';
+import {caseVersion} from '../../rules/tables/case-version';
 import {
   heldPayments,
   type Session,
@@ -35,14 +36,14 @@ const RULINGS = {
 
 /**
  * Rules that a disputed or overdue session took place (release) or did not (refund).
- * `seenDisputed` lists the disputed payments that the operator read, joined by commas.
+ * `seen` is the version of the case that the operator read.
  */
 export const ruleOnSession = (
   ctx: Context,
   warrant: Warrant,
   sessionId: string,
   ruling: Ruling,
-  seenDisputed?: string,
+  seen?: string,
 ) =>
   changeSession(ctx, sessionId, async (work, state, session) => {
     await refuseIfParty(work, warrant, partiesTo(state, session));
@@ -52,9 +53,7 @@ export const ruleOnSession = (
     const isOverdue = session.overdueAt && !session.settledAt;
     refuseIf(disputed.length === 0 && !isOverdue && ALREADY_DECIDED);
     refuseIf(
-      seenDisputed !== undefined &&
-        seenDisputed !== disputed.map(({id}) => id).join() &&
-        CASE_CHANGED,
+      seen !== undefined && seen !== caseVersion(session) && CASE_CHANGED,
     );
 
     const {action, notice, settle} = RULINGS[ruling];

@@ -39,10 +39,10 @@ export const casePages = async (app: FastifyInstance) => {
     section: 'disputes',
     read: (_, request) => readSessionCase(ctx, idIn(request)),
     actions: {
-      release_payment: (warrant, {id}) =>
-        decideDispute(ctx, warrant, id, 'release'),
-      refund_payment: (warrant, {id}) =>
-        decideDispute(ctx, warrant, id, 'refund'),
+      release_payment: (warrant, {id, seen}) =>
+        decideDispute(ctx, warrant, id, 'release', seen),
+      refund_payment: (warrant, {id, seen}) =>
+        decideDispute(ctx, warrant, id, 'refund', seen),
       confirm_session: (warrant, {id, seen}) =>
         ruleOnSession(ctx, warrant, id, 'release', seen),
       cancel_session: (warrant, {id, seen}) =>

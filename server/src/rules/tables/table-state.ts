@@ -5,6 +5,7 @@ import {NOT_FOUND, Refusal} from '../refusal';
 
 export type SessionPayment = Row<'payments'> & {
   disputeStatus: Row<'disputes'>['status'] | null;
+  disputeAnsweredAt: Date | null;
 };
 
 export type Session = Row<'sessions'> & {
@@ -76,6 +77,12 @@ export const hasPaid = (session: Session, userId: string) =>
     ({userId: payerId, status}) =>
       payerId === userId && (status === 'held' || status === 'released'),
   );
+
+/** The money may have come without a webhook. Checking that charge settles the table again. */
+export const mayHaveArrivedBy = (
+  {status, checkedAt}: SessionPayment,
+  deadline: Date,
+) => status === 'pending' && !(checkedAt && checkedAt >= deadline);
 
 export const hasPaidAhead = (state: TableState, userId: string) =>
   openSessions(state).some(session => hasPaid(session, userId));

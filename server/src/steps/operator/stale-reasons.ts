@@ -3,8 +3,8 @@ import {reason} from '../../rules/refusal';
 export const ALREADY_DECIDED = reason(
   409,
   'already_decided',
-  'Isto foi resolvido antes de você enviar. Sua decisão não foi aplicada.',
-  'This was settled before you sent it. Your decision was not applied.',
+  'Isto já estava resolvido, talvez por um clique seu. Este envio não mudou nada.',
+  'This was already settled, perhaps by an earlier click of yours. This one changed nothing.',
 );
 
 export const CASE_CHANGED = reason(

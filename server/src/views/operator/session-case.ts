@@ -1,6 +1,7 @@
 import type {Context} from '../../context';
 import {anyOf} from '../../db/any-of';
 import {totalOf} from '../../rules/money/amounts';
+import {caseVersion} from '../../rules/tables/case-version';
 import {attendanceOf, heldPayments} from '../../rules/tables/table-state';
 import {loadSession} from '../tables/sessions';
 import {readActions} from './actions';
@@ -46,7 +47,8 @@ export const readSessionCase = async (ctx: Context, sessionId: string) => {
     heldCents: totalOf(held),
     feeCents: held.reduce((cents, one) => cents + one.feeCents, 0),
     disputedCents: totalOf(disputed),
-    disputedIds: disputed.map(({id}) => id),
+    hasOpenDispute: disputed.length > 0,
+    version: caseVersion(session),
     players: playerIds.map(id => ({
       ...userWith(id),
       attendance: attendanceOf(session, id),
