@@ -66,6 +66,48 @@ test('players who skip before the cut-off, or have not paid, do not count', asyn
   expect(await statusOf(players[0], players[0].payment)).toBe('refunded');
 });
 
+describe('a charge that is pending at the cut-off', () => {
+  const thirdPays = async () => {
+    const scene = await needingThree(2);
+    const {gm, table, session} = scene;
+    await world.goTo(session.startsAt, -12 * HOUR - MINUTE);
+    const third = await world.signUp();
+    await world.seat(gm, table, third);
+    const {providerRef} = await third.post('/payments', {
+      sessionId: session.id,
+      method: 'pix',
+    });
+    return {...scene, providerRef};
+  };
+
+  test('counts if it was paid, though no webhook came', async () => {
+    const {providerRef, current} = await thirdPays();
+    await world.provider.bank.pay(providerRef);
+    await world.advance(2 * MINUTE);
+    expect(await current()).toMatchObject({
+      status: 'scheduled',
+      quorum: {players: 3, cutOffAt: null},
+    });
+  });
+
+  test('saves nothing if it was not', async () => {
+    const {current} = await thirdPays();
+    await world.advance(2 * MINUTE);
+    expect(await current()).toMatchObject({cancelReason: 'quorum'});
+  });
+
+  test('is awaited for an hour while the provider does not answer', async () => {
+    const {current} = await thirdPays();
+    jest
+      .spyOn(world.provider.payments, 'getCharge')
+      .mockResolvedValue({outcome: 'unknown'});
+    await world.advance(HOUR);
+    expect(await current()).toMatchObject({status: 'scheduled'});
+    await world.advance(MINUTE);
+    expect(await current()).toMatchObject({cancelReason: 'quorum'});
+  });
+});
+
 test('a free campaign says that it is on for one session at a time', async () => {
   const {player, session} = await needingThree(3, {priceCents: 0, paid: false});
   expect(await player.notices('quorum_reached')).toHaveLength(1);

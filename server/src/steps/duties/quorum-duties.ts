@@ -1,16 +1,26 @@
+import {addHours} from 'date-fns/addHours';
 import {subHours} from 'date-fns/subHours';
 import {aboutSession, tell} from '../../notices/tell';
 import {QUORUM_CUT_OFF, quorumOf} from '../../rules/tables/quorum';
 import {
   groupOf,
+  mayHaveArrivedBy,
   openSessions,
+  type Session,
   type TableState,
 } from '../../rules/tables/table-state';
 import {cancelSessions} from '../sessions/cancel-sessions';
 import {AT_ONCE, once, type Duties} from './duty';
 
 const WARNING_HOURS = 24;
+const LONGEST_WAIT_HOURS = 1;
 const REACHED = 'quorum_reached';
+
+const awaitsProvider = ({payments}: Session, cutOffAt: Date) =>
+  payments.some(
+    payment =>
+      payment.createdAt < cutOffAt && mayHaveArrivedBy(payment, cutOffAt),
+  );
 
 export const quorumDuties = (state: TableState): Duties =>
   state.sessions.flatMap(session => {
@@ -48,11 +58,18 @@ export const quorumDuties = (state: TableState): Duties =>
             }),
         ),
       cutOffAt &&
-        once(session, QUORUM_CUT_OFF, cutOffAt, async work => {
-          if (isShort) {
-            await tell(work, group, 'quorum_missed', about);
-            await cancelSessions(work, [session], 'quorum');
-          }
-        }),
+        once(
+          session,
+          QUORUM_CUT_OFF,
+          isShort && awaitsProvider(session, cutOffAt)
+            ? addHours(cutOffAt, LONGEST_WAIT_HOURS)
+            : cutOffAt,
+          async work => {
+            if (isShort) {
+              await tell(work, group, 'quorum_missed', about);
+              await cancelSessions(work, [session], 'quorum');
+            }
+          },
+        ),
     ];
   });

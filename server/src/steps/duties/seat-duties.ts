@@ -7,6 +7,7 @@ import {tell} from '../../notices/tell';
 import {duesOf, type Due} from '../../rules/tables/dues';
 import {whyNotRequest} from '../../rules/tables/seats';
 import {
+  mayHaveArrivedBy,
   openSeats,
   type Member,
   type TableState,
@@ -34,14 +35,11 @@ const remindToPay = async (
   }
 };
 
-// The money may have come without a webhook. Checking that charge settles the table again.
 const awaitsProvider = ({sessions}: TableState, member: Member, due: Due) =>
   sessions.some(session =>
     session.payments.some(
-      ({userId, status, checkedAt}) =>
-        userId === member.userId &&
-        status === 'pending' &&
-        !(checkedAt && checkedAt >= due.at),
+      payment =>
+        payment.userId === member.userId && mayHaveArrivedBy(payment, due.at),
     ),
   );
 
