@@ -2,12 +2,15 @@ import {createTransport} from 'nodemailer';
 import type {Mail} from './ports/mail';
 import type {Settings} from './settings';
 
+// RFC 3463's statuses for a bad address or mailbox. A relay also refuses our own login or sender at this step.
+const BAD_RECIPIENT = /^5\d\d[ -]5\.(1\.([1-46]|10)|2\.[12])\b/;
+
 const isRefusedRecipient = (error: unknown) => {
-  const {command, responseCode = 0} = error as {
+  const {command, response = ''} = error as {
     command?: string;
-    responseCode?: number;
+    response?: string;
   };
-  return command === 'RCPT TO' && responseCode >= 500;
+  return command === 'RCPT TO' && BAD_RECIPIENT.test(response);
 };
 
 export const smtpMail = (settings: Settings): Mail => {
