@@ -1,4 +1,7 @@
 import {randomUUID} from 'node:crypto';
+import {withPartialMatches} from '../../../server/src/views/finding/partial-matches';
+import {searchFor} from '../../../server/src/views/finding/search';
+import {topOfFew} from '../../../server/src/views/finding/top-tables';
 import {
   CITIES,
   freeAt,
@@ -34,6 +37,23 @@ test('acceptance 3: a left swipe empties a deck of one, and the table does not r
   expect(await player.get('/deck')).toEqual({items: [], next: null});
   await world.advance(DAY);
   expect(await deckOf(player)).toEqual([]);
+});
+
+test('a table that fills between the two reads of a page does not shorten it', async () => {
+  const filling = await world.openTable(gm, {
+    seats: 1,
+    styles: ['investigation'],
+  });
+  const row = await world.db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', player.id)
+    .executeTakeFirst();
+  const search = searchFor(world.ctx, row, {}, 1);
+  const found = await topOfFew(search);
+  await world.seat(gm, filling, await world.signUp());
+
+  expect(idsOf(await withPartialMatches(search, found))).toEqual([filling.id]);
 });
 
 test('a passed table returns after 30 days, and no sooner', async () => {

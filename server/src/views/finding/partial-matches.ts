@@ -66,11 +66,13 @@ export const withPartialMatches = async (search: Search, found: Rank[]) => {
     return found;
   }
   const foundIds = found.map(rank => rank.id);
-  return merge(database, {
+  const merged = await merge(database, {
     styleMasks,
     leastScore,
     foundIds,
     ...boxAround(criteria, criteria.maxKm ?? Infinity),
     ...valuesOf(search),
   });
+  // A table has just filled, and a short page would read as the deck's end.
+  return merged.length < found.length ? found : merged;
 };
