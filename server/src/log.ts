@@ -3,8 +3,8 @@ import {pino} from 'pino';
 
 const MAX_MESSAGE_LENGTH = 300;
 
-// Databases and parsers quote the value they choke on, and mail servers name the recipient.
-const MAY_BE_PERSONAL = /".*|\S*(?:@|\d{4}|[\w-]{32})\S*/gs;
+// Databases and parsers quote the value they choke on, in any language, and mail servers name the recipient.
+const MAY_BE_PERSONAL = /["«»„“].*|\S*(?:@|\d{4}|[\w-]{32})\S*/gs;
 
 type Failure = Partial<NodeJS.ErrnoException> & {constraint?: string};
 
