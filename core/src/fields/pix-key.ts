@@ -32,7 +32,15 @@ const notGroupedAs = (groupings: string[]) => (typed: string) =>
 const cpf = v.pipe(
   v.string(),
   v.check(
-    notGroupedAs(['2,5,4', '2,1,4,4', '2,1,8', '2,9', '7,4']),
+    notGroupedAs([
+      '2,5,4',
+      '2,4,5',
+      '2,3,3,3',
+      '2,1,4,4',
+      '2,1,8',
+      '2,9',
+      '7,4',
+    ]),
     problem(
       'Isso parece um celular. Troque o tipo de chave ou confira o CPF.',
       'This looks like a mobile number. Change the key type or check the CPF.',
