@@ -62,7 +62,7 @@ export const createScratchDatabase = async (templateUrl?: string) => {
   const url = siblingDatabaseUrl(name);
   await (templateUrl
     ? administer(
-        `create database ${name} template ${databaseNameIn(templateUrl)}`,
+        `create database ${name} encoding 'UTF8' template ${databaseNameIn(templateUrl)}`,
       )
     : prepareDatabase(url));
   await administer(`alter database ${name} set synchronous_commit = off`);

@@ -1,8 +1,8 @@
 import {expect} from '@playwright/test';
 import {holdCalls} from '../support/browser/network';
-import {restartApp, setLanguage} from '../support/browser/phone';
+import {dismissToast, restartApp, setLanguage} from '../support/browser/phone';
 import {untilLoaded, untilStill} from '../support/browser/settle';
-import {button, drag, hold, openTab, tap} from '../support/hands';
+import {button, drag, hold, lingering, openTab, tap} from '../support/hands';
 import {swipe, topCard} from '../support/steps';
 import {test} from '../support/test';
 
@@ -82,8 +82,11 @@ test('a player drags, passes, takes it back, requests and opens a table', async 
   });
 
   await test.step('a right swipe asks for the seat', async () => {
-    await drag(card, 170, 30);
-    await expect(page.getByText('Pedido de vaga enviado')).toBeVisible();
+    await lingering(page, async () => {
+      await drag(card, 170, 30);
+      await expect(page.getByText('Pedido de vaga enviado')).toBeVisible();
+    });
+    await dismissToast(page);
     const {membership} = await api.get(`/tables/${first.id}`);
     expect(membership.status).toBe('requested');
   });

@@ -93,8 +93,10 @@ test('the calendar link is copied, works, and stops working when reset', async (
   expect(await (await fetch(link)).text()).toContain(table.sessions[0].id);
 
   await tap(page, 'Gerar novo link');
-  await tap(page, 'Trocar o link');
-  await expect(page.getByText('Link novo pronto')).toBeVisible();
+  await lingering(page, async () => {
+    await tap(page, 'Trocar o link');
+    await expect(page.getByText('Link novo pronto')).toBeVisible();
+  });
 
   expect((await fetch(link)).status).toBe(404);
   expect((await fetch(await copyLink())).status).toBe(200);

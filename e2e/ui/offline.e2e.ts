@@ -2,7 +2,7 @@ import {expect, type Page} from '@playwright/test';
 import {cutCalls} from '../support/browser/network';
 import {openScreen} from '../support/browser/phone';
 import {untilLoaded} from '../support/browser/settle';
-import {button, openTab} from '../support/hands';
+import {button, lingering, openTab} from '../support/hands';
 import {seat} from '../support/server/tables';
 import {swipe, topCard} from '../support/steps';
 import {test} from '../support/test';
@@ -99,8 +99,9 @@ test('a right swipe whose reply is lost is replayed as one request and one alert
     {times: 1},
   );
 
-  await swipe(page, 'right');
-
-  await expect(page.getByText('Pedido de vaga enviado')).toBeVisible();
+  await lingering(page, async () => {
+    await swipe(page, 'right');
+    await expect(page.getByText('Pedido de vaga enviado')).toBeVisible();
+  });
   expect((await gm.api.get('/notices')).items).toHaveLength(1);
 });

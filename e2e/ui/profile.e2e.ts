@@ -1,7 +1,15 @@
 import {expect, type Page} from '@playwright/test';
 import sharp from 'sharp';
 import {openScreen} from '../support/browser/phone';
-import {choose, openTab, sees, tap, tick, toggle} from '../support/hands';
+import {
+  choose,
+  lingering,
+  openTab,
+  sees,
+  tap,
+  tick,
+  toggle,
+} from '../support/hands';
 import {pay, seat} from '../support/server/tables';
 import {pickPhoto, portrait, shareCard} from '../support/steps';
 import {test} from '../support/test';
@@ -158,8 +166,10 @@ test('settings are saved, data is exported, and a blocked deletion goes through 
 
   await api.post(`/memberships/${membership.id}/leave`);
   await tap(page, 'Excluir minha conta');
-  await tap(page, 'Excluir para sempre');
-  await sees(page, 'Conta excluída');
+  await lingering(page, async () => {
+    await tap(page, 'Excluir para sempre');
+    await sees(page, 'Conta excluída');
+  });
   await expect(page.getByRole('textbox', {name: /e-mail/i})).toBeVisible();
   await expect(api.get('/me')).rejects.toThrow(/401/);
 });

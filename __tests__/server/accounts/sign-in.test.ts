@@ -119,11 +119,13 @@ test('codes and tokens are not stored as they are', async () => {
 
 test('a token ends after 90 days unused, and use keeps it alive', async () => {
   const user = await world.signUp();
+  const wait = days =>
+    world.clock.set(world.clock.now().getTime() + days * DAY);
   for (const days of [89, 89]) {
-    await world.advance(days * DAY);
+    wait(days);
     expect(await user.get('/me')).toMatchObject({id: user.id});
   }
-  await world.advance(90 * DAY);
+  wait(90);
   await expect(user.get('/me')).rejects.toMatchObject({status: 401});
 });
 

@@ -60,9 +60,14 @@ const cutMail = async ({mailProxy, server}, {outageMs}) => {
   mailProxy.restore();
 };
 
-const cutProvider = async ({store}, {outageMs}) => {
+const cutProvider = async ({store, rows}, {outageMs}) => {
   await pause(outageMs / 10);
   await setOutage(store, 'down');
+  await until(
+    'a payment waits for the provider',
+    async () =>
+      (await rows(`select from payments where status = 'pending'`)).length,
+  );
   await pause(outageMs);
   await setOutage(store, null);
 };

@@ -56,7 +56,7 @@ export const seat = async (gm: User, player: User, table: {id: string}) => {
 
 /** Pays by PIX and waits for the provider's answer. Answers the payment. */
 export const pay = async (player: User, session: {id: string}) => {
-  const {id, status} = await player.api.post('/payments', {
+  const {id} = await player.api.post('/payments', {
     sessionId: session.id,
     method: 'pix',
   });
@@ -64,7 +64,7 @@ export const pay = async (player: User, session: {id: string}) => {
   const read = () => player.api.get(`/payments/${id}`);
   await expect
     .poll(async () => (await read()).status, {intervals: [50]})
-    .not.toBe(status);
+    .not.toBe('pending');
   return read();
 };
 
