@@ -4,7 +4,7 @@ import {HOME} from '../../support/server/forms';
 import {report, signInOperator} from '../../support/server/operator';
 import {campaign, statusOf} from '../../support/server/scenes';
 import {connect, urlOf} from '../../support/server/socket';
-import {worldPerTest} from '../../support/server/world';
+import {HOUR, worldPerTest} from '../../support/server/world';
 import {writeQuestion, writeReview} from './posts';
 
 const world = worldPerTest();
@@ -136,6 +136,22 @@ test('suspension ends tokens, sockets, requests and waits', async () => {
     full.gm.post(`/memberships/${request.id}/accept`),
   ).rejects.toMatchObject({status: 409});
   expect((await world.store.query('select from waitlist')).rowCount).toBe(0);
+});
+
+test('a suspended player gets back even a session that starts within the day', async () => {
+  const {gm, player, sessions} = await campaign(world, {
+    paid: true,
+    priceCents: 5000,
+  });
+  await world.goTo(sessions[0].startsAt, -2 * HOUR);
+
+  await (await signInOperator(world)).manage(player, 'suspend');
+
+  expect(await gm.get('/wallet')).toMatchObject({heldCents: 0});
+  expect(
+    (await world.store.query('select amount_cents from refunds')).rows,
+  ).toEqual([{amount_cents: 5000}]);
+  expect(await gm.notices('player_left')).toHaveLength(1);
 });
 
 test("a suspended GM's tables leave deck and map until reinstatement", async () => {

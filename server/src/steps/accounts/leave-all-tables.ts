@@ -64,7 +64,7 @@ export const leaveAllTables = async (
       }
       const membership = await latestMembership(work.db, id, userId);
       if (membership) {
-        await backOut(work, state, membership);
+        await backOut(work, state, membership, {byOwnChoice: false});
       }
     });
   }

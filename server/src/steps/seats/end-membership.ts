@@ -26,11 +26,11 @@ const freeSeat = async (
   work: Work,
   state: TableState,
   {userId, tableId}: Membership,
-  reason: LeaveReason,
+  byOwnChoice: boolean,
 ) => {
   await refundPayments(
     work,
-    whenSeatEnds(state, userId, reason === 'left').refunded,
+    whenSeatEnds(state, userId, byOwnChoice).refunded,
     'unseated',
   );
   const payments = state.sessions.flatMap(session => session.payments);
@@ -50,6 +50,7 @@ export const endMembership = async (
   state: TableState,
   membership: Membership,
   reason: LeaveReason,
+  {byOwnChoice = false} = {},
 ) => {
   const {id, userId, tableId} = membership;
   const {player, gm} = TOLD[reason];
@@ -60,7 +61,7 @@ export const endMembership = async (
     await tell(work, [state.table.gmId], gm, {tableId, actorId: userId});
   }
   if (membership.status === 'accepted') {
-    await freeSeat(work, state, membership, reason);
+    await freeSeat(work, state, membership, byOwnChoice);
   }
   return updateMembership(work.db, id, {
     status: 'left',
@@ -69,11 +70,12 @@ export const endMembership = async (
   });
 };
 
-/** The player's own choice: leaves a seat, or withdraws a request. */
+/** Leaves a seat, or withdraws a request. */
 export const backOut = async (
   work: Work,
   state: TableState,
   membership: Membership,
+  how = {byOwnChoice: true},
 ) =>
   isLive(membership)
     ? endMembership(
@@ -81,5 +83,6 @@ export const backOut = async (
         state,
         membership,
         membership.status === 'accepted' ? 'left' : 'withdrawn',
+        how,
       )
     : membership;
