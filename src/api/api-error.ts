@@ -27,8 +27,8 @@ export class ApiError extends Error {
 
 /** A write that left the phone and got no answer, so it may have gone through. */
 export class LostReply extends ApiError {
-  constructor() {
-    super('offline');
+  constructor(status?: number) {
+    super('offline', status);
   }
 }
 

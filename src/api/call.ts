@@ -53,6 +53,8 @@ export const call = async <E extends Endpoint>(
   const token = endpoint.access === 'public' ? null : $token.get();
   const writes = endpoint.method !== 'GET';
   const refreshes = writes && !quiet;
+  // A sign-in leaves nothing for the user to check.
+  const canBeLost = token && refreshes;
   const wasOnline = $online.get();
   const response = await axios
     .request({
@@ -76,10 +78,7 @@ export const call = async <E extends Endpoint>(
       if (refreshes) {
         refreshQueries();
       }
-      // A sign-in leaves nothing for the user to check.
-      throw token && refreshes && wasOnline
-        ? new LostReply()
-        : new ApiError('offline');
+      throw canBeLost && wasOnline ? new LostReply() : new ApiError('offline');
     });
 
   if (token && token !== $token.get()) {
@@ -101,7 +100,9 @@ export const call = async <E extends Endpoint>(
     refreshQueries();
   }
   if (error) {
-    throw error;
+    throw canBeLost && error.kind === 'offline'
+      ? new LostReply(error.status)
+      : error;
   }
   return response.data;
 };

@@ -107,7 +107,8 @@ export const useForm = <
           });
         }
         setErrors(error.fields);
-        if (failure && !isShown.current) {
+        // A server's error may come after the write.
+        if (failure && !isShown.current && (error.status ?? 0) < 500) {
           return toast(failure, {tone: 'bad', detail: error.message});
         }
       }

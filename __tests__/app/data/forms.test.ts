@@ -112,3 +112,31 @@ test.each([
     });
   },
 );
+
+test.each([
+  [
+    502,
+    'Bad gateway',
+    {detail: expect.stringMatching(/may have gone through/)},
+  ],
+  [500, {code: 'internal', message: 'Our fault.'}, {title: 'Our fault.'}],
+])(
+  'a %d after its sheet has closed does not say that nothing was sent',
+  async (status, body, told) => {
+    await startDataLayer({'POST /systems': Response.json(body, {status})});
+    const {result} = renderHook(() =>
+      useForm(
+        addSystem.body,
+        {name: 'Kult'},
+        {
+          open: false,
+          failure: 'Not sent',
+          onSubmit: typed => call(addSystem, {body: typed}),
+        },
+      ),
+    );
+
+    await act(result.current.submit);
+    expect($toast.get()).toMatchObject(told);
+  },
+);

@@ -28,6 +28,7 @@ const RequestAction = ({table, refresh}: Props) => {
     {message: ''},
     {
       open: asking,
+      failure: t('request.notSent'),
       draft: `request:${table.id}`,
       toInput: values => ({...values, tableId: table.id}),
       onSubmit: async ({message}) => {
