@@ -18,9 +18,12 @@ const sendToRelayThatSays = async (responseCode, text) => {
     .finally(() => new Promise(resolve => relay.close(resolve)));
 };
 
-test('a letter to a mailbox that does not exist is refused for good', async () => {
-  expect(await sendToRelayThatSays(550, '5.1.1 User unknown')).toBe('refused');
-});
+test.each(['5.1.1 Bad mailbox', 'Unrouteable address'])(
+  '550 %s refuses a letter for good',
+  async text => {
+    expect(await sendToRelayThatSays(550, text)).toBe('refused');
+  },
+);
 
 test.each([
   [554, '5.7.1 Relay access denied'],
