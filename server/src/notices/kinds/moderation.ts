@@ -75,11 +75,11 @@ export const MODERATION_NOTICES = {
     ...ALWAYS,
     pt: () => [
       'Conta suspensa',
-      'Sua conta foi suspensa por violar os termos de uso. Você saiu das mesas em que jogava, e o que pagou por sessões futuras será reembolsado. Seu saldo fica guardado, com os saques pausados. Para recorrer, escreva para o nosso contato.',
+      'Sua conta foi suspensa por violar os termos de uso. Suas vagas em mesas foram encerradas, e o que você pagou pelas próximas sessões delas será reembolsado. Seu saldo fica guardado, com os saques pausados. Para recorrer, escreva para o nosso contato.',
     ],
     en: () => [
       'Account suspended',
-      'Your account was suspended for breaking the terms of use. Any seats you had have ended, and what you paid for sessions to come will be refunded. Your balance is kept, with payouts paused. To appeal, write to our contact address.',
+      'Your account was suspended for breaking the terms of use. Any seats you had have ended, and what you paid for their coming sessions will be refunded. Your balance is kept, with payouts paused. To appeal, write to our contact address.',
     ],
   },
   account_reinstated: {

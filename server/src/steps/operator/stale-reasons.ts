@@ -3,7 +3,7 @@ import {reason} from '../../rules/refusal';
 export const ALREADY_DECIDED = reason(
   409,
   'already_decided',
-  'Isto já estava resolvido, talvez por um clique seu. Este envio não mudou nada.',
+  'Isso já estava resolvido, talvez porque você clicou duas vezes. Nada mudou agora.',
   'This was already settled, perhaps by an earlier click of yours. This one changed nothing.',
 );
 
