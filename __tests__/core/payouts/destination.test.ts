@@ -37,6 +37,8 @@ describe('a PIX key', () => {
     ['cpf', '333.333.333-33', /repetidos/, /repeated/],
     ['cpf', '(11) 98765-4374', /parece um celular/, /like a mobile/],
     ['cpf', '11 987654374', /parece um celular/, /like a mobile/],
+    ['cpf', '11 9876-54374', /parece um celular/, /like a mobile/],
+    ['cpf', '11 987 654 374', /parece um celular/, /like a mobile/],
     ['cpf', undefined, /11 dígitos/, /11 digits/],
     ['cnpj', '11222333000182', /verificadores/, /check digits/],
     ['phone', '119.876.543-74', /parece um CPF/, /like a CPF/],

@@ -117,3 +117,11 @@ test('a whole journey, with its failures, logs no code, token, key, card or addr
     ),
   ).toEqual([]);
 });
+
+test.each(['»Rua Alta«', '«Rua Alta»'])(
+  'nor a value that PostgreSQL quotes as %s',
+  quoted => {
+    world.ctx.log.error({err: new Error(`uuid: ${quoted}`)}, 'failed');
+    expect(lines.at(-1).err.message).toBe('uuid: …');
+  },
+);
