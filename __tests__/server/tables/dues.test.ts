@@ -157,18 +157,24 @@ test('with every session cancelled, nobody is asked to pay or lapses until there
   expect(await dueAt()).toBe(after(world.clock.now(), DAY));
 });
 
-test('a table that turns paid during its last session lapses nobody', async () => {
-  const {gm, table, sessions, seatStatus} = await paidCampaign({
-    priceCents: 0,
-    paid: false,
-    schedule: {count: 1},
-  });
-  await world.goTo(sessions[0].startsAt, HOUR);
-  await gm.put(`/tables/${table.id}`, tableForm({priceCents: 5000}));
-  await world.advance(2 * DAY);
+test.each(['plays', 'skips'])(
+  'a table that turns paid during its last session does not lapse one who %s it',
+  async choice => {
+    const {gm, player, table, sessions, seatStatus} = await paidCampaign({
+      priceCents: 0,
+      paid: false,
+      schedule: {count: 1},
+    });
+    if (choice === 'skips') {
+      await player.post(`/sessions/${sessions[0].id}/skip`);
+    }
+    await world.goTo(sessions[0].startsAt, HOUR);
+    await gm.put(`/tables/${table.id}`, tableForm({priceCents: 5000}));
+    await world.advance(2 * DAY);
 
-  expect(await seatStatus()).toBe('accepted');
-});
+    expect(await seatStatus()).toBe('accepted');
+  },
+);
 
 test('a cancellation by the GM starts no clock', async () => {
   const {gm, sessions, dueAt} = await paidCampaign();

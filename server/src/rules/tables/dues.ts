@@ -43,6 +43,7 @@ export const firstPaymentDueAt = (
   {userId, graceUntil}: Member,
 ) => {
   const offeredAt = openSessions(state)
+    .filter(session => graceUntil || !session.started)
     .filter(session => !costsNothing(state, session, userId))
     .map(session => session.createdAt);
   if (offeredAt.length > 0) {
