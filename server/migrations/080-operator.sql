@@ -8,7 +8,7 @@ CREATE INDEX ON operator_tokens (expires_at);
 
 CREATE TYPE operator_action_kind AS ENUM (
   'release_payment', 'refund_payment', 'confirm_session', 'cancel_session', 'retry_refund',
-  'refund_by_hand', 'resend_payout', 'mark_founder', 'unmark_founder', 'suspend', 'reinstate',
+  'refund_by_hand', 'resend_payout', 'redirect_payout', 'mark_founder', 'unmark_founder', 'suspend', 'reinstate',
   'dismiss_report', 'remove_content', 'close_table', 'take_refund_over', 'hand_refund_back'
 );
 

@@ -8,12 +8,14 @@ import {
   markSuspended,
   closeUsersTable,
 } from '../../flows/operator/manage-user';
+import {redirectPayout} from '../../flows/operator/redirect-payout';
 import {decideReport, MEASURES} from '../../flows/reports/decide-report';
 import {NOT_FOUND, reason, Refusal, refuseIf} from '../../rules/refusal';
 import {OWN_CASE} from '../../steps/operator/impartiality';
 import {readSessionCase} from '../../views/operator/session-case';
 import {readUserCase} from '../../views/operator/users';
 import {readReportCase} from '../../views/reports/report-case';
+import {typedDestination} from '../shared/typed-destination';
 import {addPage} from './add-page';
 
 const NO_MEASURE = reason(
@@ -81,6 +83,8 @@ export const casePages = async (app: FastifyInstance) => {
       unmark_founder: (warrant, {id}) => markFounder(ctx, warrant, id, false),
       suspend: (warrant, {id}) => markSuspended(ctx, warrant, id, true),
       reinstate: (warrant, {id}) => markSuspended(ctx, warrant, id, false),
+      redirect_payout: (warrant, form, language) =>
+        redirectPayout(ctx, warrant, form.id, typedDestination(form, language)),
       close_table: (warrant, {id}) => closeUsersTable(ctx, warrant, id),
     },
   });

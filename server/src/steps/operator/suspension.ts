@@ -1,5 +1,6 @@
 import {tablesRunBy} from '../../db/tables/tables-of';
 import type {Work} from '../../db/transaction';
+import {lockWallet} from '../../money/payouts';
 import {tell} from '../../notices/tell';
 import {graceFrom} from '../../rules/tables/dues';
 import {Refusal} from '../../rules/refusal';
@@ -10,6 +11,7 @@ import {
 } from '../../rules/tables/table-state';
 import {leaveAllTables} from '../accounts/leave-all-tables';
 import {endAllTokens} from '../accounts/tokens';
+import {delayPayouts} from '../payouts/change-wallet';
 import {lockTable, withTable} from '../tables/change-table';
 import {refuseIfParty} from './impartiality';
 import {logAction, type Warrant} from './log-action';
@@ -53,6 +55,22 @@ const resumeTables = async (work: Work, gmId: string) => {
   }
 };
 
+// A GM who could not sign in to undo a change of destination gets their day again.
+const renewPayoutDelay = async (
+  work: Work,
+  gmId: string,
+  suspendedAt: Date,
+) => {
+  const wallet = await lockWallet(work, gmId);
+  if (
+    wallet.payoutMethod &&
+    wallet.delayedUntil &&
+    wallet.delayedUntil > suspendedAt
+  ) {
+    await delayPayouts(work, wallet);
+  }
+};
+
 /** Entering a GM's tables is what lists or unlists them. Payouts wait for as long as `suspendedAt` is set. */
 export const setSuspended = async (
   work: Work,
@@ -61,18 +79,24 @@ export const setSuspended = async (
   suspends: boolean,
 ) => {
   await refuseIfParty(work, warrant, [userId]);
+  const {suspendedAt} = await work.db
+    .selectFrom('users')
+    .select('suspendedAt')
+    .where('id', '=', userId)
+    .where('suspendedAt', suspends ? 'is' : 'is not', null)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => new Refusal(CASE_CHANGED));
   await work.db
     .updateTable('users')
     .set({suspendedAt: suspends ? work.now : null})
     .where('id', '=', userId)
-    .where('suspendedAt', suspends ? 'is' : 'is not', null)
-    .returning('id')
-    .executeTakeFirstOrThrow(() => new Refusal(CASE_CHANGED));
-  if (suspends) {
+    .execute();
+  if (suspendedAt) {
+    await resumeTables(work, userId);
+    await renewPayoutDelay(work, userId, suspendedAt);
+  } else {
     await endAllTokens(work, userId);
     await leaveAllTables(work, userId, tellPlayers('gm_suspended'));
-  } else {
-    await resumeTables(work, userId);
   }
   await tell(
     work,

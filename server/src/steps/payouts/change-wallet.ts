@@ -49,7 +49,7 @@ export const redirects = (wallet: LockedWallet, change: WalletChange) => {
   );
 };
 
-const delayPayouts = async (work: Work, wallet: LockedWallet) => {
+export const delayPayouts = async (work: Work, wallet: LockedWallet) => {
   const {gmId, deletedAt} = wallet;
   const {shown} = destinationOf(wallet);
   const delayedUntil = addHours(work.now, DELAY_HOURS);

@@ -5,6 +5,7 @@ import {cityById} from '../../catalog/cities';
 import type {Context} from '../../context';
 import {notFound} from '../../db/find';
 import {hashOfEmail} from '../../db/keyed-hash';
+import {unorderedCents} from '../../db/unordered-payouts';
 import {LAST_CHARACTER, PAGE_SIZE, pageOf} from '../page';
 import {readActions} from './actions';
 
@@ -22,6 +23,8 @@ export const findUsers = async (ctx: Context, typed: string, skipped = 0) => {
     ? users.where(eb =>
         eb.or([
           eb('email', '=', address.output).and('deletedAt', 'is', null),
+          // Deleted, with money still on its way.
+          eb('email', '=', address.output).and('eraseAt', 'is not', null),
           eb('emailHash', '=', hashOfEmail(ctx, address.output)),
         ]),
       )
@@ -64,5 +67,8 @@ export const readUserCase = async (ctx: Context, userId: string) => {
       .execute(),
     readActions(ctx, {about: ['userId', userId]}),
   ]);
-  return {user, tables, reports, actions};
+  const lastPayoutCents = user.deletedAt
+    ? await unorderedCents(ctx.db, userId)
+    : 0;
+  return {user, tables, reports, actions, lastPayoutCents};
 };
