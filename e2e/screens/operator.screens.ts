@@ -135,7 +135,7 @@ test('money that is stuck', async ({desk, server, newUser, newTable}) => {
   await shotAtDesk(desk, 'refund-taken-over');
 
   await server.runSql(`
-    insert into statement_days (day) values ('2027-01-04');
+    insert into statement_days (day, closes_at) values ('2027-01-04', '2027-01-05');
     insert into statement_differences (key, day, provider_cents, ledger_cents, moved_at, created_at)
     values ('arrival:E00000000202701041500aB3dE5fG7hJ', '2027-01-04', 200000, 0, '2027-01-04 15:00Z', '2027-01-05')`);
   await desk.goto('/operator/differences');

@@ -1,6 +1,7 @@
 -- One row for each São Paulo date, as 2027-01-15, of the provider's statement.
 CREATE TABLE statement_days (
   day        text PRIMARY KEY,
+  closes_at  timestamptz NOT NULL,
   fetch_at   timestamptz,
   fetched_at timestamptz,
   compare_at timestamptz

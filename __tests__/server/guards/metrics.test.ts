@@ -115,3 +115,15 @@ test('an announcement lags until its last player has been told', async () => {
   await world.scheduler.runDue();
   expect(await lag()).toBe(0);
 });
+
+test('a statement that cannot be read lags from the close of its day, however often it is tried', async () => {
+  jest
+    .spyOn(world.provider.payments, 'listMovements')
+    .mockResolvedValue({outcome: 'unknown'});
+  await world.advance(0);
+  await world.advance(3 * DAY);
+
+  expect(
+    (await scrape())['sweep_lag_seconds{sweep="movements"}'],
+  ).toBeGreaterThan((2 * DAY) / 1000);
+});

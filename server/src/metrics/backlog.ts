@@ -13,7 +13,7 @@ type Wait = {
 
 // A failed try pushes a deadline on, so what is due from its birth is timed from that.
 const WAITS: Record<string, Wait> = {
-  movements: ['statementDays', 'fetchAt'],
+  movements: ['statementDays', 'closesAt', 'fetchAt'],
   charges: ['payments', 'checkAt'],
   tables: ['gameTables', 'wakeAt'],
   refunds: ['refunds', 'checkAt'],

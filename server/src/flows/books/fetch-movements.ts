@@ -16,7 +16,7 @@ import {
 const planDay = (db: Db, day: string) =>
   db
     .insertInto('statementDays')
-    .values({day, fetchAt: closingOf(day)})
+    .values({day, closesAt: closingOf(day), fetchAt: closingOf(day)})
     .onConflict(conflict => conflict.doNothing())
     .execute();
 
