@@ -45,10 +45,10 @@ test('map', async ({signIn, newUser, newTable}) => {
   await page.context().setGeolocation({latitude: lat, longitude: lng});
   await page.context().grantPermissions(['geolocation']);
   await tap(page, 'Permitir');
-  await expect(button(page, 'Ver no mapa')).toBeVisible();
+  await expect(button(page, 'Ver essa mesa')).toBeVisible();
   await shot(page, 'empty');
 
-  await tap(page, 'Ver no mapa');
+  await tap(page, 'Ver essa mesa');
   await expect(button(page, 'O Trem das Almas')).toBeVisible();
   await drag(page.getByTestId('map'), 70, 0);
   await shot(page, 'panned');

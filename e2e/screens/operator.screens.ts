@@ -128,6 +128,15 @@ test('money that is stuck', async ({desk, server, newUser, newTable}) => {
     await shotAtDesk(desk, queue);
   }
 
+  await desk.getByLabel('Enviar para').selectOption('cpf');
+  await desk.getByLabel('Nova chave').fill('12345678909');
+  await desk.getByLabel('Motivo').fill('Mandou outra chave por e-mail.');
+  await tap(desk, 'Reenviar saque');
+  await desk.getByRole('status').waitFor();
+  await desk.goto(`/operator/users/${gm.id}`);
+  await sees(desk, 'ainda não saiu');
+  await shotAtDesk(desk, 'deleted-user');
+
   await desk.goto('/operator/refunds');
   await desk.getByLabel('Motivo').last().fill('A conta foi encerrada.');
   await tap(desk, 'Assumir reembolso');

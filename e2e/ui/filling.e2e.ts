@@ -14,7 +14,7 @@ test('a GM opens a table where the grid shows players, and one who saved an aler
   server,
 }) => {
   const player = await signIn(freeAt(17));
-  await tap(player.page, 'Me avise quando abrir');
+  await tap(player.page, 'Me avise de mesas novas');
   await player.page.getByRole('button', {name: 'Alerta ativo'}).waitFor();
   const [other] = await Promise.all(
     [17, 17, 17, 17, 17, 17, 2, 2].map(slot => newUser(freeAt(slot))),

@@ -63,7 +63,7 @@ test('acceptance 12: after editing the profile, Share opens an image with name, 
   await test.step('typed text is not lost without a question', async () => {
     await name.fill('Outra pessoa');
     await tap(page, 'Voltar');
-    await tap(page, 'Agora não');
+    await tap(page, 'Continuar editando');
     await expect(name).toHaveValue('Outra pessoa');
     await tap(page, 'Voltar');
     await tap(page, 'Descartar mudanças');

@@ -47,6 +47,12 @@ nav {
   border-radius: 12px;
   background: var(--well);
 }
+@media (max-width: 60rem) {
+  nav {
+    display: grid;
+    grid-template-columns: repeat(auto-fit, minmax(min(10rem, 100%), 1fr));
+  }
+}
 nav a {
   display: flex;
   flex: auto;

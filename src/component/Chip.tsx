@@ -51,7 +51,7 @@ const Chip = ({
       role={role ?? (selected === undefined ? 'button' : 'checkbox')}
       aria-checked={selected}
       onPress={onPress}
-      className={`min-h-11 max-w-full flex-row items-center gap-1.5 self-start rounded-control border px-3 py-1 ${selected ? `${BORDERS[tone]} ${TINTS[tone]}` : 'border-line bg-card'}`}>
+      className={`min-h-11 max-w-full flex-row items-center gap-1.5 self-start rounded-control border px-3 py-1 ${selected ? `${BORDERS[tone]} ${TINTS[tone]}` : 'border-edge bg-card'}`}>
       {mark && <TextIcon as={mark} size={16} tone={ink} />}
       <Text variant="label" tone={ink} className="shrink">
         {label}

@@ -32,7 +32,7 @@ test('the card shows the labels, and the town of a place with no district', asyn
     'São Paulo',
     '4,7 km',
     'Presencial',
-    'Em casa',
+    'Em residência',
     'R$ 49,90',
     '3 vagas',
     'rola com 2+',

@@ -57,7 +57,7 @@ test('the empty deck saves an alert, which the list shows and removes', async ()
       'DELETE /alerts/a1': () => saved.splice(0) && null,
     },
   });
-  await press('Me avise quando abrir');
+  await press('Me avise de mesas novas');
   await press(/^Alerta ativo/);
   await press(/^Remover alerta: Meus sistemas/);
   expect(await screen.findByText('Ninguém de vigia')).toBeOnTheScreen();

@@ -112,7 +112,7 @@ test('an empty area names the nearest town with a table, and goes there', async 
   );
 
   await screen.findByText(/Campinas, SP, 84\skm away/);
-  await press('Show on map');
+  await press('Show that table');
   await expectCentre(pin);
 });
 

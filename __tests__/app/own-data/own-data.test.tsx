@@ -24,7 +24,7 @@ test('leaving an edited profile asks first, and saving it does not', async () =>
   await renderApp({screen: 'EditProfile', routes: account()});
   await type('Nome ou apelido', ' Mari  Lua ');
   await press('Voltar');
-  await press('Agora não');
+  await press('Continuar editando');
   await press('Salvar');
   await waitFor(() =>
     expect(screen.queryByLabelText('Nome ou apelido')).not.toBeOnTheScreen(),

@@ -149,7 +149,7 @@ test("a session shows the viewer's time, the table's, and its quorum", async () 
 
   const row = within(await screen.findByLabelText('Fri, 15 Jan at 20:00'));
   expect(row.getByText('22:00 in the table’s time zone')).toBeVisible();
-  expect(row.getByText('2 of 3 to play')).toBeVisible();
+  expect(row.getByText('2 in, needs 3')).toBeVisible();
 });
 
 test.each([

@@ -61,7 +61,7 @@ test('a profile shows the record and reviews, and blocks only at the cost it sho
     keptCents: 3000,
   });
   await press('Bloquear');
-  await screen.findByText(/Você não recebe R\$\s30,00/);
+  await screen.findByText(/Você perde os R\$\s30,00/);
   expect(callsTo(calls, 'PUT /me/blocks/ivo')).toEqual([]);
 
   await press('Bloquear');

@@ -17,6 +17,7 @@ type Props = {
   /** What the user must read first, such as a refund. Confirming waits for it. */
   query?: Query<unknown>;
   confirmLabel: string;
+  cancelLabel?: string;
   onConfirm: () => unknown;
   busy?: boolean;
   danger?: boolean;
@@ -27,6 +28,7 @@ const ConfirmSheet = ({
   children,
   query,
   confirmLabel,
+  cancelLabel,
   onConfirm,
   busy,
   danger,
@@ -58,7 +60,7 @@ const ConfirmSheet = ({
         />
         <Button
           variant="quiet"
-          label={t('buttons.notNow')}
+          label={cancelLabel ?? t('buttons.notNow')}
           onPress={sheet.onClose}
         />
       </View>

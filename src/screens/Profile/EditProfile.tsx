@@ -60,6 +60,7 @@ const EditProfile = ({navigation}: ScreenProps<'EditProfile'>) => {
         title={t('discard.title')}
         message={t('discard.text')}
         confirmLabel={t('discard.confirm')}
+        cancelLabel={t('discard.keep')}
         onConfirm={() => wayOut && navigation.dispatch(wayOut)}
         danger
       />

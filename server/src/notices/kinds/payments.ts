@@ -20,11 +20,11 @@ export const PAYMENT_NOTICES = {
     screen: 'my_tables',
     pt: f => [
       'Pagamento confirmado',
-      `Recebemos ${f.amount} pela sessão de “${f.table}” de ${f.when}. O valor fica retido até ela ser confirmada.`,
+      `Recebemos ${f.amount} pela sessão de “${f.table}” de ${f.when}. O mestre só recebe depois que ela acontecer.`,
     ],
     en: f => [
       'Payment confirmed',
-      `We received ${f.amount} for “${f.table}” on ${f.when}. It is held until the session is confirmed.`,
+      `We received ${f.amount} for “${f.table}” on ${f.when}. The GM gets it only after the session has taken place.`,
     ],
   },
   player_paid: {

@@ -54,11 +54,11 @@ export const OUTCOMES: Record<Exclude<CardStage, 'form'>, Outcome> = {
     tone: 'good',
     pt: [
       'Pagamento aprovado',
-      'O valor fica retido até a sessão ser confirmada.',
+      'O mestre só recebe depois que a sessão acontecer.',
     ],
     en: [
       'Payment approved',
-      'The money is held until the session is confirmed.',
+      'The GM is paid only after the session has taken place.',
     ],
   },
   declined: {

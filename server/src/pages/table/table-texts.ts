@@ -26,7 +26,7 @@ const pt = {
   addressHint: 'O endereço aparece para quem tem vaga.',
   free: 'Grátis',
   perSession: (amount: string) => `${amount} por sessão`,
-  heldHint: 'Fica retido até a sessão ser confirmada.',
+  heldHint: 'O mestre só recebe depois da sessão.',
   openSeats: (open: number, all: number) =>
     open ? `${open} ${open > 1 ? 'livres' : 'livre'} de ${all}` : 'Lotada',
   waitHint: 'Dá para entrar na lista de espera.',
@@ -38,7 +38,7 @@ const pt = {
     roleplay: 'Interpretação',
     combat: 'Combate',
     investigation: 'Investigação',
-    home: 'Em casa',
+    home: 'Em residência',
     public: 'Local público',
     beginners: 'Aceita iniciantes',
   },
@@ -77,7 +77,7 @@ const en: typeof pt = {
   addressHint: 'Players with a seat get the address.',
   free: 'Free',
   perSession: amount => `${amount} a session`,
-  heldHint: 'Held until the session is confirmed.',
+  heldHint: 'The GM is paid only after the session.',
   openSeats: (open, all) => (open ? `${open} of ${all} open` : 'Full'),
   waitHint: 'You can join the waiting list.',
   labels: {
