@@ -135,7 +135,7 @@ test('a GM runs a paid campaign from its first request to its close', async ({
     ),
   );
   await openSession(first);
-  await sees(page, 'Jogadores: tem 2, precisa de 3');
+  await sees(page, '2 de 3 para rolar');
   await tap(page, 'Mestrar mesmo assim');
   await confirmSheet(page, 'Sim, vai rolar');
   await sees(page, 'A sessão acontece mesmo abaixo do mínimo.');

@@ -40,24 +40,17 @@ hgroup,
 }
 
 nav {
-  display: flex;
   /* In one scrolling row, the edge would cut 128 down to 12. */
-  flex-wrap: wrap;
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(10rem, 100%), 1fr));
   padding: 4px;
   border-radius: 12px;
   background: var(--well);
 }
-@media (max-width: 60rem) {
-  nav {
-    display: grid;
-    grid-template-columns: repeat(auto-fit, minmax(min(10rem, 100%), 1fr));
-  }
-}
 nav a {
   display: flex;
-  flex: auto;
   align-items: center;
-  justify-content: center;
+  justify-content: space-between;
   gap: 6px;
   min-height: 44px;
   padding: 0 8px;
@@ -184,10 +177,8 @@ textarea {
   nav {
     position: sticky;
     top: 16px;
-    flex-flow: column;
   }
   nav a {
-    justify-content: space-between;
     padding: 0 12px;
   }
 }

@@ -77,7 +77,7 @@ test('the others are released with the last dispute once 48 h have passed', asyn
 });
 
 test('ruling that it took place confirms the session at once', async () => {
-  const {gm, ana, bia, olga, session, anasCase, sessionNow} = await disputed();
+  const {gm, bia, olga, session, anasCase, sessionNow} = await disputed();
 
   await olga.rule(session, 'confirm_session');
 
@@ -91,7 +91,7 @@ test('ruling that it took place confirms the session at once', async () => {
 });
 
 test('ruling that it did not refunds everyone and cancels it', async () => {
-  const {gm, ana, bia, olga, session} = await disputed();
+  const {gm, bia, olga, session} = await disputed();
 
   await olga.rule(session, 'cancel_session');
 
@@ -112,7 +112,7 @@ test.each([
 ])(
   'after the GM cancelled, %s moves only the disputed payment',
   async (ruling, status, refunds) => {
-    const {gm, ana, olga, session, statuses} = await disputed();
+    const {gm, olga, session, statuses} = await disputed();
     await gm.post(`/sessions/${session.id}/cancel`);
     expect(await statuses()).toEqual(['held', 'refunded']);
     expect((await olga.open()).html).toContain(session.id);
@@ -158,7 +158,7 @@ test('an undisputed session can be ruled on only once it is overdue', async () =
 });
 
 test('a ruling does not sweep up a dispute that the operator has not read', async () => {
-  const {ana, bia, olga, session, statuses} = await disputed();
+  const {bia, olga, session, statuses} = await disputed();
   const seen = await olga.readCase(session.id);
   await dispute(bia, 'Nor did I see him');
 
