@@ -5,7 +5,7 @@ import type {Settings} from './settings';
 // RFC 3463's statuses for a bad address or mailbox. A relay also refuses our own login or sender at this step.
 const BAD_RECIPIENT = /^5\d\d[ -]5\.(1\.([1-46]|10)|2\.[12])\b/;
 const BAD_RECIPIENT_IN_WORDS =
-  /^5.*(unknown user|user unknown|no such user|unrouteable)/i;
+  /^5(?!.*sender address).*(unknown user|user unknown|no such user|unrouteable)/i;
 
 const isRefusedRecipient = (error: unknown) => {
   const {command, response = ''} = error as {

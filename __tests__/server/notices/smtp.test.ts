@@ -28,6 +28,7 @@ test.each(['5.1.1 Bad mailbox', 'Unrouteable address'])(
 test.each([
   [554, '5.7.1 Relay access denied'],
   [553, '5.1.8 Sender address rejected'],
+  [550, '5.1.0 Sender address rejected: User unknown'],
   [550, 'relay not permitted'],
 ])(
   "the relay's %d %s is a failure, so the letter is tried again",
