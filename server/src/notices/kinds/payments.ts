@@ -65,11 +65,11 @@ export const PAYMENT_NOTICES = {
     screen: 'payments',
     pt: f => [
       'Pagamento reembolsado',
-      `Um pagamento de ${f.amount} para “${f.table}” chegou fora do prazo, repetido ou com outro valor. Estamos devolvendo tudo.`,
+      `Não deu para usar um pagamento de ${f.amount} para “${f.table}”. Estamos devolvendo tudo.`,
     ],
     en: f => [
       'Payment refunded',
-      `A payment of ${f.amount} for “${f.table}” came late, twice or in the wrong amount. We are returning all of it.`,
+      `We could not use a payment of ${f.amount} for “${f.table}”. We are returning all of it.`,
     ],
   },
   refunded_by_hand: {

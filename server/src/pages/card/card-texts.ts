@@ -92,11 +92,11 @@ export const OUTCOMES: Record<Exclude<CardStage, 'form'>, Outcome> = {
     tone: 'warn',
     pt: [
       'Seu pagamento volta para você',
-      'Ele chegou fora do prazo ou repetido, então devolvemos tudo.',
+      'Não deu para usar este pagamento, então devolvemos o valor inteiro.',
     ],
     en: [
       'Your payment is being refunded',
-      'It came late or twice, so you get all of it back.',
+      'We could not use this payment, so you get all of it back.',
     ],
   },
 };
