@@ -24,6 +24,9 @@ test('when a thief changes the destination and deletes the account, an operator 
   await gm.delete('/me');
   await world.advance(HOUR);
 
+  expect(world.mailTo(gm.email).at(-1).subject).toBe(
+    'Your payout destination changed',
+  );
   expect((await olga.open(`/users?q=${gm.email}`)).html).toContain(gm.id);
   expect((await olga.open(`/users/${gm.id}`)).text).toContain(
     'R$50.00 has not left yet',

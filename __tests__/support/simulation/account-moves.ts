@@ -1,5 +1,6 @@
 import {deleteAccount} from '../../../server/src/flows/accounts/delete-account';
 import {markSuspended} from '../../../server/src/flows/operator/manage-user';
+import {redirectPayout} from '../../../server/src/flows/operator/redirect-payout';
 import {resendPayout} from '../../../server/src/flows/operator/resend-payout';
 import {
   requestDestinationCode,
@@ -61,6 +62,12 @@ export const ACCOUNT_MOVES = {
       const code = world.codeFor(gm.email);
       await saveWallet(ctx, gm, {...dice.pick(DESTINATIONS), code});
     },
+  ],
+  redirectPayout: [
+    10,
+    one('users', user => user.is_owed && user.deleted),
+    ({ctx, dice}, {id}) =>
+      redirectPayout(ctx, WARRANT, id, dice.pick(DESTINATIONS)),
   ],
   resendPayout: [
     10,

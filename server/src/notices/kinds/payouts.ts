@@ -27,11 +27,11 @@ export const PAYOUT_NOTICES = {
     screen: 'payouts',
     pt: ({note, due}) => [
       'O destino dos seus saques mudou',
-      `Seus saques agora vão para ${note}. Por segurança, nada será enviado até ${due}. Se não foi você, saia de todos os aparelhos, entre de novo e corrija o destino antes disso. Se não conseguir, escreva logo para o nosso contato.`,
+      `Seus saques agora vão para ${note}. Por segurança, nada será enviado até ${due}. Se não foi você, saia de todos os aparelhos, entre de novo e corrija o destino antes disso. Se não conseguir, ou se seu perfil ou saldo tiver sumido, escreva logo para o nosso contato.`,
     ],
     en: ({note, due}) => [
       'Your payout destination changed',
-      `Your payouts now go to ${note}. For safety, nothing is sent until ${due}. If this was not you, sign out everywhere, sign in again and correct the destination before then. If you cannot, write to our contact address at once.`,
+      `Your payouts now go to ${note}. For safety, nothing is sent until ${due}. If this was not you, sign out everywhere, sign in again and correct the destination before then. If you cannot, or your profile or balance is gone, write to our contact address at once.`,
     ],
   },
   last_payout_failed: {

@@ -97,5 +97,12 @@ export const eraseTraces = async (work: Work, userId: string) => {
   }
 };
 
+/** A warning of a new destination stays until it is mailed, in case a thief deleted the account. */
 export const eraseNotices = ({db}: Work, userId: string) =>
-  db.deleteFrom('notices').where('userId', '=', userId).execute();
+  db
+    .deleteFrom('notices')
+    .where('userId', '=', userId)
+    .where(eb =>
+      eb('kind', '<>', 'destination_changed').or('mailAt', 'is', null),
+    )
+    .execute();

@@ -15,7 +15,8 @@ const FOLDED_NAME = sql`folded(display_name) collate "C"`;
 export const findUsers = async (ctx: Context, typed: string, skipped = 0) => {
   const users = ctx.db
     .selectFrom('users')
-    .select(['id', 'displayName', 'email', 'isFounder', 'suspendedAt'])
+    .select(['id', 'displayName', 'email', 'isFounder'])
+    .select(['suspendedAt', 'deletedAt'])
     .offset(skipped)
     .limit(PAGE_SIZE + 1);
   const address = v.safeParse(email, typed);
