@@ -84,6 +84,22 @@ describe('moving', () => {
     expect((await comes.notices())[0].body).toContain('at 23:00');
   });
 
+  test('only its end lets those who paid back out until it starts', async () => {
+    const {gm, player, sessions} = await campaign(world, {
+      priceCents: 5000,
+      paid: true,
+    });
+    await world.goTo(sessions[0].startsAt, -HOUR);
+    await gm.post(`/sessions/${sessions[0].id}/move`, {
+      date: '2027-01-15',
+      time: '19:00',
+      durationMin: 60,
+    });
+    await player.post(`/sessions/${sessions[0].id}/skip`);
+
+    expect(await statusOf(player, player.payment)).toBe('refunded');
+  });
+
   test('can take the following sessions along', async () => {
     const {gm, sessions, seenBy} = await campaign(world);
     await gm.post(`/sessions/${sessions[2].id}/move`, {

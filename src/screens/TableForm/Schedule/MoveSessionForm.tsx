@@ -51,6 +51,10 @@ const MoveSessionForm = ({table, session}: Props) => {
     date === old.date && time === old.time && scope === old.scope;
   const keepsLength = durationMin === old.durationMin;
   const onlyLengthChanges = keepsStart && !keepsLength;
+  const isPaid = table.priceCents > 0;
+  const effect = onlyLengthChanges
+    ? isPaid && t('move.effectOfLength')
+    : t(isPaid ? 'move.effectPaid' : 'move.effect');
 
   return (
     <Page
@@ -71,11 +75,7 @@ const MoveSessionForm = ({table, session}: Props) => {
           })}
         />
       </Card>
-      {table.openSeats < table.seats && !onlyLengthChanges && (
-        <Banner
-          text={t(table.priceCents > 0 ? 'move.effectPaid' : 'move.effect')}
-        />
-      )}
+      {table.openSeats < table.seats && effect && <Banner text={effect} />}
       <DayAndTime
         dayLabel={t('move.day')}
         day={form.field('date')}
