@@ -230,6 +230,15 @@ test('sessions are paid up to 60 days ahead, and a far first one at once', async
   });
 });
 
+test('a far first session that was skipped can still be paid, to come back', async () => {
+  const {player, sessions} = await paidCampaign({
+    schedule: {firstDate: '2027-04-02'},
+  });
+  await player.post(`/sessions/${sessions[0].id}/skip`);
+
+  expect((await world.pay(player, sessions[0])).status).toBe('held');
+});
+
 test('while its GM is suspended a table takes no money and lapses nobody', async () => {
   const {gm, sessions, charge, dueAt, seatStatus} = await paidCampaign();
   const warrant = {operator: 'operador@example.com', reason: 'Under review'};

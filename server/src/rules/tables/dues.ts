@@ -88,5 +88,6 @@ export const isWithinPayingReach = (
   session.startsAt <= addDays(state.now, PAY_AHEAD_DAYS) ||
   session ===
     openSessions(state).find(
-      next => standingOf(state, next, userId) !== 'skipping',
+      next =>
+        next === session || standingOf(state, next, userId) !== 'skipping',
     );
