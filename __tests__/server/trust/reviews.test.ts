@@ -1,3 +1,4 @@
+import {endedSession, signInOperator} from '../../support/server/operator';
 import {campaign} from '../../support/server/scenes';
 import {DAY, worldPerTest} from '../../support/server/world';
 import {block, itemsAt, markAbsent, play} from './play';
@@ -119,4 +120,19 @@ test('reviews are paged, newest first', async () => {
     [...first.items, ...second.items].map(({author}) => author.id),
   ).toEqual(authors.map(({id}) => id).reverse());
   expect(second.next).toBeNull();
+});
+
+test('a GM cannot stop the review of a player who disputed by marking them absent', async () => {
+  const {gm, player, table, session} = await endedSession(world);
+  await player.post('/disputes', {
+    paymentId: player.payment.id,
+    kind: 'cut_short',
+    reason: 'It lasted ten minutes',
+  });
+  await markAbsent(gm, session, player);
+  await (await signInOperator(world)).rule(session, 'confirm_session');
+
+  await rate(player, table, 1);
+
+  expect(await reviewsOf(gm, gm)).toMatchObject([{stars: 1}]);
 });

@@ -10,7 +10,8 @@ const NOT_PLAYED = reason(
 
 /**
  * The confirmed sessions that a player was at. So that no GM can silence a critic, an
- * absence is ignored if the player confirmed the session or was marked after it settled.
+ * absence is ignored if the player confirmed the session, disputed how it went, or was
+ * marked after it settled.
  */
 export const sessionsPlayedBy = (db: Db, userId: string) =>
   db
@@ -26,7 +27,20 @@ export const sessionsPlayedBy = (db: Db, userId: string) =>
     .where('s.status', '=', 'confirmed')
     .where('gm.deletedAt', 'is', null)
     .where(eb =>
-      eb.or({'e.kept': true, 'a.mark': 'present', 'a.playerConfirmed': true}),
+      eb.or([
+        eb.or({'e.kept': true, 'a.mark': 'present', 'a.playerConfirmed': true}),
+        eb('a.expected', '=', true).and(
+          eb.exists(
+            eb
+              .selectFrom('payments as p')
+              .innerJoin('disputes as d', 'd.paymentId', 'p.id')
+              .select('d.id')
+              .whereRef('p.sessionId', '=', 's.id')
+              .whereRef('p.userId', '=', 'a.userId')
+              .where('d.kind', '<>', 'did_not_happen'),
+          ),
+        ),
+      ]),
     );
 
 /** Answers the table's GM, or refuses someone who has not played there. A block changes nothing. */
