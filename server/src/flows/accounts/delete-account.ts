@@ -1,4 +1,3 @@
-import {sql} from 'kysely';
 import type {Context} from '../../context';
 import {deletionObstacles} from '../../db/deletion-obstacles';
 import {transact, type Work} from '../../db/transaction';
@@ -37,7 +36,6 @@ const eraseProfile = ({db, now}: Work, userId: string) =>
     .set({
       displayName: null,
       cityId: null,
-      timeZone: sql`default`,
       level: null,
       systemIds: [],
       styleMask: 0,

@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import type {Work} from '../../db/transaction';
 import {lockWallet} from '../../money/payouts';
 import {eraseDestination} from '../payouts/close-wallet';
@@ -34,7 +35,7 @@ export const eraseContact = async (work: Work, userId: string) => {
   await eraseNotices(work, userId);
   await work.db
     .updateTable('users')
-    .set({email: null})
+    .set({email: null, timeZone: sql`default`})
     .where('id', '=', userId)
     .execute();
   return true;
