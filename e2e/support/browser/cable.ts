@@ -4,6 +4,11 @@ import type {Page} from '@playwright/test';
 import type {DevServer} from '../server/dev-server';
 import {restartApp, untilLive} from './phone';
 
+const cutUrls = new Set<string>();
+
+export const wentThroughCutCable = (address: string) =>
+  [...cutUrls].some(url => address.startsWith(`${url}/`));
+
 /** Restarts the app behind a relay that can be cut, open sockets and all. */
 export const layCable = async (page: Page, server: DevServer) => {
   const phoneEnds = new Set<Socket>();
@@ -30,6 +35,7 @@ export const layCable = async (page: Page, server: DevServer) => {
   return {
     loseReplies: () => (losesReplies = true),
     cut: async () => {
+      cutUrls.add(url);
       await page.context().setOffline(true);
       isCut = true;
       phoneEnds.forEach(phone => phone.destroy());

@@ -1,4 +1,5 @@
-import type {BrowserContext} from '@playwright/test';
+import type {BrowserContext, ConsoleMessage} from '@playwright/test';
+import {wentThroughCutCable} from './cable';
 import {FORCED_STATUS} from './network';
 
 /** The browser's own lines about a refusal or a cut network, and the notice that motion is off. */
@@ -10,6 +11,11 @@ const EXPECTED = [
   /^\[Reanimated\] Reduced motion setting is enabled/,
 ];
 
+/** A call that was under way when its test cut the cable. */
+const isCutCall = (message: ConsoleMessage) =>
+  message.text().startsWith('Failed to load resource: net::') &&
+  wentThroughCutCable(message.location().url);
+
 /** A call or a form may be refused. A style, a font or an image may not. */
 const MAY_BE_REFUSED = ['xhr', 'fetch', 'document'];
 
@@ -20,7 +26,8 @@ export const collectErrors = (context: BrowserContext, errors: string[]) => {
   context.on('console', message => {
     if (
       ['error', 'warning'].includes(message.type()) &&
-      !EXPECTED.some(line => line.test(message.text()))
+      !EXPECTED.some(line => line.test(message.text())) &&
+      !isCutCall(message)
     ) {
       errors.push(`${message.text()} (${message.location().url})`);
     }
