@@ -42,7 +42,8 @@ const misfitBoxes = (elements: HTMLElement[]) => {
   if (document.documentElement.scrollWidth > window.innerWidth) {
     faults.push('overflow: the page scrolls sideways');
   }
-  for (const element of elements) {
+  // One may have gone since they were listed.
+  for (const element of elements.filter(one => one.checkVisibility())) {
     const isControl = element.matches(controls);
     if (!isControl && !hasText(element)) {
       continue;
