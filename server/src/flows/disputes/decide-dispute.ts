@@ -2,13 +2,12 @@ import type {Context} from '../../context';
 import {paymentById} from '../../db/find';
 import {aboutPayment} from '../../notices/tell';
 import {reason, Refusal, refuseIf} from '../../rules/refusal';
-import {caseVersion} from '../../rules/tables/case-version';
 import {settleDispute, type Ruling} from '../../steps/disputes/settle-dispute';
 import {partiesTo, refuseIfParty} from '../../steps/operator/impartiality';
 import {logAction, type Warrant} from '../../steps/operator/log-action';
 import {
   ALREADY_DECIDED,
-  CASE_CHANGED,
+  refuseIfCaseChanged,
 } from '../../steps/operator/stale-reasons';
 import {changeSession} from '../../steps/sessions/act-on-session';
 
@@ -34,9 +33,7 @@ export const decideDispute = async (
     if (payment?.disputeStatus !== 'open') {
       throw new Refusal(ALREADY_DECIDED);
     }
-    refuseIf(
-      seen !== undefined && seen !== caseVersion(session) && CASE_CHANGED,
-    );
+    refuseIfCaseChanged(session, seen);
     refuseIf(ruling === 'release' && payment.status !== 'held' && CHARGED_BACK);
     await settleDispute(work, payment, ruling, warrant.reason);
     await logAction(work, warrant, `${ruling}_payment`, {

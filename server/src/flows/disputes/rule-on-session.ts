@@ -3,7 +3,7 @@ import type {Work} from '../../db/transaction';
 import {aboutSession, tell} from '../../notices/tell';
 import {totalOf} from '../../rules/money/amounts';
 import {refuseIf} from '../../rules/refusal';
-import {caseVersion} from '../../rules/tables/case-version';
+import {disputedPayments} from '../../rules/tables/confirmation';
 import {
   heldPayments,
   type Session,
@@ -14,7 +14,7 @@ import {partiesTo, refuseIfParty} from '../../steps/operator/impartiality';
 import {logAction, type Warrant} from '../../steps/operator/log-action';
 import {
   ALREADY_DECIDED,
-  CASE_CHANGED,
+  refuseIfCaseChanged,
 } from '../../steps/operator/stale-reasons';
 import {changeSession} from '../../steps/sessions/act-on-session';
 import {cancelSessions} from '../../steps/sessions/cancel-sessions';
@@ -34,10 +34,7 @@ const RULINGS = {
   },
 } as const;
 
-/**
- * Rules that a disputed or overdue session took place (release) or did not (refund).
- * `seen` is the version of the case that the operator read.
- */
+/** Rules that a disputed or overdue session took place (release) or did not (refund). */
 export const ruleOnSession = (
   ctx: Context,
   warrant: Warrant,
@@ -47,14 +44,10 @@ export const ruleOnSession = (
 ) =>
   changeSession(ctx, sessionId, async (work, state, session) => {
     await refuseIfParty(work, warrant, partiesTo(state, session));
-    const disputed = session.payments.filter(
-      payment => payment.disputeStatus === 'open',
-    );
+    const disputed = disputedPayments(session);
     const isOverdue = session.overdueAt && !session.settledAt;
     refuseIf(disputed.length === 0 && !isOverdue && ALREADY_DECIDED);
-    refuseIf(
-      seen !== undefined && seen !== caseVersion(session) && CASE_CHANGED,
-    );
+    refuseIfCaseChanged(session, seen);
 
     const {action, notice, settle} = RULINGS[ruling];
     const {id: tableId, gmId} = state.table;

@@ -1,10 +1,12 @@
+import {disputedPayments} from './confirmation';
 import type {Session} from './table-state';
 
 /** Changes with whatever an operator must read before deciding: a cancellation, a dispute or its answer. */
-export const caseVersion = ({status, payments}: Session) =>
+export const caseVersion = (session: Session) =>
   [
-    status,
-    ...payments
-      .filter(payment => payment.disputeStatus === 'open')
-      .flatMap(({id, disputeAnsweredAt}) => [id, Boolean(disputeAnsweredAt)]),
+    session.status,
+    ...disputedPayments(session).flatMap(({id, disputeAnsweredAt}) => [
+      id,
+      Boolean(disputeAnsweredAt),
+    ]),
   ].join();

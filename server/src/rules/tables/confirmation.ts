@@ -16,8 +16,11 @@ export const expectedReleaseAt = (session: Row<'sessions'>, now: Date) =>
     DISPUTE_WINDOW_HOURS,
   );
 
+export const disputedPayments = (session: Session) =>
+  session.payments.filter(payment => payment.disputeStatus === 'open');
+
 export const hasOpenDispute = (session: Session) =>
-  session.payments.some(payment => payment.disputeStatus === 'open');
+  disputedPayments(session).length > 0;
 
 /** A session that nobody came to or paid for is not worth asking about. */
 export const hadPlayers = (session: Session) =>

@@ -1,4 +1,6 @@
-import {reason} from '../../rules/refusal';
+import {reason, refuseIf} from '../../rules/refusal';
+import {caseVersion} from '../../rules/tables/case-version';
+import type {Session} from '../../rules/tables/table-state';
 
 export const ALREADY_DECIDED = reason(
   409,
@@ -13,3 +15,7 @@ export const CASE_CHANGED = reason(
   'O caso mudou depois que você abriu a página. Releia antes de decidir.',
   'The case changed after you opened the page. Read it again before you decide.',
 );
+
+/** `seen` is the version of the session's case that the operator read. */
+export const refuseIfCaseChanged = (session: Session, seen?: string) =>
+  refuseIf(seen !== undefined && seen !== caseVersion(session) && CASE_CHANGED);

@@ -2,6 +2,10 @@ import type {Context} from '../../context';
 import {anyOf} from '../../db/any-of';
 import {totalOf} from '../../rules/money/amounts';
 import {caseVersion} from '../../rules/tables/case-version';
+import {
+  disputedPayments,
+  hasOpenDispute,
+} from '../../rules/tables/confirmation';
 import {attendanceOf, heldPayments} from '../../rules/tables/table-state';
 import {loadSession} from '../tables/sessions';
 import {readActions} from './actions';
@@ -38,7 +42,7 @@ export const readSessionCase = async (ctx: Context, sessionId: string) => {
 
   const userWith = (userId: string) => users.find(({id}) => id === userId);
   const held = heldPayments(session);
-  const disputed = payments.filter(one => one.disputeStatus === 'open');
+  const disputed = disputedPayments(session);
   return {
     title: state.table.title,
     table: state.table,
@@ -47,7 +51,7 @@ export const readSessionCase = async (ctx: Context, sessionId: string) => {
     heldCents: totalOf(held),
     feeCents: held.reduce((cents, one) => cents + one.feeCents, 0),
     disputedCents: totalOf(disputed),
-    hasOpenDispute: disputed.length > 0,
+    hasOpenDispute: hasOpenDispute(session),
     version: caseVersion(session),
     players: playerIds.map(id => ({
       ...userWith(id),
