@@ -34,7 +34,7 @@ const QuorumCard = ({table, session}: Props) => {
   return (
     <Card>
       <Text variant="heading" tone={isShort ? 'ink' : 'good'}>
-        {isShort ? t('quorum.count', quorum) : t('sessions.isOn')}
+        {isShort ? t('sessions.short', quorum) : t('sessions.isOn')}
       </Text>
       <View aria-hidden className="flex-row gap-1.5">
         {Array.from({length: minPlayers}, (_, index) => (
