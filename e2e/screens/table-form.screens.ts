@@ -56,6 +56,9 @@ test('changes to a table', async ({signIn, newUser, newTable}) => {
     tableId,
     sessionId: table.sessions[1].id,
   });
+  await tap(page, 'Diminuir: Duração');
+  await sees(page, 'Os jogadores serão avisados. Quem já pagou pode desistir');
+  await shot(page, 'new-length');
   await choose(page, 'Esta e as 2 seguintes');
   await shot(page, 'move-session');
 
